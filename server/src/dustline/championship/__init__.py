@@ -1,0 +1,1 @@
+"""Points tables and series standings."""

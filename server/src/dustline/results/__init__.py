@@ -1,0 +1,1 @@
+"""Stage and overall classifications, computed from stage times and cached per change."""

@@ -1,0 +1,1 @@
+"""Stage times, penalties, start lists, their change log and the timing file import."""
