@@ -1,0 +1,1 @@
+"""Procedural desert relief and stage routes for the demo."""
