@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '../../theme';
+import { Footer } from './Footer';
+import { ScrollContent, type ScrollContentProps } from './ScrollContent';
+import { HasFooterContext } from './useBottomInset';
+
+interface ScreenProps extends ScrollContentProps {
+  header?: ReactNode;
+  footer?: ReactNode;
+  isScrollable?: boolean;
+}
+
+export function Screen({ header, footer, isScrollable, ...content }: ScreenProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.screen}>
+      {header}
+      <HasFooterContext value={Boolean(footer)}>
+        {isScrollable ? (
+          <ScrollContent {...content} />
+        ) : (
+          <View style={[styles.body, content.contentStyle]}>{content.children}</View>
+        )}
+      </HasFooterContext>
+      {footer ? <Footer>{footer}</Footer> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+}));

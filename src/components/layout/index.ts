@@ -1,0 +1,9 @@
+export { Footer } from './Footer';
+export { FormScreen } from './FormScreen';
+export { Header } from './Header';
+export { Refresher } from './Refresher';
+export { Screen } from './Screen';
+export { ScrollableTabs } from './ScrollableTabs';
+export { ScrollContent } from './ScrollContent';
+export { useLeaveAfterSave } from './UnsavedChangesGuard';
+export { useBottomInset } from './useBottomInset';

@@ -1,0 +1,92 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, spacing } from '../../theme';
+
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+const ENTRY_OFFSET = 80;
+
+interface SheetProps {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** When false, the sheet is tall and `children` bring their own list. */
+  isScrollable?: boolean;
+}
+
+export function Sheet({ visible, ...props }: SheetProps) {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({
+  onClose,
+  title,
+  children,
+  footer,
+  isScrollable = true,
+}: Omit<SheetProps, 'visible'>) {
+  const { t } = useTranslation('ui');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: 200 }));
+  }, [offset]);
+
+  return (
+    <Overlay alignment="flex-end" onDismiss={onClose}>
+      <Animated.View
+        style={[
+          styles.sheet,
+          { marginTop: insets.top + spacing.xxxl, paddingBottom: insets.bottom },
+          !isScrollable && styles.tall,
+          entryStyle,
+        ]}
+      >
+        <View style={styles.header}>
+          <Text variant="heading" accessibilityRole="header" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('close')} onPress={onClose} />
+        </View>
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    backgroundColor: colors.card,
+  },
+  tall: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+}));
