@@ -1,0 +1,337 @@
+"""Create the schema."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_series")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "spectator",
+                "participant",
+                "press",
+                "organizer",
+                name="role",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("press_approved", sa.Boolean(), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "device_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_generation", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_sessions")),
+    )
+    op.create_index(
+        op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_media_uploader_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "upcoming",
+                "live",
+                "finished",
+                name="eventstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("live_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("registration_open", sa.Boolean(), nullable=False),
+        sa.Column("entry_fee", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("payment_instructions", sa.Text(), nullable=False),
+        sa.Column("emergency_phone", sa.Text(), nullable=True),
+        sa.Column("info_html", sa.Text(), nullable=False),
+        sa.Column("cover_media_id", sa.Uuid(), nullable=True),
+        sa.Column("rulebook_media_id", sa.Uuid(), nullable=True),
+        sa.Column("results_version", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["cover_media_id"], ["media.id"], name=op.f("fk_events_cover_media_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["rulebook_media_id"], ["media.id"], name=op.f("fk_events_rulebook_media_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["series_id"], ["series.id"], name=op.f("fk_events_series_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_series_id"), "events", ["series_id"], unique=False)
+    op.create_table(
+        "categories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("colour", sa.Text(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_categories_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_categories")),
+        sa.UniqueConstraint("event_id", "name", name=op.f("uq_categories_event_id_name")),
+    )
+    op.create_index(op.f("ix_categories_event_id"), "categories", ["event_id"], unique=False)
+    op.create_table(
+        "logistics_options",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("price", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_logistics_options_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_logistics_options")),
+    )
+    op.create_index(
+        op.f("ix_logistics_options_event_id"), "logistics_options", ["event_id"], unique=False
+    )
+    op.create_table(
+        "schedule_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_schedule_items_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedule_items")),
+    )
+    op.create_index(
+        op.f("ix_schedule_items_event_id"), "schedule_items", ["event_id"], unique=False
+    )
+    op.create_table(
+        "stages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "provisional",
+                "final",
+                "cancelled",
+                name="stagestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_stages_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stages")),
+        sa.UniqueConstraint("event_id", "number", name=op.f("uq_stages_event_id_number")),
+    )
+    op.create_index(op.f("ix_stages_event_id"), "stages", ["event_id"], unique=False)
+    op.create_table(
+        "competitors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("race_number", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("co_driver_name", sa.Text(), nullable=False),
+        sa.Column("team", sa.Text(), nullable=False),
+        sa.Column("vehicle", sa.Text(), nullable=False),
+        sa.Column("nationality", sa.Text(), nullable=False),
+        sa.Column("photo_media_id", sa.Uuid(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["category_id"], ["categories.id"], name=op.f("fk_competitors_category_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_competitors_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_media_id"], ["media.id"], name=op.f("fk_competitors_photo_media_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_competitors_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_competitors")),
+        sa.UniqueConstraint(
+            "event_id", "race_number", name=op.f("uq_competitors_event_id_race_number")
+        ),
+        sa.UniqueConstraint("user_id", "event_id", name=op.f("uq_competitors_user_id_event_id")),
+    )
+    op.create_index(
+        op.f("ix_competitors_category_id"), "competitors", ["category_id"], unique=False
+    )
+    op.create_index(op.f("ix_competitors_event_id"), "competitors", ["event_id"], unique=False)
+    op.create_table(
+        "routes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=False),
+        sa.Column("length_km", sa.Double(), nullable=False),
+        sa.Column("release_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["stage_id"], ["stages.id"], name=op.f("fk_routes_stage_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_routes")),
+        sa.UniqueConstraint("stage_id", name=op.f("uq_routes_stage_id")),
+    )
+    op.create_table(
+        "registrations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("competitor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "paid",
+                "approved",
+                "rejected",
+                name="registrationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("birth_date", sa.Date(), nullable=False),
+        sa.Column("nationality", sa.Text(), nullable=False),
+        sa.Column("licence_no", sa.Text(), nullable=False),
+        sa.Column("blood_type", sa.Text(), nullable=False),
+        sa.Column("emergency_name", sa.Text(), nullable=False),
+        sa.Column("emergency_phone", sa.Text(), nullable=False),
+        sa.Column("vehicle_make", sa.Text(), nullable=False),
+        sa.Column("vehicle_model", sa.Text(), nullable=False),
+        sa.Column("plate", sa.Text(), nullable=False),
+        sa.Column("requested_number", sa.Integer(), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["category_id"], ["categories.id"], name=op.f("fk_registrations_category_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["competitor_id"],
+            ["competitors.id"],
+            name=op.f("fk_registrations_competitor_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_registrations_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_registrations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_registrations")),
+        sa.UniqueConstraint("competitor_id", name=op.f("uq_registrations_competitor_id")),
+        sa.UniqueConstraint("user_id", "event_id", name=op.f("uq_registrations_user_id_event_id")),
+    )
+    op.create_index(
+        op.f("ix_registrations_category_id"), "registrations", ["category_id"], unique=False
+    )
+    op.create_index(op.f("ix_registrations_event_id"), "registrations", ["event_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_registrations_event_id"), table_name="registrations")
+    op.drop_index(op.f("ix_registrations_category_id"), table_name="registrations")
+    op.drop_table("registrations")
+    op.drop_table("routes")
+    op.drop_index(op.f("ix_competitors_event_id"), table_name="competitors")
+    op.drop_index(op.f("ix_competitors_category_id"), table_name="competitors")
+    op.drop_table("competitors")
+    op.drop_index(op.f("ix_stages_event_id"), table_name="stages")
+    op.drop_table("stages")
+    op.drop_index(op.f("ix_schedule_items_event_id"), table_name="schedule_items")
+    op.drop_table("schedule_items")
+    op.drop_index(op.f("ix_logistics_options_event_id"), table_name="logistics_options")
+    op.drop_table("logistics_options")
+    op.drop_index(op.f("ix_categories_event_id"), table_name="categories")
+    op.drop_table("categories")
+    op.drop_index(op.f("ix_events_series_id"), table_name="events")
+    op.drop_table("events")
+    op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
+    op.drop_table("media")
+    op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
+    op.drop_table("device_sessions")
+    op.drop_table("users")
+    op.drop_table("sign_in_codes")
+    op.drop_table("series")

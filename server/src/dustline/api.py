@@ -1,0 +1,51 @@
+"""The HTTP API and its OpenAPI document."""
+
+from typing import Any
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.json_schema import models_json_schema
+
+from dustline.core.body_limit import BodyLimitMiddleware
+from dustline.core.error_handling import add_error_handlers
+from dustline.core.etags import ETagMiddleware
+from dustline.core.schemas import ErrorResponse
+from dustline.features import ROUTERS, SOCKET_SCHEMAS
+
+
+def create_api() -> FastAPI:
+    api = FastAPI(
+        title="Dustline",
+        version="1.0.0",
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        # The interactive page would load its scripts from a third party.
+        docs=None,
+    )
+    for router in ROUTERS:
+        api.include_router(router)
+    add_error_handlers(api)
+    api.add_middleware(ETagMiddleware)
+    api.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=3)
+    api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(
+        CORSMiddleware,
+        allow_origins=["*"],
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Content-Disposition", "Date", "ETag"],
+    )
+    return api
+
+
+def create_openapi_document() -> dict[str, Any]:
+    """The HTTP paths, and the socket payloads as further component schemas."""
+    document = create_api().openapi()
+    _, socket_schemas = models_json_schema(
+        [(schema, "serialization") for schema in SOCKET_SCHEMAS],
+        ref_template="#/components/schemas/{model}",
+    )
+    schemas = socket_schemas["$defs"] | document["components"]["schemas"]
+    document["components"]["schemas"] = dict(sorted(schemas.items()))
+    return document

@@ -1,0 +1,57 @@
+"""What a request, socket event or job needs from its process."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+
+import structlog
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
+
+from dustline.core.clock import Clock, get_system_time
+from dustline.core.database import create_engine, get_commit_callbacks, run_after_commit
+from dustline.core.job_queue import CeleryJobQueue, JobQueue
+from dustline.core.mail import Mailer, SmtpMailer
+from dustline.core.rate_limits import RateLimiter
+from dustline.core.settings import Settings
+
+logger = structlog.get_logger()
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    engine: AsyncEngine
+    get_time: Clock
+    mailer: Mailer
+    job_queue: JobQueue
+    rate_limiter: RateLimiter
+
+    @asynccontextmanager
+    async def open_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Commit on success, then run the commit callbacks; roll back on an exception."""
+        async with AsyncSession(self.engine, expire_on_commit=False) as session, session.begin():
+            yield session
+        for callback in get_commit_callbacks(session):
+            try:
+                await callback()
+            except Exception:
+                # The data is committed, so the caller must still see success.
+                logger.exception("commit_callback_failed")
+
+    def enqueue_job(self, session: AsyncSession, name: str, *ids: object) -> None:
+        """Send the job after the commit.
+
+        Delivery can fail, so the job's state belongs in a table that a periodic job checks.
+        """
+        run_after_commit(session, lambda: self.job_queue.send_job(name, list(map(str, ids))))
+
+
+def create_context(settings: Settings, *, clock: Clock = get_system_time) -> AppContext:
+    return AppContext(
+        settings=settings,
+        engine=create_engine(settings),
+        get_time=clock,
+        mailer=SmtpMailer(settings),
+        job_queue=CeleryJobQueue(settings),
+        rate_limiter=RateLimiter(settings.redis_url),
+    )

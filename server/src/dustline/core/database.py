@@ -1,0 +1,63 @@
+"""The engine, and work that must wait for a transaction's commit."""
+
+from collections.abc import Awaitable, Callable
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+
+from dustline.core.columns import Entity, VersionedEntity
+from dustline.core.errors import ConflictError, NotFoundError
+from dustline.core.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_S = 5
+
+CommitCallback = Callable[[], Awaitable[object]]
+EntityT = TypeVar("EntityT", bound=Entity)
+
+
+def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        settings.sqlalchemy_url,
+        pool_size=15,
+        max_overflow=0,
+        pool_timeout=15,
+        pool_pre_ping=True,
+        # Parameters hold medical data and would otherwise appear in logged exceptions.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
+    )
+
+
+def get_commit_callbacks(session: AsyncSession) -> list[CommitCallback]:
+    callbacks: list[CommitCallback] = session.info.setdefault("commit_callbacks", [])
+    return callbacks
+
+
+def run_after_commit(session: AsyncSession, callback: CommitCallback) -> None:
+    """Run `callback` if and when the transaction of `session` commits."""
+    get_commit_callbacks(session).append(callback)
+
+
+async def get_entity(
+    session: AsyncSession, model: type[EntityT], entity_id: UUID, *, for_update: bool = False
+) -> EntityT:
+    """Return the row, or raise `NotFoundError`. `for_update` locks it until the commit."""
+    entity = await session.get(
+        model,
+        entity_id,
+        with_for_update={"key_share": True, "of": model} if for_update else None,
+        populate_existing=for_update,
+    )
+    if entity is None:
+        raise NotFoundError("not_found", f"{model.__name__} id={entity_id} does not exist")
+    return entity
+
+
+def check_version(entity: VersionedEntity, expected_version: int | None) -> None:
+    """Refuse an edit that was made from an older version. `None` skips the check."""
+    if expected_version is not None and expected_version != entity.version:
+        raise ConflictError(
+            "version_conflict",
+            f"version={expected_version} is stale; the current version is {entity.version}",
+        )

@@ -1,0 +1,31 @@
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dustline.core.context import AppContext
+
+
+async def get_context(request: Request) -> AppContext:
+    context: AppContext = request.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_context)]
+
+
+async def open_request_transaction(context: Context) -> AsyncIterator[AsyncSession]:
+    async with context.open_transaction() as session:
+        yield session
+
+
+# The "function" scope commits before the response is sent.
+Session = Annotated[AsyncSession, Depends(open_request_transaction, scope="function")]
+
+
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

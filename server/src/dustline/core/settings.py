@@ -1,0 +1,42 @@
+"""Settings, read from environment variables."""
+
+from pathlib import Path
+from typing import Annotated
+
+from pydantic import AnyUrl, Field, SecretStr, UrlConstraints, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import URL, make_url
+
+SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings of commands that need only the database."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+
+    @property
+    def sqlalchemy_url(self) -> URL:
+        return make_url(self.database_url).set(drivername="postgresql+psycopg")
+
+    @property
+    def libpq_url(self) -> str:
+        url = self.sqlalchemy_url.set(drivername="postgresql")
+        return url.render_as_string(hide_password=False)
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr = Field(min_length=32)
+    smtp_url: SmtpUrl = Field(default=AnyUrl("smtp://localhost:25"), repr=False)
+    mail_from: str = "Dustline <dustline@localhost>"
+    media_directory: Path = Path("media")
+    public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://")
+    redis_url: str | None = Field(default=None, pattern=r"^rediss?://", repr=False)
+    tile_source_url: str | None = None
+
+    @field_validator("public_url")
+    @classmethod
+    def strip_trailing_slash(cls, public_url: str) -> str:
+        return public_url.rstrip("/")

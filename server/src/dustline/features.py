@@ -1,0 +1,34 @@
+"""Everything that the features contribute to the API, the socket server and the worker."""
+
+from fastapi import APIRouter
+from pydantic import BaseModel
+
+import dustline.auth.router
+import dustline.auth.tasks
+import dustline.competitors.models
+import dustline.core.health
+import dustline.events.models
+import dustline.media.models
+import dustline.realtime.schemas
+import dustline.registrations.models
+import dustline.routes.models
+import dustline.stages.models
+from dustline.core.jobs import Job
+from dustline.realtime.handlers import SocketHandler
+
+ROUTERS: list[APIRouter] = [
+    dustline.auth.router.router,
+    dustline.core.health.router,
+]
+
+JOBS: list[Job] = [
+    *dustline.auth.tasks.JOBS,
+]
+
+SOCKET_HANDLERS: dict[str, SocketHandler] = {}
+
+# Listed in openapi.json, so that the app's socket types are generated too.
+SOCKET_SCHEMAS: list[type[BaseModel]] = [
+    dustline.realtime.schemas.ChangedMessage,
+    dustline.realtime.schemas.JoinAcknowledgement,
+]

@@ -1,0 +1,57 @@
+"""The Celery worker and its periodic schedule."""
+
+import asyncio
+from collections.abc import Callable
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from dustline.core.context import create_context
+from dustline.core.job_queue import create_celery
+from dustline.core.jobs import Job
+from dustline.core.settings import Settings
+from dustline.features import JOBS
+
+
+async def _run_job(settings: Settings, job: Job, ids: tuple[str, ...]) -> None:
+    # Connections belong to one event loop, and each task has its own.
+    context = create_context(settings)
+    try:
+        await job.run(context, *ids)
+    finally:
+        await context.engine.dispose()
+
+
+def _create_task_function(settings: Settings, job: Job) -> Callable[..., None]:
+    def run_task(*ids: str) -> None:
+        asyncio.run(_run_job(settings, job, ids))
+
+    return run_task
+
+
+def run_worker(settings: Settings, *, concurrency: int = 2) -> None:
+    celery = create_celery(settings)
+    for job in JOBS:
+        celery.task(name=job.name)(_create_task_function(settings, job))
+    celery.conf.beat_schedule = {
+        job.name: {
+            "task": job.name,
+            "schedule": job.interval,
+            "options": {"expires": job.interval.total_seconds()},
+        }
+        for job in JOBS
+        if job.interval
+    }
+    # The schedule restarts with the worker, so each periodic job also runs once now.
+    for name in celery.conf.beat_schedule:
+        celery.send_task(name)
+    with TemporaryDirectory() as schedule_directory:
+        celery.worker_main(
+            [
+                "--quiet",
+                "worker",
+                "--beat",
+                f"--schedule={Path(schedule_directory) / 'schedule'}",
+                f"--concurrency={concurrency}",
+                "--loglevel=WARNING",
+            ]
+        )
