@@ -1,0 +1,3 @@
+from dustline.cli import cli
+
+cli()
