@@ -39,7 +39,8 @@ def sample_uplift(x: Field, y: Field) -> Field:
     across = warped_x * 0.93 - warped_y * 0.37
     along = (warped_x * 0.37 + warped_y * 0.93) * 0.45
     ranges = sample_fractal_noise(across, along, 36, 3, 2)
-    return 0.08 + ranges * 0.85 + 0.13 * sample_fractal_noise(x, y, 13, 6, 2)
+    buttes = np.maximum(sample_noise(x, y, 8, 9) - 0.45, 0) * 0.75
+    return 0.05 + ranges * 0.85 + buttes + 0.13 * sample_fractal_noise(x, y, 13, 6, 2)
 
 
 def _get_detail_weight(wavelength_km: float, pixel_km: float) -> float:
@@ -50,7 +51,7 @@ def _get_detail_weight(wavelength_km: float, pixel_km: float) -> float:
 def _erode(x: Field, y: Field, height: Field, strength: Field, pixel_km: float) -> Field:
     """Cut gullies down the slope; each octave branches off the walls of the previous one."""
     slope_y, slope_x = np.gradient(height, np.float32(pixel_km))
-    wavelength, amplitude = _LARGEST_GULLY_KM, 0.3
+    wavelength, amplitude = _LARGEST_GULLY_KM, 0.36
     while detail_weight := _get_detail_weight(wavelength, pixel_km):
         steepness = np.hypot(slope_x, slope_y) + 1e-6
         normal_x, normal_y = -slope_y / steepness, slope_x / steepness
@@ -61,10 +62,10 @@ def _erode(x: Field, y: Field, height: Field, strength: Field, pixel_km: float) 
         )
         depth = amplitude * strength * weight
         height = height + detail_weight * depth * (1 - np.abs(phase) * (2 / np.pi))
-        wall_slope = -np.sin(phase) * depth * (9 / wavelength)
-        slope_x = slope_x * 0.75 + wall_slope * normal_x
-        slope_y = slope_y * 0.75 + wall_slope * normal_y
-        wavelength, amplitude = wavelength / 2.05, amplitude / 2.25
+        wall_slope = -np.sin(phase) * depth * (5 / wavelength)
+        slope_x = slope_x + wall_slope * normal_x
+        slope_y = slope_y + wall_slope * normal_y
+        wavelength, amplitude = wavelength / 2.05, amplitude / 2.35
     return height
 
 
@@ -128,10 +129,9 @@ def render_relief(
     dunes = sand * (1 - apply_smoothstep(-0.2, 0, uplift)) * (1 - salt)
 
     # Alluvial fans are the gentle toe of the softplus curve, below the steep range front.
-    landform = np.logaddexp(0, (uplift - 0.12) * 6) * 0.62
+    landform = np.logaddexp(0, (uplift - 0.12) * 6) * 0.8
     height = _erode(x, y, landform, mountains + 0.16 * (1 - salt), pixel_km)
-    height += roughness * (0.008 + 0.03 * mountains)
-    height += np.maximum(roughness - 2.3, 0) * (1 - salt) * (1 - dunes) * 0.11  # Isolated buttes.
+    height += roughness * (0.011 + 0.026 * mountains)
     height += _sample_dunes(x, y, pixel_km) * dunes * 0.05
 
     tone = outline + (height - landform) * 0.7
