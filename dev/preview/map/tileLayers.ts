@@ -1,0 +1,58 @@
+import L from 'leaflet';
+
+import type { MapTiles, PackTiles } from '../../../src/adapters/map';
+import worldLayer from '../../../src/adapters/worldTiles.json';
+import { readPreviewFile } from '../fileStorage';
+
+const MAX_PARENT_LEVELS = 3;
+
+class WorldLayer extends L.TileLayer {
+  override getTileUrl({ z, x, y }: L.Coords) {
+    const tiles: Record<string, string> = worldLayer.tiles;
+    return `data:image/png;base64,${tiles[`${z}/${x}/${y}`]}`;
+  }
+}
+
+/** Like react-native-maps, enlarges a parent tile when the pack lacks the requested one. */
+async function drawPackTile(canvas: HTMLCanvasElement, pack: PackTiles, { z, x, y }: L.Coords) {
+  for (let levels = 0; levels <= MAX_PARENT_LEVELS; levels += 1) {
+    const path = `${pack.directoryUri}/${z - levels}/${x >> levels}/${y >> levels}`;
+    const file = await readPreviewFile(path);
+    if (!file) continue;
+    const [scale, side] = [2 ** levels, pack.tileSize];
+    const image = await createImageBitmap(file);
+    const [left, top] = [-(x % scale) * side, -(y % scale) * side];
+    canvas.getContext('2d')?.drawImage(image, left, top, side * scale, side * scale);
+    canvas.dataset.packTile = path;
+    return;
+  }
+}
+
+class PackLayer extends L.GridLayer {
+  constructor(private readonly pack: PackTiles) {
+    super({ maxNativeZoom: pack.maxZoom });
+  }
+
+  override createTile(coordinates: L.Coords, done: L.DoneCallback) {
+    const canvas = document.createElement('canvas');
+    canvas.width = canvas.height = this.pack.tileSize;
+    drawPackTile(canvas, this.pack, coordinates).then(() => done(undefined, canvas), done);
+    return canvas;
+  }
+}
+
+/** A browser has no system map, so the world layer stands in for it. */
+export function createTileLayers(tiles: MapTiles): L.Layer[] {
+  const world = new WorldLayer('', { maxNativeZoom: worldLayer.maxZoom });
+  if (tiles.kind === 'pack') return [world, new PackLayer(tiles)];
+  if (tiles.kind !== 'online') return [world];
+  // On a high-density screen, tiles of the next level are drawn at half size.
+  const zoomOffset = L.Browser.retina && tiles.tileSize === 256 ? 1 : 0;
+  const online = L.tileLayer(tiles.urlTemplate, {
+    zoomOffset,
+    tileSize: 256 / 2 ** zoomOffset,
+    minZoom: tiles.minZoom - zoomOffset,
+    maxNativeZoom: tiles.maxZoom - zoomOffset,
+  });
+  return [world, online];
+}
