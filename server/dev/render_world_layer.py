@@ -66,7 +66,9 @@ def render_world_layer(topology_path: Path) -> None:
             left, top = column * _TILE_SIZE_PX, row * _TILE_SIZE_PX
             tile = level.crop((left, top, left + _TILE_SIZE_PX, top + _TILE_SIZE_PX))
             content = io.BytesIO()
-            tile.quantize(4, Image.Quantize.MAXCOVERAGE, kmeans=5).save(content, "PNG", optimize=True)
+            tile.quantize(4, Image.Quantize.MAXCOVERAGE, kmeans=5).save(
+                content, "PNG", optimize=True
+            )
             tiles[f"{zoom}/{column}/{row}"] = base64.b64encode(content.getvalue()).decode()
     layer = {"tileSize": _TILE_SIZE_PX, "maxZoom": _MAX_ZOOM, "tiles": tiles}
     _OUTPUT_PATH.write_text(json.dumps(layer, indent=2) + "\n")

@@ -9,6 +9,23 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "basemaps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("attribution", sa.Text(), nullable=False),
+        sa.Column("tile_size", sa.Integer(), nullable=False),
+        sa.Column("min_zoom", sa.Integer(), nullable=False),
+        sa.Column("max_zoom", sa.Integer(), nullable=False),
+        sa.Column(
+            "imported_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_basemaps")),
+        sa.UniqueConstraint("name", name=op.f("uq_basemaps_name")),
+    )
+    op.create_table(
         "series",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -45,6 +62,24 @@ def upgrade() -> None:
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "basemap_tiles",
+        sa.Column("zoom", sa.Integer(), nullable=False),
+        sa.Column("x", sa.Integer(), nullable=False),
+        sa.Column("y", sa.Integer(), nullable=False),
+        sa.Column("basemap_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["basemap_id"],
+            ["basemaps.id"],
+            name=op.f("fk_basemap_tiles_basemap_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("zoom", "x", "y", "basemap_id", name=op.f("pk_basemap_tiles")),
+    )
+    op.create_index(
+        op.f("ix_basemap_tiles_basemap_id"), "basemap_tiles", ["basemap_id"], unique=False
     )
     op.create_table(
         "device_sessions",
@@ -332,6 +367,9 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_basemap_tiles_basemap_id"), table_name="basemap_tiles")
+    op.drop_table("basemap_tiles")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
     op.drop_table("series")
+    op.drop_table("basemaps")

@@ -1,15 +1,20 @@
 """The `dustline` command."""
 
 import asyncio
-from typing import TypeVar
+from collections.abc import Awaitable, Callable
+from functools import partial
+from pathlib import Path
+from typing import Annotated, TypeVar
 
 import typer
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from dustline.app import create_app
 from dustline.auth.schemas import EmailAddress
 from dustline.auth.service import grant_organizer_role
+from dustline.basemap.archives import InvalidArchiveError
+from dustline.basemap.importer import import_basemap, list_basemaps, remove_basemap
 from dustline.core.context import create_context
 from dustline.core.database import create_engine
 from dustline.core.settings import DatabaseSettings, Settings
@@ -17,6 +22,7 @@ from dustline.schema_upgrade import upgrade_schema
 from dustline.serving import create_server
 from dustline.worker import run_worker
 
+ResultT = TypeVar("ResultT")
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -51,11 +57,15 @@ def start_worker(concurrency: int = 2) -> None:
     run_worker(load_settings(Settings), concurrency=concurrency)
 
 
-async def _store_organizer(settings: DatabaseSettings, email: str) -> None:
-    engine = create_engine(settings)
-    async with AsyncSession(engine) as session, session.begin():
-        await grant_organizer_role(session, email=email)
-    await engine.dispose()
+def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
+    async def run_operation(engine: AsyncEngine) -> ResultT:
+        try:
+            async with AsyncSession(engine, expire_on_commit=False) as session, session.begin():
+                return await operation(session)
+        finally:
+            await engine.dispose()
+
+    return asyncio.run(run_operation(create_engine(load_settings(DatabaseSettings))))
 
 
 @cli.command("grant-organizer")
@@ -65,5 +75,29 @@ def grant_organizer(email: str) -> None:
         address = TypeAdapter(EmailAddress).validate_python(email)
     except ValidationError as error:
         raise typer.BadParameter(f"email={email!r} is not an e-mail address") from error
-    asyncio.run(_store_organizer(load_settings(DatabaseSettings), address))
+    run_in_transaction(partial(grant_organizer_role, email=address))
     typer.echo(f"{address} is an organizer.")
+
+
+@cli.command("import-basemap")
+def import_basemap_file(
+    file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)],
+    attribution: Annotated[str | None, typer.Option(help="Replaces the file's credit.")] = None,
+) -> None:
+    """Import a raster MBTiles or PMTiles FILE, replacing an earlier one of the same name."""
+    try:
+        basemap = run_in_transaction(partial(import_basemap, path=file, attribution=attribution))
+    except InvalidArchiveError as error:
+        typer.echo(f"Cannot import {file}: {error}.", err=True)
+        raise typer.Exit(1) from error
+    zoom_range = f"zoom {basemap.min_zoom} to {basemap.max_zoom}"
+    typer.echo(f"Imported {basemap.name}: {zoom_range}, tiles of {basemap.tile_size} px.")
+
+
+@cli.command("remove-basemap")
+def remove_basemap_file(name: str) -> None:
+    """Remove the tiles that were imported from the file NAME."""
+    if not run_in_transaction(partial(remove_basemap, name=name)):
+        imported_names = [basemap.name for basemap in run_in_transaction(list_basemaps)]
+        raise typer.BadParameter(f"name={name!r} is not one of {imported_names}")
+    typer.echo(f"Removed {name}.")

@@ -5,6 +5,7 @@ from pydantic import BaseModel
 
 import dustline.auth.router
 import dustline.auth.tasks
+import dustline.basemap.router
 import dustline.competitors.models
 import dustline.core.health
 import dustline.events.models
@@ -18,6 +19,7 @@ from dustline.realtime.handlers import SocketHandler
 
 ROUTERS: list[APIRouter] = [
     dustline.auth.router.router,
+    dustline.basemap.router.router,
     dustline.core.health.router,
 ]
 

@@ -34,7 +34,12 @@ class Settings(DatabaseSettings):
     media_directory: Path = Path("media")
     public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://")
     redis_url: str | None = Field(default=None, pattern=r"^rediss?://", repr=False)
-    tile_source_url: str | None = None
+    tile_source_url: str | None = Field(
+        default=None, pattern=r"^https?://.*(\{[zxy]\}.*){3}$", repr=False
+    )
+    tile_source_attribution: str = ""
+    tile_source_max_zoom: int = Field(default=15, ge=1, le=22)
+    tile_source_tile_size: int = Field(default=256, ge=256, le=512, multiple_of=256)
 
     @field_validator("public_url")
     @classmethod
