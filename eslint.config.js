@@ -41,7 +41,7 @@ const unthemedText = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'server', 'playwright-report']),
+  globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'server', 'src/api/generated', 'playwright-report']),
   expoConfig,
   prettierConfig,
   { rules: { 'import/no-named-as-default-member': 'off' } },
@@ -83,6 +83,11 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    // React Navigation loads a screen's module on first use through `getComponent` and `require`.
+    files: ['src/navigation/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
     // Playwright names a fixture's callback `use`, and requires an object pattern before it.

@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { io } from 'socket.io-client';
+
+import type { Adapters } from '../types';
+import { createNetworkAdapter } from './createNetworkAdapter';
+import { getApiUrl } from './getApiUrl';
+import { secureStorage } from './secureStorage';
+
+const apiUrl = getApiUrl();
+
+export const nativeAdapters: Adapters = {
+  apiUrl,
+  fetch: (request) => fetch(request),
+  createSocket: io,
+  network: createNetworkAdapter(apiUrl),
+  secureStorage,
+  storage: AsyncStorage,
+};

@@ -1,0 +1,6 @@
+/** String storage by key. Every method rejects when the underlying store is unavailable. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

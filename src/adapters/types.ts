@@ -1,0 +1,15 @@
+import type { io } from 'socket.io-client';
+
+import type { NetworkAdapter } from './network';
+import type { KeyValueStorage } from './storage';
+
+/** Everything that the app takes from the platform. The entry point passes it to `App`. */
+export interface Adapters {
+  /** The server's base URL, without a trailing slash. */
+  apiUrl: string;
+  fetch: (request: Request) => Promise<Response>;
+  createSocket: (url: string, options: Parameters<typeof io>[1]) => ReturnType<typeof io>;
+  network: NetworkAdapter;
+  secureStorage: KeyValueStorage;
+  storage: KeyValueStorage;
+}

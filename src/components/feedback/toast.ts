@@ -1,0 +1,20 @@
+import Toast from 'react-native-toast-message';
+
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { i18n } from '../../i18n/i18n';
+
+const ERROR_VISIBILITY_MS = 8_000;
+
+/** Shows `error`, which is either translated text or the error of a failed request. */
+export function showErrorToast(error: unknown, { onRetry }: { onRetry?: () => void } = {}): void {
+  Toast.show({
+    type: 'error',
+    text1: typeof error === 'string' ? error : getErrorMessage(error),
+    visibilityTime: ERROR_VISIBILITY_MS,
+    props: { action: onRetry && { label: i18n.t('retry'), onPress: onRetry } },
+  });
+}
+
+export function showSuccessToast(text: string): void {
+  Toast.show({ type: 'success', text1: text });
+}

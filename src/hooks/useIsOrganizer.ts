@@ -1,0 +1,5 @@
+import { useCurrentUser } from './useCurrentUser';
+
+export function useIsOrganizer(): boolean {
+  return useCurrentUser()?.role === 'organizer';
+}

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { ScreenGuard } from './ScreenGuard';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <ScreenGuard access={route.name === 'Console' ? 'organizer' : undefined}>
+          {children}
+        </ScreenGuard>
+      )}
+    >
+      <Tab.Screen
+        name="Account"
+        getComponent={() => require('../screens/account/AccountScreen').AccountScreen}
+      />
+    </Tab.Navigator>
+  );
+}

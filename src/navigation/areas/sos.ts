@@ -1,0 +1,5 @@
+import type { AreaScreens } from '../screenDefinition';
+
+export type SosParamList = Record<never, never>;
+
+export const sosScreens: AreaScreens<SosParamList> = {};

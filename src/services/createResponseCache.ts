@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import type { KeyValueStorage } from '../adapters/storage';
+import { createTaskQueue } from '../utils/createTaskQueue';
+import { parseStoredJson } from '../utils/parseStoredJson';
+
+// Android's AsyncStorage holds 6 MB in total and cannot read a row above about 2 MB.
+const DEFAULT_LIMITS = { maxEntryCount: 300, maxEntryLength: 1e6, maxTotalLength: 3e6 };
+const INDEX_KEY = 'responses';
+
+/** Cache keys with the length of each entry, oldest first. */
+const indexSchema = z.array(z.tuple([z.string(), z.number()]));
+const responseSchema = z.object({ data: z.unknown(), savedAt: z.number() });
+
+export type CachedResponse = z.infer<typeof responseSchema>;
+
+/** Query responses for offline use, one storage row each. No method rejects. */
+export interface ResponseCache {
+  read(cacheKey: string): Promise<CachedResponse | null>;
+  write(cacheKey: string, response: CachedResponse): Promise<void>;
+  remove(cacheKey: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export function createResponseCache(
+  storage: KeyValueStorage,
+  limits = DEFAULT_LIMITS,
+): ResponseCache {
+  const enqueue = createTaskQueue();
+  const getRowKey = (cacheKey: string) => `response:${cacheKey}`;
+
+  /** Applies `edit` to the index, then evicts the oldest entries until the limits hold. */
+  async function updateIndex(edit: (lengths: Map<string, number>) => void) {
+    const entries = parseStoredJson(await storage.getItem(INDEX_KEY), indexSchema) ?? [];
+    const lengths = new Map(entries);
+    edit(lengths);
+
+    let totalLength = [...lengths.values()].reduce((sum, length) => sum + length, 0);
+    for (const [cacheKey, length] of lengths) {
+      if (lengths.size <= limits.maxEntryCount && totalLength <= limits.maxTotalLength) break;
+      lengths.delete(cacheKey);
+      totalLength -= length;
+    }
+
+    // Rows are removed before their index entry and written after it, so clear() finds every row.
+    const removedEntries = entries.filter(([cacheKey]) => !lengths.has(cacheKey));
+    await Promise.all(removedEntries.map(([cacheKey]) => storage.removeItem(getRowKey(cacheKey))));
+    await storage.setItem(INDEX_KEY, JSON.stringify([...lengths]));
+  }
+
+  async function write(cacheKey: string, response: CachedResponse) {
+    const text = JSON.stringify(response);
+    const isWithinLimit = text.length <= limits.maxEntryLength;
+    await updateIndex((lengths) => {
+      lengths.delete(cacheKey);
+      if (isWithinLimit) lengths.set(cacheKey, text.length);
+    });
+    if (isWithinLimit) await storage.setItem(getRowKey(cacheKey), text);
+  }
+
+  function enqueueUpdate(update: () => Promise<void>) {
+    return enqueue(update).catch((error: unknown) =>
+      console.warn('Failed to update the response cache', error),
+    );
+  }
+
+  return {
+    read: (cacheKey) =>
+      enqueue(() => storage.getItem(getRowKey(cacheKey))).then(
+        (text) => parseStoredJson(text, responseSchema),
+        () => null,
+      ),
+    write: (cacheKey, response) => enqueueUpdate(() => write(cacheKey, response)),
+    remove: (cacheKey) => enqueueUpdate(() => updateIndex((lengths) => lengths.delete(cacheKey))),
+    clear: () => enqueueUpdate(() => updateIndex((lengths) => lengths.clear())),
+  };
+}

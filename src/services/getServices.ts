@@ -1,0 +1,29 @@
+import type { Adapters } from '../adapters/types';
+import { createResponseCache } from './createResponseCache';
+import { createHttpClient } from './http/createHttpClient';
+import { createTransport } from './http/createTransport';
+import { createConnection } from './realtime/createConnection';
+import { createRealtime } from './realtime/createRealtime';
+import { createSession } from './session/createSession';
+import { createCredentialStore } from './session/credentials';
+
+export type Services = ReturnType<typeof createServices>;
+
+function createServices(adapters: Adapters) {
+  const transport = createTransport(adapters);
+  const session = createSession(createCredentialStore(adapters.secureStorage), transport);
+  const http = createHttpClient(transport, session);
+  const realtime = createRealtime(createConnection(adapters, session));
+  const responseCache = createResponseCache(adapters.storage);
+
+  return { session, http, realtime, responseCache };
+}
+
+const servicesByAdapters = new WeakMap<Adapters, Services>();
+
+/** Returns the one set of services that the app and the headless location task share. */
+export function getServices(adapters: Adapters): Services {
+  const services = servicesByAdapters.get(adapters) ?? createServices(adapters);
+  servicesByAdapters.set(adapters, services);
+  return services;
+}

@@ -1,0 +1,35 @@
+import {
+  type BaseQueryApi,
+  type FetchArgs,
+  fetchBaseQuery,
+  type FetchBaseQueryError,
+} from '@reduxjs/toolkit/query';
+
+import type { Adapters } from '../../adapters/types';
+import { serializeParams } from './serializeParams';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export type HttpRequest = Omit<FetchArgs, 'headers'> & { headers?: Record<string, string> };
+
+export type HttpResult<Data = unknown> =
+  | { data: Data; error?: undefined }
+  | { data?: undefined; error: FetchBaseQueryError };
+
+/** Sends one JSON request without credentials. A failure is returned, never thrown. */
+export type Transport = <Data = unknown>(request: HttpRequest) => Promise<HttpResult<Data>>;
+
+export function createTransport(adapters: Pick<Adapters, 'apiUrl' | 'fetch'>): Transport {
+  const baseQuery = fetchBaseQuery({
+    baseUrl: adapters.apiUrl,
+    fetchFn: (request) => adapters.fetch(request as Request),
+    paramsSerializer: serializeParams,
+    timeout: REQUEST_TIMEOUT_MS,
+  });
+
+  return async <Data>(request: HttpRequest) => {
+    // fetchBaseQuery only forwards its second argument to prepareHeaders, so it needs no store.
+    const { data, error } = await baseQuery(request, {} as BaseQueryApi, {});
+    return error ? { error } : { data: data as Data };
+  };
+}

@@ -1,0 +1,91 @@
+import { createEmitter } from '../../utils/createEmitter';
+import type { Connection } from './createConnection';
+
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+
+const TOKEN_ERROR_CODES = ['token_expired', 'token_invalid'];
+
+type JoinResult = { ok: true; serverTime: string } | { ok: false; code: string };
+
+export interface Realtime extends Omit<Connection, 'socket'> {
+  isConnected(): boolean;
+  /** Joins the event's room, now and after every reconnect. Returns the function that leaves. */
+  joinEvent(eventId: string): () => void;
+  hasRooms(): boolean;
+  subscribe<Payload>(name: string, listener: (payload: Payload) => void): () => void;
+  /** Reports that messages may have been missed, once the rooms have been joined again. */
+  subscribeToReconnect(listener: () => void): () => void;
+  /** Rejects when the socket is disconnected or no acknowledgement arrives in time. */
+  emitWithAck<Acknowledgement>(name: string, payload: unknown): Promise<Acknowledgement>;
+  /** Returns epoch milliseconds on the server's clock, as measured by the latest join. */
+  getServerTime(): number;
+  subscribeToClockSync(listener: () => void): () => void;
+}
+
+export function createRealtime({ socket, ...connection }: Connection): Realtime {
+  const referenceCounts = new Map<string, number>();
+  const reconnects = createEmitter<[]>();
+  const clockSyncs = createEmitter<[]>();
+  let clockOffsetMs = 0;
+  let hasMissedMessages = false;
+
+  async function emitWithAck<Acknowledgement>(name: string, payload: unknown) {
+    // socket.io would buffer the message and send it at an unknown later time.
+    if (!socket.connected) throw new Error(`Cannot emit "${name}": the socket is disconnected`);
+    const timedSocket = socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS);
+    return (await timedSocket.emitWithAck(name, payload)) as Acknowledgement;
+  }
+
+  async function sendJoin(eventId: string) {
+    const sentAt = Date.now();
+    const result = await emitWithAck<JoinResult>('join', eventId).catch(() => null);
+
+    if (result?.ok) {
+      clockOffsetMs = Date.parse(result.serverTime) - (sentAt + Date.now()) / 2;
+      clockSyncs.emit();
+    } else if (result && TOKEN_ERROR_CODES.includes(result.code)) {
+      await connection.reauthenticate();
+    } else if (!result || result.code === 'service_unavailable') {
+      // Closing the transport leads to a reconnect with backoff, which joins every room again.
+      if (socket.connected) socket.io.engine.close();
+    }
+  }
+
+  function joinEvent(eventId: string) {
+    const referenceCount = referenceCounts.get(eventId) ?? 0;
+    referenceCounts.set(eventId, referenceCount + 1);
+    if (referenceCount === 0 && socket.connected) void sendJoin(eventId);
+
+    return () => {
+      const remainingCount = (referenceCounts.get(eventId) ?? 0) - 1;
+      if (remainingCount > 0) referenceCounts.set(eventId, remainingCount);
+      else if (referenceCounts.delete(eventId) && socket.connected) socket.emit('leave', eventId);
+    };
+  }
+
+  connection.subscribeToStatus((status) => {
+    if (status === 'interrupted') hasMissedMessages = true;
+  });
+
+  socket.on('connect', async () => {
+    const isReconnect = hasMissedMessages;
+    hasMissedMessages = true;
+    await Promise.all([...referenceCounts.keys()].map(sendJoin));
+    if (isReconnect) reconnects.emit();
+  });
+
+  return {
+    ...connection,
+    isConnected: () => socket.connected,
+    joinEvent,
+    hasRooms: () => referenceCounts.size > 0,
+    subscribe(name, listener) {
+      socket.on(name, listener);
+      return () => void socket.off(name, listener);
+    },
+    subscribeToReconnect: reconnects.subscribe,
+    emitWithAck,
+    getServerTime: () => Math.round(Date.now() + clockOffsetMs),
+    subscribeToClockSync: clockSyncs.subscribe,
+  };
+}

@@ -1,0 +1,19 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import type { KeyValueStorage } from '../adapters/storage';
+import { apiReducer } from './apiCache';
+import { connectivitySlice } from './connectivitySlice';
+import { persistSlice } from './persistSlice';
+import { sessionSlice } from './sessionSlice';
+import { settingsSchema, settingsSlice } from './settingsSlice';
+
+export function createReducer(storage: KeyValueStorage) {
+  return combineReducers({
+    api: apiReducer,
+    connectivity: connectivitySlice.reducer,
+    session: sessionSlice.reducer,
+    settings: persistSlice(settingsSlice, settingsSchema, storage),
+  });
+}
+
+export type RootState = ReturnType<ReturnType<typeof createReducer>>;

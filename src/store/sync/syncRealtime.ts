@@ -1,0 +1,39 @@
+import { addTagTypes, api } from '../../api/generated/endpoints';
+import type { Realtime } from '../../services/realtime/createRealtime';
+import type { AppDispatch } from '../createStore';
+
+/** Messages within this window cause one refetch per query. */
+const COALESCING_WINDOW_MS = 300;
+
+const RESULT_TOPICS = ['results', 'timing', 'championship'];
+const STREAM_TOPICS = ['streams'];
+
+/** Refetches the queries that a socket message, or a gap in the connection, has made stale. */
+export function syncRealtime(dispatch: AppDispatch, realtime: Realtime) {
+  const staleTopics = new Set<string>();
+  let flushTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function flushTopics() {
+    const tags = addTagTypes.filter((tag) => staleTopics.has(tag));
+    staleTopics.clear();
+    flushTimer = undefined;
+    dispatch(api.util.invalidateTags(tags));
+  }
+
+  function invalidateTopics(topics: readonly string[]) {
+    topics.forEach((topic) => staleTopics.add(topic));
+    flushTimer ??= setTimeout(flushTopics, COALESCING_WINDOW_MS);
+  }
+
+  const subscriptions = [
+    realtime.subscribe<{ topic: string }>('changed', ({ topic }) => invalidateTopics([topic])),
+    realtime.subscribe('result', () => invalidateTopics(RESULT_TOPICS)),
+    realtime.subscribe('stream', () => invalidateTopics(STREAM_TOPICS)),
+    realtime.subscribeToReconnect(() => invalidateTopics(addTagTypes)),
+  ];
+
+  return () => {
+    clearTimeout(flushTimer);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}

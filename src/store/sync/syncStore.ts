@@ -1,0 +1,17 @@
+import type { Adapters } from '../../adapters/types';
+import { getServices } from '../../services/getServices';
+import type { AppStore } from '../createStore';
+import { syncConnectivity } from './syncConnectivity';
+import { syncRealtime } from './syncRealtime';
+import { syncSession } from './syncSession';
+
+/** Connects `store` to the services. Returns the function that disconnects it. */
+export function syncStore({ dispatch }: AppStore, adapters: Adapters): () => void {
+  const services = getServices(adapters);
+  const subscriptions = [
+    syncSession(dispatch, services),
+    syncRealtime(dispatch, services.realtime),
+    syncConnectivity(dispatch, adapters.network, services.realtime),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,27 @@
+import type { Socket } from 'socket.io-client';
+
+import { FakeApi } from './FakeApi';
+import { FakeNetwork } from './FakeNetwork';
+import { FakeSocket } from './FakeSocket';
+import { InMemoryStorage } from './InMemoryStorage';
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
+
+/** Returns `Adapters` made of fakes, with the fake server's `api` and `socket` beside them. */
+export function createFakeAdapters() {
+  const api = new FakeApi();
+  const socket = new FakeSocket();
+  const network = new FakeNetwork();
+
+  return {
+    api,
+    socket,
+    apiUrl: 'http://localhost',
+    fetch: (request: Request) =>
+      network.isOnline ? api.fetch(request) : Promise.reject(new TypeError('Network is offline')),
+    createSocket: () => socket as unknown as Socket,
+    network,
+    secureStorage: new InMemoryStorage(),
+    storage: new InMemoryStorage(),
+  };
+}
