@@ -41,7 +41,15 @@ const unthemedText = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'server', 'src/api/generated', 'playwright-report']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    'android',
+    'ios',
+    'server',
+    'src/api/generated',
+    'playwright-report',
+  ]),
   expoConfig,
   prettierConfig,
   { rules: { 'import/no-named-as-default-member': 'off' } },

@@ -39,7 +39,8 @@ export class FakeApi {
     };
     this.requests.push(recordedRequest);
 
-    const { [recordedRequest.route]: response = respondWithError(404, 'not_found') } = this.responses;
+    const { [recordedRequest.route]: response = respondWithError(404, 'not_found') } =
+      this.responses;
     const result = typeof response === 'function' ? await response(recordedRequest) : response;
     return result instanceof Response ? result : new Response(JSON.stringify(result));
   }

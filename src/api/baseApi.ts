@@ -1,5 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
-import { type BaseQueryFn, createApi, type FetchBaseQueryError } from '@reduxjs/toolkit/query/react';
+import {
+  type BaseQueryFn,
+  createApi,
+  type FetchBaseQueryError,
+} from '@reduxjs/toolkit/query/react';
 
 import type { CachedResponse } from '../services/createResponseCache';
 import type { Services } from '../services/getServices';

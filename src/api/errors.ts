@@ -3,7 +3,11 @@ import { z } from 'zod';
 const requestErrorSchema = z.object({ status: z.union([z.number(), z.string()]) });
 
 const serverErrorSchema = z.object({
-  data: z.object({ code: z.string(), fields: z.record(z.string(), z.string()).nullish(), details: z.record(z.string(), z.unknown()).nullish() }),
+  data: z.object({
+    code: z.string(),
+    fields: z.record(z.string(), z.string()).nullish(),
+    details: z.record(z.string(), z.unknown()).nullish(),
+  }),
 });
 
 /** Returns the HTTP status of a failed request, or undefined when no response arrived. */

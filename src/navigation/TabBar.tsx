@@ -36,7 +36,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
     const selectTab = () => {
       // Lists subscribe to tabPress to scroll to the top.
-      const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+      const event = navigation.emit({
+        type: 'tabPress',
+        target: route.key,
+        canPreventDefault: true,
+      });
       if (!isSelected && !event.defaultPrevented) navigation.navigate(name);
     };
 
@@ -53,9 +57,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {name === 'Race' ? (
           <RaceTabButton />
         ) : (
-          <Icon name={tabIcons[name][isSelected ? 'active' : 'inactive']} size={ICON_SIZE} color={color} />
+          <Icon
+            name={tabIcons[name][isSelected ? 'active' : 'inactive']}
+            size={ICON_SIZE}
+            color={color}
+          />
         )}
-        <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        <Text
+          variant="micro"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        >
           {t(`tabs.${name}`)}
         </Text>
       </Touchable>

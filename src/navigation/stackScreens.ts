@@ -12,7 +12,18 @@ import { type SosParamList, sosScreens } from './areas/sos';
 import { type TimingParamList, timingScreens } from './areas/timing';
 import type { ScreenDefinition } from './screenDefinition';
 
-export type StackParamList = AccountParamList & ConsoleParamList & ContentParamList & ControlParamList & EventsParamList & GuidanceParamList & MapParamList & RaceParamList & RegistrationParamList & ResultsParamList & SosParamList & TimingParamList;
+export type StackParamList = AccountParamList &
+  ConsoleParamList &
+  ContentParamList &
+  ControlParamList &
+  EventsParamList &
+  GuidanceParamList &
+  MapParamList &
+  RaceParamList &
+  RegistrationParamList &
+  ResultsParamList &
+  SosParamList &
+  TimingParamList;
 
 const definitions = {
   ...accountScreens,
@@ -30,4 +41,7 @@ const definitions = {
 };
 
 /** Every screen that is pushed over the tabs, with its route name. */
-export const stackScreens = Object.entries(definitions) as [keyof StackParamList, ScreenDefinition][];
+export const stackScreens = Object.entries(definitions) as [
+  keyof StackParamList,
+  ScreenDefinition,
+][];

@@ -12,7 +12,8 @@ export const apiReducer: Reducer<ApiState> = (state, action) => {
   const { cacheKey, data, savedAt } = action.payload;
   return createNextState(nextState, ({ queries }) => {
     const query = queries[cacheKey];
-    if (query && query.data === undefined) Object.assign(query, { data, fulfilledTimeStamp: savedAt });
+    if (query && query.data === undefined)
+      Object.assign(query, { data, fulfilledTimeStamp: savedAt });
   });
 };
 

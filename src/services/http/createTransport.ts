@@ -13,8 +13,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 export type HttpRequest = Omit<FetchArgs, 'headers'> & { headers?: Record<string, string> };
 
 export type HttpResult<Data = unknown> =
-  | { data: Data; error?: undefined }
-  | { data?: undefined; error: FetchBaseQueryError };
+  { data: Data; error?: undefined } | { data?: undefined; error: FetchBaseQueryError };
 
 /** Sends one JSON request without credentials. A failure is returned, never thrown. */
 export type Transport = <Data = unknown>(request: HttpRequest) => Promise<HttpResult<Data>>;

@@ -96,7 +96,8 @@ export function createSession(credentialStore: CredentialStore, transport: Trans
   async function signOut() {
     const refreshToken = credentials?.refreshToken;
     // Not awaited, because signing out must also work offline.
-    if (refreshToken) void transport({ url: '/auth/sign-out', method: 'POST', body: { refreshToken } });
+    if (refreshToken)
+      void transport({ url: '/auth/sign-out', method: 'POST', body: { refreshToken } });
     await saveCredentials(null, 'signedOut');
   }
 

@@ -29,6 +29,7 @@ export function syncRealtime(dispatch: AppDispatch, realtime: Realtime) {
     realtime.subscribe<{ topic: string }>('changed', ({ topic }) => invalidateTopics([topic])),
     realtime.subscribe('result', () => invalidateTopics(RESULT_TOPICS)),
     realtime.subscribe('stream', () => invalidateTopics(STREAM_TOPICS)),
+    realtime.subscribe('resync', () => invalidateTopics(addTagTypes)),
     realtime.subscribeToReconnect(() => invalidateTopics(addTagTypes)),
   ];
 

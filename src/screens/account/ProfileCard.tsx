@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Badge, Card, Text } from '../../components/ui';
+import type { User } from '../../services/session/credentials';
+import { spacing } from '../../theme';
+
+export function ProfileCard({ user }: { user: User }) {
+  const { t } = useTranslation('account');
+  const hasPressBadge = user.pressApproved && user.role !== 'press';
+
+  return (
+    <Card style={styles.card}>
+      <Avatar name={user.displayName} size={56} />
+      <View style={styles.details}>
+        <Text variant="heading" numberOfLines={2}>
+          {user.displayName}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {user.email}
+        </Text>
+        <View style={styles.badges}>
+          <Badge label={t(`roles.${user.role}`)} tone="accent" />
+          {hasPressBadge && <Badge label={t('roles.press')} tone="info" />}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  details: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },
+});
