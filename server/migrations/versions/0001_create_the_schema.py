@@ -287,6 +287,68 @@ def upgrade() -> None:
         sa.UniqueConstraint("stage_id", name=op.f("uq_routes_stage_id")),
     )
     op.create_table(
+        "fix_arrivals",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("competitor_id", sa.Uuid(), nullable=False),
+        sa.Column("earliest_recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["competitor_id"],
+            ["competitors.id"],
+            name=op.f("fk_fix_arrivals_competitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fix_arrivals")),
+    )
+    op.create_index(
+        op.f("ix_fix_arrivals_competitor_id"), "fix_arrivals", ["competitor_id"], unique=False
+    )
+    op.create_table(
+        "fixes",
+        sa.Column("competitor_id", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("speed_kmh", sa.Double(), nullable=True),
+        sa.Column("heading", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["competitor_id"],
+            ["competitors.id"],
+            name=op.f("fk_fixes_competitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("competitor_id", "recorded_at", name=op.f("pk_fixes")),
+    )
+    op.create_table(
+        "latest_positions",
+        sa.Column("competitor_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reporting_interval_s", sa.Integer(), nullable=True),
+        sa.Column("battery_percent", sa.Integer(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("speed_kmh", sa.Double(), nullable=True),
+        sa.Column("heading", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["competitor_id"],
+            ["competitors.id"],
+            name=op.f("fk_latest_positions_competitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_latest_positions_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("competitor_id", name=op.f("pk_latest_positions")),
+    )
+    op.create_index(
+        op.f("ix_latest_positions_event_id"), "latest_positions", ["event_id"], unique=False
+    )
+    op.create_table(
         "registrations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -349,6 +411,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_registrations_event_id"), table_name="registrations")
     op.drop_index(op.f("ix_registrations_category_id"), table_name="registrations")
     op.drop_table("registrations")
+    op.drop_index(op.f("ix_latest_positions_event_id"), table_name="latest_positions")
+    op.drop_table("latest_positions")
+    op.drop_table("fixes")
+    op.drop_index(op.f("ix_fix_arrivals_competitor_id"), table_name="fix_arrivals")
+    op.drop_table("fix_arrivals")
     op.drop_table("routes")
     op.drop_index(op.f("ix_competitors_event_id"), table_name="competitors")
     op.drop_index(op.f("ix_competitors_category_id"), table_name="competitors")

@@ -14,6 +14,9 @@ import dustline.realtime.schemas
 import dustline.registrations.models
 import dustline.routes.models
 import dustline.stages.models
+import dustline.tracking.router
+import dustline.tracking.schemas
+import dustline.tracking.socket
 from dustline.core.jobs import Job
 from dustline.realtime.handlers import SocketHandler
 
@@ -21,13 +24,14 @@ ROUTERS: list[APIRouter] = [
     dustline.auth.router.router,
     dustline.basemap.router.router,
     dustline.core.health.router,
+    dustline.tracking.router.router,
 ]
 
 JOBS: list[Job] = [
     *dustline.auth.tasks.JOBS,
 ]
 
-SOCKET_HANDLERS: dict[str, SocketHandler] = {}
+SOCKET_HANDLERS: dict[str, SocketHandler] = {"fix": dustline.tracking.socket.receive_fixes}
 
 # Listed in openapi.json, so that the app's socket types are generated too.
 SOCKET_SCHEMAS: list[type[BaseModel]] = [

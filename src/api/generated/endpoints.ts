@@ -1,5 +1,13 @@
 import { baseApi as api } from "../baseApi";
-export const addTagTypes = ["auth", "me", "basemap", "health"] as const;
+export const addTagTypes = [
+  "auth",
+  "me",
+  "basemap",
+  "health",
+  "positions",
+  "events",
+  "competitors",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -77,6 +85,37 @@ const injectedRtkApi = api
         query: () => ({ url: `/ready` }),
         providesTags: ["health"],
       }),
+      uploadFixes: build.mutation<UploadFixesApiResponse, UploadFixesApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/fixes`,
+          method: "POST",
+          body: queryArg.fixBatch,
+        }),
+        invalidatesTags: ["positions"],
+      }),
+      listPositions: build.query<ListPositionsApiResponse, ListPositionsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${encodeURIComponent(String(queryArg.eventId))}/positions`,
+          }),
+          providesTags: ["positions"],
+        },
+      ),
+      getTrail: build.query<GetTrailApiResponse, GetTrailApiArg>({
+        query: (queryArg) => ({
+          url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}/trail`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["positions"],
+      }),
+      listMyRaces: build.query<ListMyRacesApiResponse, ListMyRacesApiArg>({
+        query: () => ({ url: `/me/races` }),
+        providesTags: ["events", "competitors"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -120,6 +159,28 @@ export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type CheckReadinessApiResponse = unknown;
 export type CheckReadinessApiArg = void;
+export type UploadFixesApiResponse =
+  /** status 200 Successful Response */ FixAcknowledgement;
+export type UploadFixesApiArg = {
+  eventId: string;
+  fixBatch: FixBatch;
+};
+export type ListPositionsApiResponse =
+  /** status 200 Successful Response */ PositionFix[];
+export type ListPositionsApiArg = {
+  eventId: string;
+};
+export type GetTrailApiResponse =
+  /** status 200 Successful Response */ TrailFix[];
+export type GetTrailApiArg = {
+  competitorId: string;
+  from?: string | null;
+  to?: string | null;
+  limit?: number;
+};
+export type ListMyRacesApiResponse =
+  /** status 200 Successful Response */ Race[];
+export type ListMyRacesApiArg = void;
 export type ErrorResponse = {
   code: string;
   message: string;
@@ -185,6 +246,64 @@ export type BasemapReadRead = {
   /** Null when the server has no basemap. */
   source: BasemapSourceRead | null;
 };
+export type RefusalReason =
+  "malformed" | "inaccurate" | "in_future" | "event_not_live";
+export type RefusedFix = {
+  index: number;
+  recordedAt: string | null;
+  reason: RefusalReason;
+};
+export type FixAcknowledgement = {
+  lastAcceptedAt: string | null;
+  refused: RefusedFix[];
+  isEventLive: boolean;
+};
+export type FixInput = {
+  lat: number;
+  lng: number;
+  recordedAt: string;
+  accuracyM?: number | null;
+  speedKmh?: number | null;
+  heading?: number | null;
+};
+export type FixBatch = {
+  fixes: (FixInput | null)[];
+  batteryPercent?: number | null;
+};
+export type PositionFix = {
+  lat: number;
+  lng: number;
+  speedKmh: number | null;
+  heading: number | null;
+  recordedAt: string;
+  accuracyM: number;
+  competitorId: string;
+  eventId: string;
+  reportingIntervalS: number | null;
+};
+export type TrailFix = {
+  lat: number;
+  lng: number;
+  speedKmh: number | null;
+  heading: number | null;
+  recordedAt: string;
+  accuracyM: number;
+};
+export type EventStatus = "draft" | "upcoming" | "live" | "finished";
+export type Race = {
+  eventId: string;
+  eventName: string;
+  eventStatus: EventStatus;
+  startDate: string;
+  endDate: string;
+  emergencyPhone: string | null;
+  competitorId: string;
+  raceNumber: number;
+  competitorName: string;
+  categoryId: string;
+  categoryName: string;
+  categoryColour: string;
+};
 export const {
   useRequestCodeMutation,
   useVerifyCodeMutation,
@@ -201,4 +320,11 @@ export const {
   useLazyCheckHealthQuery,
   useCheckReadinessQuery,
   useLazyCheckReadinessQuery,
+  useUploadFixesMutation,
+  useListPositionsQuery,
+  useLazyListPositionsQuery,
+  useGetTrailQuery,
+  useLazyGetTrailQuery,
+  useListMyRacesQuery,
+  useLazyListMyRacesQuery,
 } = injectedRtkApi;

@@ -1,0 +1,93 @@
+"""Checks, stores and publishes fixes."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from contextlib import nullcontext
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dustline.auth.dependencies import require_user
+from dustline.auth.models import User
+from dustline.competitors.models import Competitor
+from dustline.core.context import AppContext
+from dustline.events.models import Event, EventStatus
+from dustline.realtime.publishing import get_event_room, publish_message
+from dustline.tracking.checks import find_refusal_reason
+from dustline.tracking.schemas import (
+    FixAcknowledgement,
+    FixBatch,
+    FixInput,
+    RefusalReason,
+    RefusedFix,
+)
+from dustline.tracking.service import get_own_entry
+from dustline.tracking.storage import insert_fixes
+
+BATCH_RATE_LIMIT = "1200/minute"
+MIN_BACKLOG_FIX_COUNT = 20
+
+# When a whole field regains signal, its backlogs wait here and not for a database connection,
+# which leaves the pool to live fixes and to spectators.
+_backlog_semaphore = asyncio.Semaphore(4)
+
+
+async def ingest_fixes(
+    session: AsyncSession,
+    *,
+    event: Event,
+    competitor: Competitor,
+    batch: FixBatch,
+    now: datetime,
+    reporting_interval_s: int | None = None,
+) -> FixAcknowledgement:
+    """Store the acceptable fixes. The caller sends the acknowledgement after the commit."""
+    accepted: list[FixInput] = []
+    refused: list[RefusedFix] = []
+    for index, fix in enumerate(batch.fixes):
+        if fix is None:
+            refused.append(
+                RefusedFix(index=index, recorded_at=None, reason=RefusalReason.MALFORMED)
+            )
+        elif reason := find_refusal_reason(event, fix, now):
+            refused.append(RefusedFix(index=index, recorded_at=fix.recorded_at, reason=reason))
+        else:
+            accepted.append(fix)
+
+    if accepted:
+        position = await insert_fixes(
+            session,
+            competitor=competitor,
+            fixes=accepted,
+            battery_percent=batch.battery_percent,
+            reporting_interval_s=reporting_interval_s,
+        )
+        if position:
+            await publish_message(session, get_event_room(event.id), "position", position)
+    return FixAcknowledgement(
+        last_accepted_at=max((fix.recorded_at for fix in accepted), default=None),
+        refused=refused,
+        is_event_live=event.status == EventStatus.LIVE,
+    )
+
+
+async def ingest_own_fixes(
+    context: AppContext,
+    *,
+    authenticate: Callable[[AsyncSession], Awaitable[User | None]],
+    event_id: UUID,
+    batch: FixBatch,
+) -> FixAcknowledgement:
+    """Commit a batch from the app. The competitor comes from the token, never from the batch."""
+    is_backlog = len(batch.fixes) >= MIN_BACKLOG_FIX_COUNT
+    async with (
+        _backlog_semaphore if is_backlog else nullcontext(),
+        context.open_transaction() as session,
+    ):
+        user = await require_user(await authenticate(session))
+        await context.rate_limiter.count_request(BATCH_RATE_LIMIT, "fixes", str(user.id))
+        event, competitor = await get_own_entry(session, user=user, event_id=event_id)
+        return await ingest_fixes(
+            session, event=event, competitor=competitor, batch=batch, now=context.get_time()
+        )

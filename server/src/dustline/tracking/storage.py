@@ -1,0 +1,85 @@
+"""Writes accepted fixes."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dustline.competitors.models import Competitor
+from dustline.tracking.models import FixArrival
+from dustline.tracking.schemas import FixInput, PositionFix
+
+# One round trip, and one array per column: six times as fast as a VALUES list.
+_INSERT_FIXES = text("""
+    WITH new_fixes AS (
+        INSERT INTO fixes (competitor_id, recorded_at, lat, lng, speed_kmh, heading, accuracy_m)
+        SELECT :competitor_id, * FROM unnest(
+            CAST(:recorded_at AS timestamptz[]), CAST(:lat AS float8[]), CAST(:lng AS float8[]),
+            CAST(:speed_kmh AS float8[]), CAST(:heading AS float8[]), CAST(:accuracy_m AS float8[])
+        )
+        ON CONFLICT DO NOTHING
+        RETURNING *
+    ), arrival AS (
+        INSERT INTO fix_arrivals (competitor_id, earliest_recorded_at)
+        SELECT competitor_id, min(recorded_at) FROM new_fixes GROUP BY competitor_id
+    )
+    INSERT INTO latest_positions AS latest (
+        competitor_id, recorded_at, lat, lng, speed_kmh, heading, accuracy_m,
+        event_id, reporting_interval_s, battery_percent
+    )
+    SELECT competitor_id, recorded_at, lat, lng, speed_kmh, heading, accuracy_m,
+        :event_id, :reporting_interval_s, :battery_percent
+    FROM new_fixes ORDER BY recorded_at DESC LIMIT 1
+    ON CONFLICT (competitor_id) DO UPDATE SET
+        recorded_at = excluded.recorded_at, lat = excluded.lat, lng = excluded.lng,
+        speed_kmh = excluded.speed_kmh, heading = excluded.heading,
+        accuracy_m = excluded.accuracy_m, reporting_interval_s = excluded.reporting_interval_s,
+        battery_percent = excluded.battery_percent
+    WHERE latest.recorded_at < excluded.recorded_at
+    RETURNING *
+""")
+
+
+async def insert_fixes(
+    session: AsyncSession,
+    *,
+    competitor: Competitor,
+    fixes: Sequence[FixInput],
+    battery_percent: int | None = None,
+    reporting_interval_s: int | None = None,
+) -> PositionFix | None:
+    """Store `fixes` unchecked, and return the new live position if one of them is newer."""
+    # A common order keeps two overlapping batches from deadlocking on each other's rows.
+    fixes = sorted(fixes, key=lambda fix: fix.recorded_at)
+    result = await session.execute(
+        _INSERT_FIXES,
+        {
+            "competitor_id": competitor.id,
+            "event_id": competitor.event_id,
+            "battery_percent": battery_percent,
+            "reporting_interval_s": reporting_interval_s,
+            "recorded_at": [fix.recorded_at for fix in fixes],
+            "lat": [fix.lat for fix in fixes],
+            "lng": [fix.lng for fix in fixes],
+            "speed_kmh": [fix.speed_kmh for fix in fixes],
+            "heading": [fix.heading for fix in fixes],
+            "accuracy_m": [fix.accuracy_m for fix in fixes],
+        },
+    )
+    row = result.one_or_none()
+    return PositionFix.model_validate(row) if row else None
+
+
+async def consume_fix_arrivals(session: AsyncSession, *, competitor_id: UUID) -> datetime | None:
+    """Return the time of the earliest fix stored since the last call, or None if there is none.
+
+    The arrivals return if the transaction of `session` rolls back.
+    """
+    earliest_times = await session.scalars(
+        delete(FixArrival)
+        .where(FixArrival.competitor_id == competitor_id)
+        .returning(FixArrival.earliest_recorded_at)
+    )
+    return min(earliest_times, default=None)

@@ -1,0 +1,76 @@
+from hypothesis import given
+from hypothesis import strategies as st
+
+from dustline.events.models import Event, EventStatus
+from dustline.tracking.checks import find_refusal_reason
+from dustline.tracking.schemas import FixBatch
+from tests.fakes import START_TIME
+from tests.tracking.fixes import build_fix, format_time
+
+
+def build_message(event, *fixes):
+    return {"eventId": str(event.id), "fixes": list(fixes)}
+
+
+async def test_fix_is_stored_when_it_is_acknowledged(connect_socket, event, participant, get_trail):
+    phone = await connect_socket(participant)
+
+    acknowledgement = await phone.call("fix", build_message(event, build_fix()))
+
+    assert acknowledgement["lastAcceptedAt"] == format_time(0)
+    assert await get_trail() == [build_fix()]
+
+
+async def test_spectator_receives_the_newest_fix_as_a_list(
+    connect_socket, event, participant, competitor
+):
+    phone, spectator = await connect_socket(participant), await connect_socket()
+    await spectator.call("join", str(event.id))
+
+    await phone.call("fix", build_message(event, build_fix(-10), build_fix(0)))
+
+    assert await spectator.receive("position") == [
+        build_fix(0, competitorId=str(competitor.id), eventId=str(event.id))
+        | {"reportingIntervalS": None}
+    ]
+
+
+async def test_anonymous_socket_cannot_send_fixes(connect_socket, event):
+    spectator = await connect_socket()
+
+    acknowledgement = await spectator.call("fix", build_message(event, build_fix()))
+
+    assert acknowledgement["code"] == "sign_in_required"
+
+
+async def test_token_that_expired_after_the_handshake_is_refused(
+    connect_socket, clock, event, participant, competitor
+):
+    phone = await connect_socket(participant)
+    clock.advance(hours=1)
+
+    acknowledgement = await phone.call("fix", build_message(event, build_fix()))
+
+    assert acknowledgement["code"] == "token_expired"
+
+
+async def test_malformed_message_is_acknowledged_with_an_error(connect_socket, participant):
+    phone = await connect_socket(participant)
+
+    acknowledgement = await phone.call("fix", "text")
+
+    assert acknowledgement["code"] == "validation_failed"
+
+
+json_values = st.none() | st.booleans() | st.integers() | st.floats() | st.text() | st.just({})
+
+
+@given(st.dictionaries(st.sampled_from(sorted(build_fix())), json_values))
+def test_no_field_value_makes_a_fix_break_its_batch(fields):
+    event = Event(status=EventStatus.LIVE, live_at=START_TIME)
+
+    batch = FixBatch.model_validate({"fixes": [build_fix(**fields), build_fix()]})
+    reasons = [fix and find_refusal_reason(event, fix, START_TIME) for fix in batch.fixes]
+
+    assert batch.fixes[1].recorded_at == START_TIME
+    assert reasons[1] is None
