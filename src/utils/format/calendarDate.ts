@@ -1,0 +1,42 @@
+import { format } from 'date-fns/format';
+import type { Locale } from 'date-fns/locale/types';
+import { parseISO } from 'date-fns/parseISO';
+
+const datePatterns = {
+  long: 'd MMMM yyyy',
+  medium: 'd MMM yyyy',
+  short: 'd MMM',
+  weekday: 'EEEE d MMMM',
+  month: 'MMM',
+  day: 'd',
+};
+
+export type DateStyle = keyof typeof datePatterns;
+
+/** Parses `YYYY-MM-DD` as local midnight; `new Date` would shift it a day west of Greenwich. */
+export function parseCalendarDate(calendarDate: string): Date {
+  return parseISO(calendarDate);
+}
+
+/** Returns the local day of `date` as `YYYY-MM-DD`. */
+export function toCalendarDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
+export function formatCalendarDate(calendarDate: string, style: DateStyle, locale: Locale): string {
+  return format(parseCalendarDate(calendarDate), datePatterns[style], { locale });
+}
+
+/** Formats as `9–13 Mar` or `30 Mar – 2 Apr`. A range across two years always names both. */
+export function formatDateRange(
+  startDate: string,
+  endDate: string,
+  { locale, hasYear = false }: { locale: Locale; hasYear?: boolean },
+): string {
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+  const end = formatCalendarDate(endDate, hasYear || !isSameYear ? 'medium' : 'short', locale);
+  if (startDate === endDate) return end;
+  if (isSameMonth) return `${formatCalendarDate(startDate, 'day', locale)}–${end}`;
+  return `${formatCalendarDate(startDate, isSameYear ? 'short' : 'medium', locale)} – ${end}`;
+}

@@ -1,0 +1,133 @@
+import { enGB } from 'date-fns/locale/en-GB';
+import type { TFunction } from 'i18next';
+
+import { formatCalendarDate, formatDateRange, type DateStyle } from './calendarDate';
+import { englishCountryNames } from './countryNames';
+
+const KM_PER_MILE = 1.609344;
+const FEET_PER_MILE = 5280;
+
+const englishLocale = { tag: 'en-GB', dates: enGB, countryNames: englishCountryNames };
+const localesByLanguage: Record<string, typeof englishLocale> = { en: englishLocale };
+
+/** An ISO 8601 string with an offset, epoch milliseconds or a `Date`. */
+type Instant = string | number | Date;
+
+interface Quantity {
+  value: string;
+  unit: string;
+}
+
+interface FormatterSettings {
+  language: string;
+  units: 'metric' | 'imperial';
+  t: TFunction<'ui'>;
+}
+
+function joinQuantity({ value, unit }: Quantity): string {
+  return `${value} ${unit}`;
+}
+
+/** Constructing an Intl formatter is slow on Hermes, so each set of options is built once. */
+function memoizeByOptions<Options, Formatter>(createFormatter: (options: Options) => Formatter) {
+  const formatters = new Map<string, Formatter>();
+  return (options: Options): Formatter => {
+    const key = JSON.stringify(options);
+    const formatter = formatters.get(key) ?? createFormatter(options);
+    formatters.set(key, formatter);
+    return formatter;
+  };
+}
+
+const getNumberFormat = memoizeByOptions(
+  ({ tag, ...options }: Intl.NumberFormatOptions & { tag: string }) =>
+    new Intl.NumberFormat(tag, options),
+);
+
+const getDateTimeFormat = memoizeByOptions(
+  ({ tag, ...options }: Intl.DateTimeFormatOptions & { tag: string }) =>
+    new Intl.DateTimeFormat(tag, {
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+      ...options,
+    }),
+);
+
+export function createFormatters({ language, units, t }: FormatterSettings) {
+  const { tag, dates: locale, countryNames } = localesByLanguage[language] ?? englishLocale;
+  const isMetric = units === 'metric';
+
+  function formatNumber(value: number, maximumFractionDigits = 0, minimumFractionDigits = 0) {
+    return getNumberFormat({ tag, maximumFractionDigits, minimumFractionDigits }).format(value);
+  }
+
+  function getDistanceParts(distanceKm: number): Quantity {
+    const distance = isMetric ? distanceKm : distanceKm / KM_PER_MILE;
+    const shortDistance = Math.round(distance * (isMetric ? 1000 : FEET_PER_MILE));
+    if (shortDistance < 1000) {
+      return {
+        value: formatNumber(shortDistance),
+        unit: t(isMetric ? 'units.meter' : 'units.foot'),
+      };
+    }
+    const fractionDigits = distance < 10 ? 2 : distance < 100 ? 1 : 0;
+    return {
+      value: formatNumber(distance, fractionDigits),
+      unit: t(isMetric ? 'units.kilometer' : 'units.mile'),
+    };
+  }
+
+  function getSpeedParts(speedKmh: number): Quantity {
+    return isMetric
+      ? { value: formatNumber(speedKmh), unit: t('units.kilometerPerHour') }
+      : { value: formatNumber(speedKmh / KM_PER_MILE), unit: t('units.milePerHour') };
+  }
+
+  function formatAge(elapsedMs: number): string {
+    const seconds = Math.floor(elapsedMs / 1000);
+    if (seconds < 5) return t('age.now');
+    if (seconds < 60) return t('age.seconds', { value: seconds });
+    if (seconds < 3600) return t('age.minutes', { value: Math.floor(seconds / 60) });
+    if (seconds < 86_400) return t('age.hours', { value: Math.floor(seconds / 3600) });
+    return t('age.days', { count: Math.floor(seconds / 86_400) });
+  }
+
+  function formatFileSize(sizeBytes: number): string {
+    if (sizeBytes < 1e6)
+      return `${formatNumber(Math.ceil(sizeBytes / 1e3))} ${t('units.kilobyte')}`;
+    if (sizeBytes < 1e9) return `${formatNumber(sizeBytes / 1e6, 1)} ${t('units.megabyte')}`;
+    return `${formatNumber(sizeBytes / 1e9, 1)} ${t('units.gigabyte')}`;
+  }
+
+  return {
+    date: (calendarDate: string, style: DateStyle = 'medium') =>
+      formatCalendarDate(calendarDate, style, locale),
+    dateRange: (startDate: string, endDate: string, options?: { hasYear?: boolean }) =>
+      formatDateRange(startDate, endDate, { locale, ...options }),
+    clockTime: (instant: Instant, options?: { timeZone?: string; hasSeconds?: boolean }) =>
+      getDateTimeFormat({
+        tag,
+        timeZone: options?.timeZone,
+        second: options?.hasSeconds ? '2-digit' : undefined,
+      }).format(new Date(instant)),
+    dateTime: (instant: Instant, options?: { timeZone?: string }) =>
+      getDateTimeFormat({ tag, day: 'numeric', month: 'short', ...options }).format(
+        new Date(instant),
+      ),
+    age: formatAge,
+    money: (amount: string | number, currency: string) =>
+      getNumberFormat({ tag, style: 'currency', currency }).format(Number(amount)),
+    number: formatNumber,
+    distance: (distanceKm: number) => joinQuantity(getDistanceParts(distanceKm)),
+    distanceParts: getDistanceParts,
+    speed: (speedKmh: number) => joinQuantity(getSpeedParts(speedKmh)),
+    speedParts: getSpeedParts,
+    ordinal: (rank: number) => t('rank', { count: rank, ordinal: true }),
+    fileSize: formatFileSize,
+    country: (countryCode: string) => countryNames[countryCode] ?? countryCode,
+    countryNames,
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;

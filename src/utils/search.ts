@@ -1,0 +1,18 @@
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Returns whether every word of `query` occurs in `fields`, ignoring case and accents. */
+export function matchesSearch(
+  query: string,
+  ...fields: (string | number | null | undefined)[]
+): boolean {
+  if (query === '') return true;
+  const searchedText = normalizeText(fields.join(' '));
+  return normalizeText(query)
+    .split(/\s+/)
+    .every((word) => searchedText.includes(word));
+}
