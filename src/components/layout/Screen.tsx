@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme';
+import { OfflineScope } from '../feedback/OfflineScope';
 import { Footer } from './Footer';
 import { ScrollContent, type ScrollContentProps } from './ScrollContent';
 import { HasFooterContext } from './useBottomInset';
@@ -10,19 +11,27 @@ interface ScreenProps extends ScrollContentProps {
   header?: ReactNode;
   footer?: ReactNode;
   isScrollable?: boolean;
+  hasOfflineBanner?: boolean;
 }
 
-export function Screen({ header, footer, isScrollable, ...content }: ScreenProps) {
+export function Screen({
+  header,
+  footer,
+  isScrollable,
+  hasOfflineBanner = true,
+  ...content
+}: ScreenProps) {
   const styles = useStyles();
+  const body = isScrollable ? (
+    <ScrollContent {...content} />
+  ) : (
+    <View style={[styles.body, content.contentStyle]}>{content.children}</View>
+  );
   return (
     <View style={styles.screen}>
       {header}
       <HasFooterContext value={Boolean(footer)}>
-        {isScrollable ? (
-          <ScrollContent {...content} />
-        ) : (
-          <View style={[styles.body, content.contentStyle]}>{content.children}</View>
-        )}
+        {hasOfflineBanner ? <OfflineScope>{body}</OfflineScope> : body}
       </HasFooterContext>
       {footer ? <Footer>{footer}</Footer> : null}
     </View>
