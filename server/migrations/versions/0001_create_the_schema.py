@@ -100,11 +100,15 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=True),
         sa.Column(
-            "created_at",
-            sa.DateTime(timezone=True),
-            server_default=sa.text("now()"),
+            "kind",
+            sa.Enum("image", "gpx", "pdf", name="mediakind", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["uploader_id"], ["users.id"], name=op.f("fk_media_uploader_id"), ondelete="SET NULL"
         ),

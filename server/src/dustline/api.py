@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.json_schema import models_json_schema
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
 from dustline.core.body_limit import BodyLimitMiddleware
 from dustline.core.error_handling import add_error_handlers
@@ -27,7 +28,12 @@ def create_api() -> FastAPI:
         api.include_router(router)
     add_error_handlers(api)
     api.add_middleware(ETagMiddleware)
-    api.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=3)
+    api.add_middleware(
+        GZipMiddleware,
+        minimum_size=1000,
+        compresslevel=3,
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf", "image/heic"),
+    )
     api.add_middleware(BodyLimitMiddleware)
     api.add_middleware(
         CORSMiddleware,

@@ -9,7 +9,8 @@ import dustline.basemap.router
 import dustline.competitors.models
 import dustline.core.health
 import dustline.events.models
-import dustline.media.models
+import dustline.media.router
+import dustline.media.tasks
 import dustline.realtime.schemas
 import dustline.registrations.models
 import dustline.routes.models
@@ -24,11 +25,13 @@ ROUTERS: list[APIRouter] = [
     dustline.auth.router.router,
     dustline.basemap.router.router,
     dustline.core.health.router,
+    dustline.media.router.router,
     dustline.tracking.router.router,
 ]
 
 JOBS: list[Job] = [
     *dustline.auth.tasks.JOBS,
+    *dustline.media.tasks.JOBS,
 ]
 
 SOCKET_HANDLERS: dict[str, SocketHandler] = {"fix": dustline.tracking.socket.receive_fixes}

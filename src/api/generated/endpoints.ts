@@ -4,6 +4,7 @@ export const addTagTypes = [
   "me",
   "basemap",
   "health",
+  "media",
   "positions",
   "events",
   "competitors",
@@ -85,6 +86,23 @@ const injectedRtkApi = api
         query: () => ({ url: `/ready` }),
         providesTags: ["health"],
       }),
+      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            kind: queryArg.kind,
+          },
+        }),
+        invalidatesTags: ["media"],
+      }),
+      getMediaFile: build.query<GetMediaFileApiResponse, GetMediaFileApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.mediaId))}/${encodeURIComponent(String(queryArg.fileName))}`,
+        }),
+        providesTags: ["media"],
+      }),
       uploadFixes: build.mutation<UploadFixesApiResponse, UploadFixesApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.eventId))}/fixes`,
@@ -159,6 +177,19 @@ export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type CheckReadinessApiResponse = unknown;
 export type CheckReadinessApiArg = void;
+export type UploadMediaApiResponse =
+  /** status 201 Successful Response */ MediaRead;
+export type UploadMediaApiArg = {
+  kind?: MediaKind | null;
+  body: {
+    file: Blob;
+  };
+};
+export type GetMediaFileApiResponse = unknown;
+export type GetMediaFileApiArg = {
+  mediaId: string;
+  fileName: PublicFile;
+};
 export type UploadFixesApiResponse =
   /** status 200 Successful Response */ FixAcknowledgement;
 export type UploadFixesApiArg = {
@@ -246,6 +277,18 @@ export type BasemapReadRead = {
   /** Null when the server has no basemap. */
   source: BasemapSourceRead | null;
 };
+export type MediaKind = "image" | "gpx" | "pdf";
+export type MediaRead = {
+  id: string;
+  kind: MediaKind;
+  contentType: string;
+  sizeBytes: number;
+  width: number | null;
+  height: number | null;
+  url: string | null;
+  thumbUrl: string | null;
+};
+export type PublicFile = "thumbnail.jpg" | "image.jpg" | "document.pdf";
 export type RefusalReason =
   "malformed" | "inaccurate" | "in_future" | "event_not_live";
 export type RefusedFix = {
@@ -320,6 +363,9 @@ export const {
   useLazyCheckHealthQuery,
   useCheckReadinessQuery,
   useLazyCheckReadinessQuery,
+  useUploadMediaMutation,
+  useGetMediaFileQuery,
+  useLazyGetMediaFileQuery,
   useUploadFixesMutation,
   useListPositionsQuery,
   useLazyListPositionsQuery,
