@@ -409,9 +409,78 @@ def upgrade() -> None:
         op.f("ix_registrations_category_id"), "registrations", ["category_id"], unique=False
     )
     op.create_index(op.f("ix_registrations_event_id"), "registrations", ["event_id"], unique=False)
+    op.create_table(
+        "sos_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("competitor_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "medical", "mechanical", "unspecified", name="soskind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "acknowledged",
+                "closed",
+                "cancelled",
+                name="sosstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("raised_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("position_recorded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["competitor_id"],
+            ["competitors.id"],
+            name=op.f("fk_sos_alerts_competitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_sos_alerts_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sos_alerts")),
+        sa.UniqueConstraint(
+            "competitor_id", "client_id", name=op.f("uq_sos_alerts_competitor_id_client_id")
+        ),
+    )
+    op.create_index(op.f("ix_sos_alerts_event_id"), "sos_alerts", ["event_id"], unique=False)
+    op.create_index(op.f("ix_sos_alerts_status"), "sos_alerts", ["status"], unique=False)
+    op.create_table(
+        "pending_sos_mails",
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alert_id"],
+            ["sos_alerts.id"],
+            name=op.f("fk_pending_sos_mails_alert_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_pending_sos_mails_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("alert_id", "user_id", name=op.f("pk_pending_sos_mails")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("pending_sos_mails")
+    op.drop_index(op.f("ix_sos_alerts_status"), table_name="sos_alerts")
+    op.drop_index(op.f("ix_sos_alerts_event_id"), table_name="sos_alerts")
+    op.drop_table("sos_alerts")
     op.drop_index(op.f("ix_registrations_event_id"), table_name="registrations")
     op.drop_index(op.f("ix_registrations_category_id"), table_name="registrations")
     op.drop_table("registrations")

@@ -14,6 +14,8 @@ import dustline.media.tasks
 import dustline.realtime.schemas
 import dustline.registrations.models
 import dustline.routes.models
+import dustline.sos.router
+import dustline.sos.tasks
 import dustline.stages.models
 import dustline.tracking.router
 import dustline.tracking.schemas
@@ -26,12 +28,14 @@ ROUTERS: list[APIRouter] = [
     dustline.basemap.router.router,
     dustline.core.health.router,
     dustline.media.router.router,
+    dustline.sos.router.router,
     dustline.tracking.router.router,
 ]
 
 JOBS: list[Job] = [
     *dustline.auth.tasks.JOBS,
     *dustline.media.tasks.JOBS,
+    *dustline.sos.tasks.JOBS,
 ]
 
 SOCKET_HANDLERS: dict[str, SocketHandler] = {"fix": dustline.tracking.socket.receive_fixes}

@@ -5,6 +5,7 @@ export const addTagTypes = [
   "basemap",
   "health",
   "media",
+  "sos",
   "positions",
   "events",
   "competitors",
@@ -103,6 +104,56 @@ const injectedRtkApi = api
         }),
         providesTags: ["media"],
       }),
+      reportSos: build.mutation<ReportSosApiResponse, ReportSosApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/sos/${encodeURIComponent(String(queryArg.clientId))}`,
+          method: "PUT",
+          body: queryArg.sosReport,
+        }),
+        invalidatesTags: ["sos"],
+      }),
+      listActiveSosAlerts: build.query<
+        ListActiveSosAlertsApiResponse,
+        ListActiveSosAlertsApiArg
+      >({
+        query: () => ({ url: `/sos` }),
+        providesTags: ["sos"],
+      }),
+      listEventSosAlerts: build.query<
+        ListEventSosAlertsApiResponse,
+        ListEventSosAlertsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/sos`,
+        }),
+        providesTags: ["sos"],
+      }),
+      getSosAlert: build.query<GetSosAlertApiResponse, GetSosAlertApiArg>({
+        query: (queryArg) => ({
+          url: `/sos/${encodeURIComponent(String(queryArg.alertId))}`,
+        }),
+        providesTags: ["sos"],
+      }),
+      acknowledgeSosAlert: build.mutation<
+        AcknowledgeSosAlertApiResponse,
+        AcknowledgeSosAlertApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sos/${encodeURIComponent(String(queryArg.alertId))}/acknowledge`,
+          method: "POST",
+        }),
+        invalidatesTags: ["sos"],
+      }),
+      closeSosAlert: build.mutation<
+        CloseSosAlertApiResponse,
+        CloseSosAlertApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sos/${encodeURIComponent(String(queryArg.alertId))}/close`,
+          method: "POST",
+        }),
+        invalidatesTags: ["sos"],
+      }),
       uploadFixes: build.mutation<UploadFixesApiResponse, UploadFixesApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.eventId))}/fixes`,
@@ -189,6 +240,36 @@ export type GetMediaFileApiResponse = unknown;
 export type GetMediaFileApiArg = {
   mediaId: string;
   fileName: PublicFile;
+};
+export type ReportSosApiResponse =
+  /** status 200 Successful Response */ SosReceipt;
+export type ReportSosApiArg = {
+  eventId: string;
+  clientId: string;
+  sosReport: SosReport;
+};
+export type ListActiveSosAlertsApiResponse =
+  /** status 200 Successful Response */ SosAlertRead[];
+export type ListActiveSosAlertsApiArg = void;
+export type ListEventSosAlertsApiResponse =
+  /** status 200 Successful Response */ SosAlertRead[];
+export type ListEventSosAlertsApiArg = {
+  eventId: string;
+};
+export type GetSosAlertApiResponse =
+  /** status 200 Successful Response */ SosAlertRead;
+export type GetSosAlertApiArg = {
+  alertId: string;
+};
+export type AcknowledgeSosAlertApiResponse =
+  /** status 200 Successful Response */ SosReceipt;
+export type AcknowledgeSosAlertApiArg = {
+  alertId: string;
+};
+export type CloseSosAlertApiResponse =
+  /** status 200 Successful Response */ SosReceipt;
+export type CloseSosAlertApiArg = {
+  alertId: string;
 };
 export type UploadFixesApiResponse =
   /** status 200 Successful Response */ FixAcknowledgement;
@@ -289,6 +370,56 @@ export type MediaRead = {
   thumbUrl: string | null;
 };
 export type PublicFile = "thumbnail.jpg" | "image.jpg" | "document.pdf";
+export type SosStatus = "open" | "acknowledged" | "closed" | "cancelled";
+export type SosReceipt = {
+  status: SosStatus;
+};
+export type SosKind = "medical" | "mechanical" | "unspecified";
+export type SosPosition = {
+  lat: number;
+  lng: number;
+  accuracyM?: number | null;
+  recordedAt: string;
+};
+export type SosReport = {
+  kind: SosKind;
+  raisedAt?: string | null;
+  position?: SosPosition | null;
+  isCancelled?: boolean;
+};
+export type NearbyVehicle = {
+  competitorId: string;
+  raceNumber: number;
+  name: string;
+  categoryColour: string;
+  distanceM: number;
+  recordedAt: string;
+};
+export type MedicalDetails = {
+  bloodType: string;
+  emergencyName: string;
+  emergencyPhone: string;
+};
+export type SosAlertRead = {
+  id: string;
+  eventId: string;
+  eventName: string;
+  timeZone: string;
+  competitorId: string;
+  raceNumber: number;
+  name: string;
+  vehicle: string;
+  categoryColour: string;
+  kind: SosKind;
+  status: SosStatus;
+  raisedAt: string;
+  receivedAt: string;
+  acknowledgedAt: string | null;
+  endedAt: string | null;
+  position: SosPosition | null;
+  nearestVehicles: NearbyVehicle[];
+  medical: MedicalDetails | null;
+};
 export type RefusalReason =
   "malformed" | "inaccurate" | "in_future" | "event_not_live";
 export type RefusedFix = {
@@ -366,6 +497,15 @@ export const {
   useUploadMediaMutation,
   useGetMediaFileQuery,
   useLazyGetMediaFileQuery,
+  useReportSosMutation,
+  useListActiveSosAlertsQuery,
+  useLazyListActiveSosAlertsQuery,
+  useListEventSosAlertsQuery,
+  useLazyListEventSosAlertsQuery,
+  useGetSosAlertQuery,
+  useLazyGetSosAlertQuery,
+  useAcknowledgeSosAlertMutation,
+  useCloseSosAlertMutation,
   useUploadFixesMutation,
   useListPositionsQuery,
   useLazyListPositionsQuery,

@@ -70,6 +70,10 @@ def measure_distance_m(start: GeoPoint, end: GeoPoint) -> float:
     return measure_length_m([start, end])
 
 
+def measure_distances_m(start: GeoPoint, ends: Sequence[GeoPoint]) -> Vectors:
+    return _measure_arcs_m(_to_vectors([start]), _to_vectors(ends))
+
+
 def find_closest_approach(target: GeoPoint, start: GeoPoint, end: GeoPoint) -> Approach:
     """Return where the straight path from `start` to `end` is closest to `target`."""
     vectors = _to_vectors([target, start, end])
