@@ -46,7 +46,7 @@ def _load_sheets(content: bytes) -> dict[str, list[RawRow]]:
             if sheet.sheet_state != "visible":
                 continue
             # Some exporters declare the range A1:A1, which would hide every other cell.
-            sheet.reset_dimensions()  # type: ignore[attr-defined]
+            sheet.reset_dimensions()
             sheets[sheet.title] = collect_rows(
                 RawRow(
                     number,
@@ -69,7 +69,8 @@ def format_cell(value: object, number_format: str | None) -> str:
             return value.isoformat(sep=" ")
         case datetime() | time() | timedelta():
             shows_seconds = "s" in (number_format or "").lower()
-            return _format_time(round(to_excel(value) * 86_400_000), shows_seconds=shows_seconds)
+            days: float = to_excel(value)  # type: ignore[no-untyped-call]
+            return _format_time(round(days * 86_400_000), shows_seconds=shows_seconds)
         case _:
             return normalize_whitespace(str(value))
 
