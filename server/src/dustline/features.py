@@ -6,17 +6,21 @@ from pydantic import BaseModel
 import dustline.auth.router
 import dustline.auth.tasks
 import dustline.basemap.router
-import dustline.competitors.models
+import dustline.categories.router
+import dustline.competitors.router
 import dustline.core.health
-import dustline.events.models
+import dustline.events.router
+import dustline.logistics.router
 import dustline.media.router
 import dustline.media.tasks
 import dustline.realtime.schemas
 import dustline.registrations.models
 import dustline.routes.models
+import dustline.schedule.router
+import dustline.series.router
 import dustline.sos.router
 import dustline.sos.tasks
-import dustline.stages.models
+import dustline.stages.router
 import dustline.tracking.router
 import dustline.tracking.schemas
 import dustline.tracking.socket
@@ -27,6 +31,13 @@ ROUTERS: list[APIRouter] = [
     dustline.auth.router.router,
     dustline.basemap.router.router,
     dustline.core.health.router,
+    dustline.categories.router.router,
+    dustline.competitors.router.router,
+    dustline.events.router.router,
+    dustline.logistics.router.router,
+    dustline.schedule.router.router,
+    dustline.series.router.router,
+    dustline.stages.router.router,
     dustline.media.router.router,
     dustline.sos.router.router,
     dustline.tracking.router.router,

@@ -4,11 +4,17 @@ export const addTagTypes = [
   "me",
   "basemap",
   "health",
+  "categories",
+  "competitors",
+  "events",
+  "series",
+  "stages",
+  "routes",
+  "logistics",
+  "schedule",
   "media",
   "sos",
   "positions",
-  "events",
-  "competitors",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -86,6 +92,279 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/ready` }),
         providesTags: ["health"],
+      }),
+      listCategories: build.query<
+        ListCategoriesApiResponse,
+        ListCategoriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/categories`,
+        }),
+        providesTags: ["categories"],
+      }),
+      createCategory: build.mutation<
+        CreateCategoryApiResponse,
+        CreateCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/categories`,
+          method: "POST",
+          body: queryArg.categoryCreate,
+        }),
+        invalidatesTags: ["categories"],
+      }),
+      updateCategory: build.mutation<
+        UpdateCategoryApiResponse,
+        UpdateCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories/${encodeURIComponent(String(queryArg.categoryId))}`,
+          method: "PATCH",
+          body: queryArg.categoryUpdate,
+        }),
+        invalidatesTags: ["categories"],
+      }),
+      deleteCategory: build.mutation<
+        DeleteCategoryApiResponse,
+        DeleteCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories/${encodeURIComponent(String(queryArg.categoryId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["categories"],
+      }),
+      listCompetitors: build.query<
+        ListCompetitorsApiResponse,
+        ListCompetitorsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/competitors`,
+        }),
+        providesTags: ["competitors"],
+      }),
+      createCompetitor: build.mutation<
+        CreateCompetitorApiResponse,
+        CreateCompetitorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/competitors`,
+          method: "POST",
+          body: queryArg.competitorCreate,
+        }),
+        invalidatesTags: ["competitors"],
+      }),
+      getCompetitor: build.query<GetCompetitorApiResponse, GetCompetitorApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}`,
+          }),
+          providesTags: ["competitors"],
+        },
+      ),
+      updateCompetitor: build.mutation<
+        UpdateCompetitorApiResponse,
+        UpdateCompetitorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}`,
+          method: "PATCH",
+          body: queryArg.competitorUpdate,
+        }),
+        invalidatesTags: ["competitors"],
+      }),
+      deleteCompetitor: build.mutation<
+        DeleteCompetitorApiResponse,
+        DeleteCompetitorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["competitors"],
+      }),
+      listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+        query: () => ({ url: `/events` }),
+        providesTags: ["events", "series", "stages", "routes", "competitors"],
+      }),
+      createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events`,
+          method: "POST",
+          body: queryArg.eventCreate,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
+        }),
+        providesTags: ["events", "series", "stages", "routes", "competitors"],
+      }),
+      updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
+          method: "PATCH",
+          body: queryArg.eventUpdate,
+        }),
+        invalidatesTags: ["events"],
+      }),
+      deleteEvent: build.mutation<DeleteEventApiResponse, DeleteEventApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["events"],
+      }),
+      listLogisticsOptions: build.query<
+        ListLogisticsOptionsApiResponse,
+        ListLogisticsOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/logistics-options`,
+        }),
+        providesTags: ["logistics"],
+      }),
+      createLogisticsOption: build.mutation<
+        CreateLogisticsOptionApiResponse,
+        CreateLogisticsOptionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/logistics-options`,
+          method: "POST",
+          body: queryArg.logisticsOptionCreate,
+        }),
+        invalidatesTags: ["logistics"],
+      }),
+      updateLogisticsOption: build.mutation<
+        UpdateLogisticsOptionApiResponse,
+        UpdateLogisticsOptionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/logistics-options/${encodeURIComponent(String(queryArg.optionId))}`,
+          method: "PATCH",
+          body: queryArg.logisticsOptionUpdate,
+        }),
+        invalidatesTags: ["logistics"],
+      }),
+      deleteLogisticsOption: build.mutation<
+        DeleteLogisticsOptionApiResponse,
+        DeleteLogisticsOptionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/logistics-options/${encodeURIComponent(String(queryArg.optionId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["logistics"],
+      }),
+      listScheduleItems: build.query<
+        ListScheduleItemsApiResponse,
+        ListScheduleItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/schedule-items`,
+        }),
+        providesTags: ["schedule"],
+      }),
+      createScheduleItem: build.mutation<
+        CreateScheduleItemApiResponse,
+        CreateScheduleItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/schedule-items`,
+          method: "POST",
+          body: queryArg.scheduleItemCreate,
+        }),
+        invalidatesTags: ["schedule"],
+      }),
+      updateScheduleItem: build.mutation<
+        UpdateScheduleItemApiResponse,
+        UpdateScheduleItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/schedule-items/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: "PATCH",
+          body: queryArg.scheduleItemUpdate,
+        }),
+        invalidatesTags: ["schedule"],
+      }),
+      deleteScheduleItem: build.mutation<
+        DeleteScheduleItemApiResponse,
+        DeleteScheduleItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/schedule-items/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["schedule"],
+      }),
+      listSeries: build.query<ListSeriesApiResponse, ListSeriesApiArg>({
+        query: () => ({ url: `/series` }),
+        providesTags: ["series", "events"],
+      }),
+      createSeries: build.mutation<CreateSeriesApiResponse, CreateSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/series`,
+            method: "POST",
+            body: queryArg.seriesCreate,
+          }),
+          invalidatesTags: ["series"],
+        },
+      ),
+      updateSeries: build.mutation<UpdateSeriesApiResponse, UpdateSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/series/${encodeURIComponent(String(queryArg.seriesId))}`,
+            method: "PATCH",
+            body: queryArg.seriesUpdate,
+          }),
+          invalidatesTags: ["series"],
+        },
+      ),
+      deleteSeries: build.mutation<DeleteSeriesApiResponse, DeleteSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/series/${encodeURIComponent(String(queryArg.seriesId))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["series"],
+        },
+      ),
+      listStages: build.query<ListStagesApiResponse, ListStagesApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/stages`,
+        }),
+        providesTags: ["stages", "routes"],
+      }),
+      createStage: build.mutation<CreateStageApiResponse, CreateStageApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/stages`,
+          method: "POST",
+          body: queryArg.stageCreate,
+        }),
+        invalidatesTags: ["stages"],
+      }),
+      getStage: build.query<GetStageApiResponse, GetStageApiArg>({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}`,
+        }),
+        providesTags: ["stages", "routes"],
+      }),
+      updateStage: build.mutation<UpdateStageApiResponse, UpdateStageApiArg>({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}`,
+          method: "PATCH",
+          body: queryArg.stageUpdate,
+        }),
+        invalidatesTags: ["stages"],
+      }),
+      deleteStage: build.mutation<DeleteStageApiResponse, DeleteStageApiArg>({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["stages"],
       }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
@@ -228,6 +507,162 @@ export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type CheckReadinessApiResponse = unknown;
 export type CheckReadinessApiArg = void;
+export type ListCategoriesApiResponse =
+  /** status 200 Successful Response */ CategoryRead[];
+export type ListCategoriesApiArg = {
+  eventId: string;
+};
+export type CreateCategoryApiResponse =
+  /** status 201 Successful Response */ CategoryRead;
+export type CreateCategoryApiArg = {
+  eventId: string;
+  categoryCreate: CategoryCreate;
+};
+export type UpdateCategoryApiResponse =
+  /** status 200 Successful Response */ CategoryRead;
+export type UpdateCategoryApiArg = {
+  categoryId: string;
+  categoryUpdate: CategoryUpdate;
+};
+export type DeleteCategoryApiResponse = unknown;
+export type DeleteCategoryApiArg = {
+  categoryId: string;
+};
+export type ListCompetitorsApiResponse =
+  /** status 200 Successful Response */ CompetitorRead[];
+export type ListCompetitorsApiArg = {
+  eventId: string;
+};
+export type CreateCompetitorApiResponse =
+  /** status 201 Successful Response */ CompetitorRead;
+export type CreateCompetitorApiArg = {
+  eventId: string;
+  competitorCreate: CompetitorCreate;
+};
+export type GetCompetitorApiResponse =
+  /** status 200 Successful Response */ CompetitorRead;
+export type GetCompetitorApiArg = {
+  competitorId: string;
+};
+export type UpdateCompetitorApiResponse =
+  /** status 200 Successful Response */ CompetitorRead;
+export type UpdateCompetitorApiArg = {
+  competitorId: string;
+  competitorUpdate: CompetitorUpdate;
+};
+export type DeleteCompetitorApiResponse = unknown;
+export type DeleteCompetitorApiArg = {
+  competitorId: string;
+};
+export type ListEventsApiResponse =
+  /** status 200 Successful Response */ EventSummary[];
+export type ListEventsApiArg = void;
+export type CreateEventApiResponse =
+  /** status 201 Successful Response */ EventRead;
+export type CreateEventApiArg = {
+  eventCreate: EventCreate;
+};
+export type GetEventApiResponse =
+  /** status 200 Successful Response */ EventRead;
+export type GetEventApiArg = {
+  eventId: string;
+};
+export type UpdateEventApiResponse =
+  /** status 200 Successful Response */ EventRead;
+export type UpdateEventApiArg = {
+  eventId: string;
+  eventUpdate: EventUpdate;
+};
+export type DeleteEventApiResponse = unknown;
+export type DeleteEventApiArg = {
+  eventId: string;
+};
+export type ListLogisticsOptionsApiResponse =
+  /** status 200 Successful Response */ LogisticsOptionRead[];
+export type ListLogisticsOptionsApiArg = {
+  eventId: string;
+};
+export type CreateLogisticsOptionApiResponse =
+  /** status 201 Successful Response */ LogisticsOptionRead;
+export type CreateLogisticsOptionApiArg = {
+  eventId: string;
+  logisticsOptionCreate: LogisticsOptionCreate;
+};
+export type UpdateLogisticsOptionApiResponse =
+  /** status 200 Successful Response */ LogisticsOptionRead;
+export type UpdateLogisticsOptionApiArg = {
+  optionId: string;
+  logisticsOptionUpdate: LogisticsOptionUpdate;
+};
+export type DeleteLogisticsOptionApiResponse = unknown;
+export type DeleteLogisticsOptionApiArg = {
+  optionId: string;
+};
+export type ListScheduleItemsApiResponse =
+  /** status 200 Successful Response */ ScheduleItemRead[];
+export type ListScheduleItemsApiArg = {
+  eventId: string;
+};
+export type CreateScheduleItemApiResponse =
+  /** status 201 Successful Response */ ScheduleItemRead;
+export type CreateScheduleItemApiArg = {
+  eventId: string;
+  scheduleItemCreate: ScheduleItemCreate;
+};
+export type UpdateScheduleItemApiResponse =
+  /** status 200 Successful Response */ ScheduleItemRead;
+export type UpdateScheduleItemApiArg = {
+  itemId: string;
+  scheduleItemUpdate: ScheduleItemUpdate;
+};
+export type DeleteScheduleItemApiResponse = unknown;
+export type DeleteScheduleItemApiArg = {
+  itemId: string;
+};
+export type ListSeriesApiResponse =
+  /** status 200 Successful Response */ SeriesRead[];
+export type ListSeriesApiArg = void;
+export type CreateSeriesApiResponse =
+  /** status 201 Successful Response */ SeriesRead;
+export type CreateSeriesApiArg = {
+  seriesCreate: SeriesCreate;
+};
+export type UpdateSeriesApiResponse =
+  /** status 200 Successful Response */ SeriesRead;
+export type UpdateSeriesApiArg = {
+  seriesId: string;
+  seriesUpdate: SeriesUpdate;
+};
+export type DeleteSeriesApiResponse = unknown;
+export type DeleteSeriesApiArg = {
+  seriesId: string;
+};
+export type ListStagesApiResponse =
+  /** status 200 Successful Response */ StageRead[];
+export type ListStagesApiArg = {
+  eventId: string;
+};
+export type CreateStageApiResponse =
+  /** status 201 Successful Response */ StageRead;
+export type CreateStageApiArg = {
+  eventId: string;
+  stageCreate: StageCreate;
+};
+export type GetStageApiResponse =
+  /** status 200 Successful Response */ StageRead;
+export type GetStageApiArg = {
+  stageId: string;
+};
+export type UpdateStageApiResponse =
+  /** status 200 Successful Response */ StageRead;
+export type UpdateStageApiArg = {
+  stageId: string;
+  stageUpdate: StageUpdate;
+};
+export type DeleteStageApiResponse = unknown;
+export type DeleteStageApiArg = {
+  stageId: string;
+};
 export type UploadMediaApiResponse =
   /** status 201 Successful Response */ MediaRead;
 export type UploadMediaApiArg = {
@@ -358,6 +793,225 @@ export type BasemapReadRead = {
   /** Null when the server has no basemap. */
   source: BasemapSourceRead | null;
 };
+export type CategoryRead = {
+  id: string;
+  eventId: string;
+  name: string;
+  colour: string;
+  version: number;
+};
+export type CategoryCreate = {
+  name: string;
+  colour: string;
+};
+export type CategoryUpdate = {
+  version?: number | null;
+  name?: string | null;
+  colour?: string | null;
+};
+export type CompetitorRead = {
+  id: string;
+  eventId: string;
+  userId: string | null;
+  raceNumber: number;
+  name: string;
+  categoryId: string;
+  coDriverName: string;
+  team: string;
+  vehicle: string;
+  nationality: string;
+  photoMediaId: string | null;
+  photoUrl: string | null;
+  version: number;
+};
+export type CompetitorCreate = {
+  raceNumber: number;
+  name: string;
+  categoryId: string;
+  coDriverName?: string;
+  team?: string;
+  vehicle?: string;
+  nationality?: string;
+  photoMediaId?: string | null;
+};
+export type CompetitorUpdate = {
+  version?: number | null;
+  raceNumber?: number | null;
+  name?: string | null;
+  categoryId?: string | null;
+  coDriverName?: string | null;
+  team?: string | null;
+  vehicle?: string | null;
+  nationality?: string | null;
+  photoMediaId?: string | null;
+};
+export type EventStatus = "draft" | "upcoming" | "live" | "finished";
+export type EventSeries = {
+  id: string;
+  name: string;
+  round: number | null;
+  roundCount: number;
+};
+export type StageStatus = "provisional" | "final" | "cancelled";
+export type StageRead = {
+  id: string;
+  eventId: string;
+  number: number;
+  name: string;
+  date: string;
+  status: StageStatus;
+  routeId: string | null;
+  lengthKm: number | null;
+  version: number;
+};
+export type EventSummary = {
+  id: string;
+  name: string;
+  location: string;
+  startDate: string;
+  endDate: string;
+  timeZone: string;
+  status: EventStatus;
+  registrationOpen: boolean;
+  entryFee: string;
+  currency: string;
+  coverUrl: string | null;
+  seriesId: string | null;
+  series: EventSeries | null;
+  stageCount: number;
+  currentStage: StageRead | null;
+  totalLengthKm: number;
+  competitorCount: number;
+  version: number;
+};
+export type EventRead = {
+  id: string;
+  name: string;
+  location: string;
+  startDate: string;
+  endDate: string;
+  timeZone: string;
+  status: EventStatus;
+  registrationOpen: boolean;
+  entryFee: string;
+  currency: string;
+  coverUrl: string | null;
+  seriesId: string | null;
+  series: EventSeries | null;
+  stageCount: number;
+  currentStage: StageRead | null;
+  totalLengthKm: number;
+  competitorCount: number;
+  version: number;
+  liveAt: string | null;
+  finishedAt: string | null;
+  paymentInstructions: string;
+  emergencyPhone: string | null;
+  infoHtml: string;
+  coverMediaId: string | null;
+  rulebookMediaId: string | null;
+  rulebookUrl: string | null;
+};
+export type EventCreate = {
+  name: string;
+  startDate: string;
+  endDate: string;
+  status?: EventStatus;
+  seriesId?: string | null;
+  location?: string;
+  timeZone?: string;
+  registrationOpen?: boolean;
+  entryFee?: number | string;
+  currency?: string;
+  paymentInstructions?: string;
+  emergencyPhone?: string | null;
+  infoHtml?: string;
+  coverMediaId?: string | null;
+  rulebookMediaId?: string | null;
+};
+export type EventUpdate = {
+  version?: number | null;
+  name?: string | null;
+  startDate?: string | null;
+  endDate?: string | null;
+  status?: EventStatus | null;
+  seriesId?: string | null;
+  location?: string | null;
+  timeZone?: string | null;
+  registrationOpen?: boolean | null;
+  entryFee?: number | string | null;
+  currency?: string | null;
+  paymentInstructions?: string | null;
+  emergencyPhone?: string | null;
+  infoHtml?: string | null;
+  coverMediaId?: string | null;
+  rulebookMediaId?: string | null;
+};
+export type LogisticsOptionRead = {
+  id: string;
+  eventId: string;
+  name: string;
+  description: string;
+  price: string;
+  version: number;
+};
+export type LogisticsOptionCreate = {
+  name: string;
+  description?: string;
+  price?: number | string;
+};
+export type LogisticsOptionUpdate = {
+  version?: number | null;
+  name?: string | null;
+  description?: string | null;
+  price?: number | string | null;
+};
+export type ScheduleItemRead = {
+  id: string;
+  eventId: string;
+  day: string;
+  startTime: string;
+  title: string;
+  location: string;
+  version: number;
+};
+export type ScheduleItemCreate = {
+  day: string;
+  startTime: string;
+  title: string;
+  location?: string;
+};
+export type ScheduleItemUpdate = {
+  version?: number | null;
+  day?: string | null;
+  startTime?: string | null;
+  title?: string | null;
+  location?: string | null;
+};
+export type SeriesRead = {
+  id: string;
+  name: string;
+  roundCount: number;
+  version: number;
+};
+export type SeriesCreate = {
+  name: string;
+};
+export type SeriesUpdate = {
+  version?: number | null;
+  name?: string | null;
+};
+export type StageCreate = {
+  number: number;
+  name: string;
+  date: string;
+};
+export type StageUpdate = {
+  version?: number | null;
+  number?: number | null;
+  name?: string | null;
+  date?: string | null;
+};
 export type MediaKind = "image" | "gpx" | "pdf";
 export type MediaRead = {
   id: string;
@@ -463,7 +1117,6 @@ export type TrailFix = {
   recordedAt: string;
   accuracyM: number;
 };
-export type EventStatus = "draft" | "upcoming" | "live" | "finished";
 export type Race = {
   eventId: string;
   eventName: string;
@@ -494,6 +1147,47 @@ export const {
   useLazyCheckHealthQuery,
   useCheckReadinessQuery,
   useLazyCheckReadinessQuery,
+  useListCategoriesQuery,
+  useLazyListCategoriesQuery,
+  useCreateCategoryMutation,
+  useUpdateCategoryMutation,
+  useDeleteCategoryMutation,
+  useListCompetitorsQuery,
+  useLazyListCompetitorsQuery,
+  useCreateCompetitorMutation,
+  useGetCompetitorQuery,
+  useLazyGetCompetitorQuery,
+  useUpdateCompetitorMutation,
+  useDeleteCompetitorMutation,
+  useListEventsQuery,
+  useLazyListEventsQuery,
+  useCreateEventMutation,
+  useGetEventQuery,
+  useLazyGetEventQuery,
+  useUpdateEventMutation,
+  useDeleteEventMutation,
+  useListLogisticsOptionsQuery,
+  useLazyListLogisticsOptionsQuery,
+  useCreateLogisticsOptionMutation,
+  useUpdateLogisticsOptionMutation,
+  useDeleteLogisticsOptionMutation,
+  useListScheduleItemsQuery,
+  useLazyListScheduleItemsQuery,
+  useCreateScheduleItemMutation,
+  useUpdateScheduleItemMutation,
+  useDeleteScheduleItemMutation,
+  useListSeriesQuery,
+  useLazyListSeriesQuery,
+  useCreateSeriesMutation,
+  useUpdateSeriesMutation,
+  useDeleteSeriesMutation,
+  useListStagesQuery,
+  useLazyListStagesQuery,
+  useCreateStageMutation,
+  useGetStageQuery,
+  useLazyGetStageQuery,
+  useUpdateStageMutation,
+  useDeleteStageMutation,
   useUploadMediaMutation,
   useGetMediaFileQuery,
   useLazyGetMediaFileQuery,

@@ -1,0 +1,41 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path
+
+from dustline.auth.dependencies import Organizer
+from dustline.categories import service
+from dustline.categories.schemas import CategoryCreate, CategoryRead, CategoryUpdate
+from dustline.core.dependencies import Session
+from dustline.events.dependencies import ManagedEvent, VisibleEvent
+
+CategoryId = Annotated[UUID, Path(alias="categoryId")]
+
+router = APIRouter(tags=["categories"])
+
+
+@router.get("/events/{eventId}/categories")
+async def list_categories(session: Session, event: VisibleEvent) -> list[CategoryRead]:
+    categories = await service.list_categories(session, event_id=event.id)
+    return [CategoryRead.model_validate(category) for category in categories]
+
+
+@router.post("/events/{eventId}/categories", status_code=201)
+async def create_category(
+    session: Session, event: ManagedEvent, body: CategoryCreate
+) -> CategoryRead:
+    category = await service.create_category(session, event_id=event.id, body=body)
+    return CategoryRead.model_validate(category)
+
+
+@router.patch("/categories/{categoryId}")
+async def update_category(
+    session: Session, _organizer: Organizer, category_id: CategoryId, body: CategoryUpdate
+) -> CategoryRead:
+    category = await service.update_category(session, category_id=category_id, body=body)
+    return CategoryRead.model_validate(category)
+
+
+@router.delete("/categories/{categoryId}", status_code=204)
+async def delete_category(session: Session, _organizer: Organizer, category_id: CategoryId) -> None:
+    await service.delete_category(session, category_id=category_id)

@@ -1,0 +1,49 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import StringConstraints
+
+from dustline.core.field_types import RaceNumber
+from dustline.core.schemas import ApiModel, Name, ShortText
+from dustline.events.editing import VersionedUpdate
+
+# An ISO 3166-1 alpha-2 code, or "" when unknown.
+Nationality = Annotated[str, StringConstraints(to_upper=True, pattern=r"^([A-Za-z]{2})?$")]
+
+
+class CompetitorCreate(ApiModel):
+    race_number: RaceNumber
+    name: Name
+    category_id: UUID
+    co_driver_name: ShortText = ""
+    team: ShortText = ""
+    vehicle: ShortText = ""
+    nationality: Nationality = ""
+    photo_media_id: UUID | None = None
+
+
+class CompetitorUpdate(VersionedUpdate):
+    race_number: RaceNumber | None = None
+    name: Name | None = None
+    category_id: UUID | None = None
+    co_driver_name: ShortText | None = None
+    team: ShortText | None = None
+    vehicle: ShortText | None = None
+    nationality: Nationality | None = None
+    photo_media_id: UUID | None = None
+
+
+class CompetitorRead(ApiModel):
+    id: UUID
+    event_id: UUID
+    user_id: UUID | None
+    race_number: int
+    name: str
+    category_id: UUID
+    co_driver_name: str
+    team: str
+    vehicle: str
+    nationality: str
+    photo_media_id: UUID | None
+    photo_url: str | None
+    version: int

@@ -1,0 +1,104 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dustline.competitors.models import Competitor
+from dustline.competitors.schemas import CompetitorCreate, CompetitorRead, CompetitorUpdate
+from dustline.core.errors import ConflictError, InvalidInputError
+from dustline.core.settings import Settings
+from dustline.events.editing import (
+    announce_change,
+    apply_update,
+    check_capacity,
+    count_rows,
+    delete_unless_referenced,
+    lock_event,
+)
+from dustline.events.models import Category
+from dustline.media.models import MediaKind
+from dustline.media.service import get_media_of_kind
+from dustline.media.storage import PublicFile, get_media_url
+from dustline.registrations.models import Registration
+
+MAX_COMPETITOR_COUNT = 5_000
+
+
+def describe_competitor(settings: Settings, competitor: Competitor) -> CompetitorRead:
+    return CompetitorRead(
+        id=competitor.id,
+        event_id=competitor.event_id,
+        user_id=competitor.user_id,
+        race_number=competitor.race_number,
+        name=competitor.name,
+        category_id=competitor.category_id,
+        co_driver_name=competitor.co_driver_name,
+        team=competitor.team,
+        vehicle=competitor.vehicle,
+        nationality=competitor.nationality,
+        photo_media_id=competitor.photo_media_id,
+        photo_url=get_media_url(settings, competitor.photo_media_id, PublicFile.THUMBNAIL),
+        version=competitor.version,
+    )
+
+
+async def list_competitors(session: AsyncSession, *, event_id: UUID) -> Sequence[Competitor]:
+    query = select(Competitor).where(Competitor.event_id == event_id)
+    return (await session.scalars(query.order_by(Competitor.race_number))).all()
+
+
+async def create_competitor(
+    session: AsyncSession, *, event_id: UUID, body: CompetitorCreate, user_id: UUID | None = None
+) -> Competitor:
+    await check_capacity(session, Competitor, event_id, max_count=MAX_COMPETITOR_COUNT)
+    await _check_number_is_free(session, event_id, body.race_number)
+    await _check_references(session, event_id, body)
+    competitor = Competitor(event_id=event_id, user_id=user_id, **dict(body))
+    session.add(competitor)
+    await announce_change(session, event_id, "competitors", affects_results=True)
+    return competitor
+
+
+async def update_competitor(
+    session: AsyncSession, *, competitor: Competitor, body: CompetitorUpdate
+) -> None:
+    await lock_event(session, competitor.event_id)
+    if body.race_number is not None and body.race_number != competitor.race_number:
+        await _check_number_is_free(session, competitor.event_id, body.race_number)
+    await _check_references(session, competitor.event_id, body)
+    apply_update(competitor, body)
+    await announce_change(session, competitor.event_id, "competitors", affects_results=True)
+
+
+async def delete_competitor(session: AsyncSession, *, competitor: Competitor) -> None:
+    dependents = {
+        "competitor_has_registration": Registration.competitor_id == competitor.id,
+    }
+    await delete_unless_referenced(session, competitor, dependents)
+    await announce_change(session, competitor.event_id, "competitors", affects_results=True)
+
+
+async def _check_number_is_free(session: AsyncSession, event_id: UUID, race_number: int) -> None:
+    has_number = (Competitor.event_id == event_id) & (Competitor.race_number == race_number)
+    if await count_rows(session, has_number):
+        raise ConflictError(
+            "race_number_taken",
+            f"race_number={race_number} is used by another competitor of the event",
+            fields={"raceNumber": "race_number_taken"},
+        )
+
+
+async def _check_references(
+    session: AsyncSession, event_id: UUID, body: CompetitorCreate | CompetitorUpdate
+) -> None:
+    if body.category_id:
+        category = await session.get(Category, body.category_id)
+        if category is None or category.event_id != event_id:
+            raise InvalidInputError(
+                "validation_failed",
+                f"category_id={body.category_id} is not a category of event_id={event_id}",
+                fields={"categoryId": "unknown_category"},
+            )
+    if body.photo_media_id:
+        await get_media_of_kind(session, body.photo_media_id, MediaKind.IMAGE, field="photoMediaId")

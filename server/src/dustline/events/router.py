@@ -1,0 +1,49 @@
+from enum import Enum
+
+from fastapi import APIRouter
+
+from dustline.auth.dependencies import Organizer, Viewer
+from dustline.core.dependencies import Context, Session
+from dustline.events import queries, service
+from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.schemas import EventCreate, EventRead, EventSummary, EventUpdate
+
+# An event's summary counts these, so the app refetches it when one of them changes.
+SUMMARY_TAGS: list[str | Enum] = ["series", "stages", "routes", "competitors"]
+
+router = APIRouter(tags=["events"])
+
+
+@router.get("/events", tags=SUMMARY_TAGS)
+async def list_events(context: Context, session: Session, viewer: Viewer) -> list[EventSummary]:
+    """Newest first. Drafts are listed for organizers only."""
+    is_organizer = viewer is not None and viewer.is_organizer
+    return await queries.list_events(context, session, include_drafts=is_organizer)
+
+
+@router.post("/events", status_code=201)
+async def create_event(
+    context: Context, session: Session, _organizer: Organizer, body: EventCreate
+) -> EventRead:
+    event = await service.create_event(session, body=body, now=context.get_time())
+    return await queries.describe_event(context, session, event)
+
+
+@router.get("/events/{eventId}", tags=SUMMARY_TAGS)
+async def get_event(context: Context, session: Session, event: VisibleEvent) -> EventRead:
+    return await queries.describe_event(context, session, event)
+
+
+@router.patch("/events/{eventId}")
+async def update_event(
+    context: Context, session: Session, event: ManagedEvent, body: EventUpdate
+) -> EventRead:
+    """Finishing an event also closes its registration."""
+    await service.update_event(session, event=event, body=body, now=context.get_time())
+    return await queries.describe_event(context, session, event)
+
+
+@router.delete("/events/{eventId}", status_code=204)
+async def delete_event(session: Session, event: ManagedEvent) -> None:
+    """Refused while the event has times, fixes or registrations."""
+    await service.delete_event(session, event=event)

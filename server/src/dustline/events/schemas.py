@@ -1,0 +1,89 @@
+from datetime import date, datetime
+from decimal import Decimal
+from uuid import UUID
+
+from dustline.core.field_types import CalendarDate, CurrencyCode, PhoneNumber, TimeZoneName
+from dustline.core.schemas import ApiModel, LongText, Money, Name, ShortText
+from dustline.events.editing import VersionedUpdate
+from dustline.events.models import EventStatus
+from dustline.media.html import SanitizedHtml
+from dustline.stages.schemas import StageRead
+
+
+class EventCreate(ApiModel):
+    name: Name
+    start_date: CalendarDate
+    end_date: CalendarDate
+    status: EventStatus = EventStatus.DRAFT
+    series_id: UUID | None = None
+    location: ShortText = ""
+    time_zone: TimeZoneName = "UTC"
+    registration_open: bool = False
+    entry_fee: Money = Decimal("0.00")
+    currency: CurrencyCode = "USD"
+    payment_instructions: LongText = ""
+    emergency_phone: PhoneNumber | None = None
+    info_html: SanitizedHtml = ""
+    cover_media_id: UUID | None = None
+    rulebook_media_id: UUID | None = None
+
+
+class EventUpdate(VersionedUpdate):
+    name: Name | None = None
+    start_date: CalendarDate | None = None
+    end_date: CalendarDate | None = None
+    status: EventStatus | None = None
+    series_id: UUID | None = None
+    location: ShortText | None = None
+    time_zone: TimeZoneName | None = None
+    registration_open: bool | None = None
+    entry_fee: Money | None = None
+    currency: CurrencyCode | None = None
+    payment_instructions: LongText | None = None
+    emergency_phone: PhoneNumber | None = None
+    info_html: SanitizedHtml | None = None
+    cover_media_id: UUID | None = None
+    rulebook_media_id: UUID | None = None
+
+
+class EventSeries(ApiModel):
+    """Rounds are the series' published events in date order, so a draft has no `round`."""
+
+    id: UUID
+    name: str
+    round: int | None
+    round_count: int
+
+
+class EventSummary(ApiModel):
+    """`stage_count` excludes a prologue; `total_length_km` excludes cancelled stages."""
+
+    id: UUID
+    name: str
+    location: str
+    start_date: date
+    end_date: date
+    time_zone: str
+    status: EventStatus
+    registration_open: bool
+    entry_fee: Decimal
+    currency: str
+    cover_url: str | None
+    series_id: UUID | None
+    series: EventSeries | None
+    stage_count: int
+    current_stage: StageRead | None
+    total_length_km: float
+    competitor_count: int
+    version: int
+
+
+class EventRead(EventSummary):
+    live_at: datetime | None
+    finished_at: datetime | None
+    payment_instructions: str
+    emergency_phone: str | None
+    info_html: str
+    cover_media_id: UUID | None
+    rulebook_media_id: UUID | None
+    rulebook_url: str | None

@@ -1,0 +1,78 @@
+from datetime import datetime
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dustline.core.errors import InvalidInputError
+from dustline.events.editing import announce_change, apply_update, delete_unless_referenced
+from dustline.events.models import Event, EventStatus, Series
+from dustline.events.schemas import EventCreate, EventUpdate
+from dustline.media.models import MediaKind
+from dustline.media.service import get_media_of_kind
+from dustline.realtime.publishing import ORGANIZERS_ROOM, publish_change
+from dustline.registrations.models import Registration
+
+
+async def create_event(session: AsyncSession, *, body: EventCreate, now: datetime) -> Event:
+    await _check_references(session, body)
+    event = Event(**dict(body))
+    _check_date_order(event)
+    _record_status_change(event, now)
+    session.add(event)
+    await session.flush()
+    await publish_change(session, event.id, "events", room=ORGANIZERS_ROOM)
+    return event
+
+
+async def update_event(
+    session: AsyncSession, *, event: Event, body: EventUpdate, now: datetime
+) -> None:
+    await _check_references(session, body)
+    previous_status = event.status
+    apply_update(event, body)
+    _check_date_order(event)
+    if event.status != previous_status:
+        _record_status_change(event, now)
+    # Standings depend on the event's name, dates, series and status.
+    await announce_change(session, event.id, "events", affects_results=True)
+    await publish_change(session, event.id, "events", room=ORGANIZERS_ROOM)
+
+
+async def delete_event(session: AsyncSession, *, event: Event) -> None:
+    dependents = {
+        "event_has_registrations": Registration.event_id == event.id,
+    }
+    await delete_unless_referenced(session, event, dependents)
+    await announce_change(session, event.id, "events")
+    await publish_change(session, event.id, "events", room=ORGANIZERS_ROOM)
+
+
+def _record_status_change(event: Event, now: datetime) -> None:
+    if event.status == EventStatus.LIVE and event.live_at is None:
+        event.live_at = now
+    event.finished_at = now if event.status == EventStatus.FINISHED else None
+    if event.status == EventStatus.FINISHED:
+        event.registration_open = False
+
+
+def _check_date_order(event: Event) -> None:
+    if event.end_date < event.start_date:
+        raise InvalidInputError(
+            "validation_failed",
+            f"end_date={event.end_date} is before start_date={event.start_date}",
+            fields={"endDate": "end_before_start"},
+        )
+
+
+async def _check_references(session: AsyncSession, body: EventCreate | EventUpdate) -> None:
+    if body.series_id and await session.get(Series, body.series_id) is None:
+        raise InvalidInputError(
+            "validation_failed",
+            f"series_id={body.series_id} does not exist",
+            fields={"seriesId": "unknown_series"},
+        )
+    if body.cover_media_id:
+        await get_media_of_kind(session, body.cover_media_id, MediaKind.IMAGE, field="coverMediaId")
+    if body.rulebook_media_id:
+        await get_media_of_kind(
+            session, body.rulebook_media_id, MediaKind.PDF, field="rulebookMediaId"
+        )

@@ -1,0 +1,43 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path
+
+from dustline.auth.dependencies import Organizer
+from dustline.core.dependencies import Session
+from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.schedule import service
+from dustline.schedule.schemas import ScheduleItemCreate, ScheduleItemRead, ScheduleItemUpdate
+
+ScheduleItemId = Annotated[UUID, Path(alias="itemId")]
+
+router = APIRouter(tags=["schedule"])
+
+
+@router.get("/events/{eventId}/schedule-items")
+async def list_schedule_items(session: Session, event: VisibleEvent) -> list[ScheduleItemRead]:
+    items = await service.list_schedule_items(session, event_id=event.id)
+    return [ScheduleItemRead.model_validate(item) for item in items]
+
+
+@router.post("/events/{eventId}/schedule-items", status_code=201)
+async def create_schedule_item(
+    session: Session, event: ManagedEvent, body: ScheduleItemCreate
+) -> ScheduleItemRead:
+    item = await service.create_schedule_item(session, event_id=event.id, body=body)
+    return ScheduleItemRead.model_validate(item)
+
+
+@router.patch("/schedule-items/{itemId}")
+async def update_schedule_item(
+    session: Session, _organizer: Organizer, item_id: ScheduleItemId, body: ScheduleItemUpdate
+) -> ScheduleItemRead:
+    item = await service.update_schedule_item(session, item_id=item_id, body=body)
+    return ScheduleItemRead.model_validate(item)
+
+
+@router.delete("/schedule-items/{itemId}", status_code=204)
+async def delete_schedule_item(
+    session: Session, _organizer: Organizer, item_id: ScheduleItemId
+) -> None:
+    await service.delete_schedule_item(session, item_id=item_id)

@@ -1,0 +1,36 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path
+
+from dustline.auth.dependencies import Organizer, Viewer
+from dustline.core.dependencies import Session
+from dustline.series import service
+from dustline.series.schemas import SeriesCreate, SeriesRead, SeriesUpdate
+
+SeriesId = Annotated[UUID, Path(alias="seriesId")]
+
+router = APIRouter(tags=["series"])
+
+
+@router.get("/series", tags=["events"])
+async def list_series(session: Session, viewer: Viewer) -> list[SeriesRead]:
+    is_organizer = viewer is not None and viewer.is_organizer
+    return await service.list_series(session, include_unpublished=is_organizer)
+
+
+@router.post("/series", status_code=201)
+async def create_series(session: Session, _organizer: Organizer, body: SeriesCreate) -> SeriesRead:
+    return await service.create_series(session, body=body)
+
+
+@router.patch("/series/{seriesId}")
+async def update_series(
+    session: Session, _organizer: Organizer, series_id: SeriesId, body: SeriesUpdate
+) -> SeriesRead:
+    return await service.update_series(session, series_id=series_id, body=body)
+
+
+@router.delete("/series/{seriesId}", status_code=204)
+async def delete_series(session: Session, _organizer: Organizer, series_id: SeriesId) -> None:
+    await service.delete_series(session, series_id=series_id)
