@@ -1,6 +1,7 @@
 import type { Socket } from 'socket.io-client';
 
 import { FakeApi } from './FakeApi';
+import { fakeDatePicker } from './fakeDatePicker';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeSocket } from './FakeSocket';
 import { InMemoryStorage } from './InMemoryStorage';
@@ -20,6 +21,7 @@ export function createFakeAdapters() {
     fetch: (request: Request) =>
       network.isOnline ? api.fetch(request) : Promise.reject(new TypeError('Network is offline')),
     createSocket: () => socket as unknown as Socket,
+    datePicker: fakeDatePicker,
     network,
     secureStorage: new InMemoryStorage(),
     storage: new InMemoryStorage(),

@@ -4,11 +4,13 @@ import { io } from 'socket.io-client';
 import { createNetworkAdapter } from '../../src/adapters/native/createNetworkAdapter';
 import type { Adapters } from '../../src/adapters/types';
 import { apiUrl } from './apiUrl';
+import { datePicker } from './datePicker';
 
 export const previewAdapters: Adapters = {
   apiUrl,
   fetch: (request) => fetch(request),
   createSocket: io,
+  datePicker,
   network: createNetworkAdapter(apiUrl),
   // A browser has no keychain.
   secureStorage: AsyncStorage,

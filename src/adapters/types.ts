@@ -1,5 +1,6 @@
 import type { io } from 'socket.io-client';
 
+import type { DatePickerAdapter } from './datePicker';
 import type { NetworkAdapter } from './network';
 import type { KeyValueStorage } from './storage';
 
@@ -9,6 +10,7 @@ export interface Adapters {
   apiUrl: string;
   fetch: (request: Request) => Promise<Response>;
   createSocket: (url: string, options: Parameters<typeof io>[1]) => ReturnType<typeof io>;
+  datePicker: DatePickerAdapter;
   network: NetworkAdapter;
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;

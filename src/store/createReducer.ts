@@ -3,6 +3,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../adapters/storage';
 import { apiReducer } from './apiCache';
 import { connectivitySlice } from './connectivitySlice';
+import { favouritesSchema, favouritesSlice } from './favouritesSlice';
 import { persistSlice } from './persistSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSchema, settingsSlice } from './settingsSlice';
@@ -11,6 +12,7 @@ export function createReducer(storage: KeyValueStorage) {
   return combineReducers({
     api: apiReducer,
     connectivity: connectivitySlice.reducer,
+    favourites: persistSlice(favouritesSlice, favouritesSchema, storage),
     session: sessionSlice.reducer,
     settings: persistSlice(settingsSlice, settingsSchema, storage),
   });

@@ -3,6 +3,7 @@ import { io } from 'socket.io-client';
 
 import type { Adapters } from '../types';
 import { createNetworkAdapter } from './createNetworkAdapter';
+import { datePicker } from './datePicker';
 import { getApiUrl } from './getApiUrl';
 import { secureStorage } from './secureStorage';
 
@@ -12,6 +13,7 @@ export const nativeAdapters: Adapters = {
   apiUrl,
   fetch: (request) => fetch(request),
   createSocket: io,
+  datePicker,
   network: createNetworkAdapter(apiUrl),
   secureStorage,
   storage: AsyncStorage,
