@@ -2,6 +2,7 @@ import type { Socket } from 'socket.io-client';
 
 import { FakeApi } from './FakeApi';
 import { fakeDatePicker } from './fakeDatePicker';
+import { FakeMap } from './FakeMap';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeSocket } from './FakeSocket';
 import { InMemoryStorage } from './InMemoryStorage';
@@ -22,6 +23,7 @@ export function createFakeAdapters() {
       network.isOnline ? api.fetch(request) : Promise.reject(new TypeError('Network is offline')),
     createSocket: () => socket as unknown as Socket,
     datePicker: fakeDatePicker,
+    map: new FakeMap(),
     network,
     secureStorage: new InMemoryStorage(),
     storage: new InMemoryStorage(),

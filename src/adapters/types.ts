@@ -1,6 +1,7 @@
 import type { io } from 'socket.io-client';
 
 import type { DatePickerAdapter } from './datePicker';
+import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
 import type { KeyValueStorage } from './storage';
 
@@ -11,6 +12,7 @@ export interface Adapters {
   fetch: (request: Request) => Promise<Response>;
   createSocket: (url: string, options: Parameters<typeof io>[1]) => ReturnType<typeof io>;
   datePicker: DatePickerAdapter;
+  map: MapAdapter;
   network: NetworkAdapter;
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;

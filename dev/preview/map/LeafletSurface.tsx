@@ -1,7 +1,15 @@
 import 'leaflet/dist/leaflet.css';
 
 import L from 'leaflet';
-import { createContext, useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 
 import type { MapSurfaceProps } from '../../../src/adapters/map';
 import { wrapLongitude } from '../../../src/utils/mapCamera';
@@ -59,7 +67,9 @@ export function LeafletSurface(props: MapSurfaceProps) {
 
   return (
     <div ref={containerRef} style={{ position: 'absolute', inset: 0, zIndex: 0, outline: 'none' }}>
-      <LeafletContext value={map}><ReferenceLongitudeContext value={referenceLng}>{props.children}</ReferenceLongitudeContext></LeafletContext>
+      <LeafletContext value={map}>
+        <ReferenceLongitudeContext value={referenceLng}>{props.children}</ReferenceLongitudeContext>
+      </LeafletContext>
     </div>
   );
 }

@@ -45,15 +45,18 @@ function LeafletCircle({ center, radiusM, strokeColour, fillColour, isDashed }: 
   const lng = wrapLongitude(center.lng, use(ReferenceLongitudeContext));
   useEffect(() => {
     if (!map) return;
-    const circle = L.circle({ lat, lng }, {
-      radius: radiusM,
-      color: strokeColour,
-      weight: 2,
-      fillColor: fillColour,
-      fillOpacity: 1,
-      dashArray: isDashed ? DASH_PATTERN : undefined,
-      interactive: false,
-    }).addTo(map);
+    const circle = L.circle(
+      { lat, lng },
+      {
+        radius: radiusM,
+        color: strokeColour,
+        weight: 2,
+        fillColor: fillColour,
+        fillOpacity: 1,
+        dashArray: isDashed ? DASH_PATTERN : undefined,
+        interactive: false,
+      },
+    ).addTo(map);
     return () => void circle.remove();
   }, [map, lat, lng, radiusM, strokeColour, fillColour, isDashed]);
   return null;

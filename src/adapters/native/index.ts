@@ -5,6 +5,7 @@ import type { Adapters } from '../types';
 import { createNetworkAdapter } from './createNetworkAdapter';
 import { datePicker } from './datePicker';
 import { getApiUrl } from './getApiUrl';
+import { createMapAdapter } from './map/createMapAdapter';
 import { secureStorage } from './secureStorage';
 
 const apiUrl = getApiUrl();
@@ -14,6 +15,7 @@ export const nativeAdapters: Adapters = {
   fetch: (request) => fetch(request),
   createSocket: io,
   datePicker,
+  map: createMapAdapter(),
   network: createNetworkAdapter(apiUrl),
   secureStorage,
   storage: AsyncStorage,

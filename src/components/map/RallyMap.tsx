@@ -52,7 +52,12 @@ interface RallyMapProps {
 }
 
 /** A map with the basemap, its attribution and the world layer. It fills its parent. */
-export function RallyMap({ ref, initialPoints, padding = DEFAULT_PADDING, ...props }: RallyMapProps) {
+export function RallyMap({
+  ref,
+  initialPoints,
+  padding = DEFAULT_PADDING,
+  ...props
+}: RallyMapProps) {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const { map } = useAdapters();
@@ -99,7 +104,11 @@ export function RallyMap({ ref, initialPoints, padding = DEFAULT_PADDING, ...pro
   if (!map.isAvailable) {
     return (
       <View style={[styles.container, styles.unavailable, props.style]}>
-        <EmptyState icon="map-outline" title={t('unavailable.title')} message={t('unavailable.message')} />
+        <EmptyState
+          icon="map-outline"
+          title={t('unavailable.title')}
+          message={t('unavailable.message')}
+        />
       </View>
     );
   }

@@ -7,7 +7,8 @@ import { NativeCircle, NativeMarker, NativePolyline } from './overlays';
 
 export function createMapAdapter(): MapAdapter {
   return {
-    isAvailable: Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true,
+    isAvailable:
+      Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true,
     Surface: NativeMapSurface,
     Polyline: NativePolyline,
     Circle: NativeCircle,
