@@ -82,3 +82,6 @@ export const CATEGORY_COLORS = {
   sky: '#38bdf8',
   brown: '#78350f',
 } as const;
+
+/** The landscape drawn for an event that has no cover. */
+export const DUNE_COLORS = { sky: '#f3dfba', far: '#e2bf8a', middle: '#cc9f66', near: '#a97847' };

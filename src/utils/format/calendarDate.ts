@@ -1,6 +1,7 @@
-import { format } from 'date-fns/format';
-import type { Locale } from 'date-fns/locale/types';
+import { format, type FormatOptions } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+
+type Locale = FormatOptions['locale'];
 
 const datePatterns = {
   long: 'd MMMM yyyy',

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isAccessError } from '../../api/errors';
+import { useGetEventQuery, type EventRead } from '../../api/generated/endpoints';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Header, Screen } from '../../components/layout';
+import { SkeletonList } from '../../components/ui';
+import { useEventRoom } from '../../hooks/useEventRoom';
+import type { RootScreenProps } from '../../navigation/types';
+import { HubHeader } from './HubHeader';
+import { HubTabPanels } from './HubTabPanels';
+import { hubTabs } from './hubTabs';
+import type { HubTabKey } from './types';
+import { useHubFooter } from './useHubFooter';
+
+const defaultTabs: Record<EventRead['status'], HubTabKey> = {
+  draft: 'info',
+  upcoming: 'info',
+  live: 'map',
+  finished: 'results',
+};
+
+export function EventHubScreen(props: RootScreenProps<'EventHub'>) {
+  const { t } = useTranslation('events');
+  const { eventId } = props.route.params;
+  const query = useGetEventQuery({ eventId });
+  useEventRoom(eventId);
+
+  if (query.currentData && !isAccessError(query.error)) {
+    return <EventHub key={eventId} {...props} event={query.currentData} />;
+  }
+  return (
+    <Screen header={<Header title={t('hub.title')} />}>
+      <QueryView query={query} skeleton={<SkeletonList />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function EventHub({
+  event,
+  route,
+  navigation,
+}: RootScreenProps<'EventHub'> & { event: EventRead }) {
+  // Fixed on opening, so that a status change never moves the user to another tab.
+  const [defaultKey] = useState(defaultTabs[event.status]);
+  // A deep link can name a tab that does not exist.
+  const activeKey = hubTabs.find(({ key }) => key === route.params.tab)?.key ?? defaultKey;
+  const footer = useHubFooter(event);
+
+  return (
+    <Screen
+      header={
+        <HubHeader
+          event={event}
+          activeKey={activeKey}
+          onTabChange={(tab) => navigation.setParams({ tab })}
+        />
+      }
+      footer={footer}
+    >
+      <HubTabPanels event={event} activeKey={activeKey} competitorId={route.params.competitorId} />
+    </Screen>
+  );
+}

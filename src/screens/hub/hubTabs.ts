@@ -1,0 +1,9 @@
+import type { ComponentType } from 'react';
+
+import { CompetitorsTab } from './CompetitorsTab';
+import type { HubTabKey, HubTabProps } from './types';
+
+export const hubTabs: { key: HubTabKey; Component: ComponentType<HubTabProps> }[] = [
+  // In display order: map, live, results, news, gallery, competitors, info.
+  { key: 'competitors', Component: CompetitorsTab },
+];
