@@ -16,6 +16,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's "Save Image" action needs this text.
+      NSPhotoLibraryAddUsageDescription: 'Dustline saves the photos that you download.',
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -34,7 +38,17 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-font',
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Dustline uploads the photos that you choose.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
     'expo-localization',
+    '@config-plugins/react-native-blob-util',
+    '@config-plugins/react-native-pdf',
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

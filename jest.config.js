@@ -10,6 +10,7 @@ const transformedPackages = [
   '@react-navigation',
   'standard-navigation',
   'immer',
+  'marked',
   'react-redux',
   'supercluster',
   'kdbush',

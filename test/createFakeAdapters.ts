@@ -6,6 +6,12 @@ import { FakeMap } from './FakeMap';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeSocket } from './FakeSocket';
 import { InMemoryStorage } from './InMemoryStorage';
+import {
+  createFakeFilePicker,
+  createFakeFileTransfer,
+  FakePdfView,
+  FakeVideoSurface,
+} from './mediaFakes';
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
 
@@ -14,18 +20,23 @@ export function createFakeAdapters() {
   const api = new FakeApi();
   const socket = new FakeSocket();
   const network = new FakeNetwork();
+  const fetch = (request: Request) =>
+    network.isOnline ? api.fetch(request) : Promise.reject(new TypeError('Network is offline'));
 
   return {
     api,
     socket,
     apiUrl: 'http://localhost',
-    fetch: (request: Request) =>
-      network.isOnline ? api.fetch(request) : Promise.reject(new TypeError('Network is offline')),
+    fetch,
     createSocket: () => socket as unknown as Socket,
     datePicker: fakeDatePicker,
     map: new FakeMap(),
     network,
     secureStorage: new InMemoryStorage(),
     storage: new InMemoryStorage(),
+    filePicker: createFakeFilePicker(),
+    fileTransfer: createFakeFileTransfer(fetch),
+    PdfView: FakePdfView,
+    VideoSurface: FakeVideoSurface,
   };
 }

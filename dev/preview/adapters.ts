@@ -2,10 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { io } from 'socket.io-client';
 
 import { createNetworkAdapter } from '../../src/adapters/native/createNetworkAdapter';
+import { nativeFilePicker } from '../../src/adapters/native/filePicker';
+import { NativeVideoSurface } from '../../src/adapters/native/NativeVideoSurface';
 import type { Adapters } from '../../src/adapters/types';
 import { apiUrl } from './apiUrl';
 import { datePicker } from './datePicker';
 import { leafletMap } from './map/leafletMap';
+import { previewFileTransfer } from './fileTransfer';
+import { PreviewPdfView } from './PreviewPdfView';
 
 export const previewAdapters: Adapters = {
   apiUrl,
@@ -17,4 +21,8 @@ export const previewAdapters: Adapters = {
   // A browser has no keychain.
   secureStorage: AsyncStorage,
   storage: AsyncStorage,
+  filePicker: nativeFilePicker,
+  fileTransfer: previewFileTransfer,
+  PdfView: PreviewPdfView,
+  VideoSurface: NativeVideoSurface,
 };

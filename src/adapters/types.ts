@@ -1,9 +1,14 @@
+import type { ComponentType } from 'react';
 import type { io } from 'socket.io-client';
 
 import type { DatePickerAdapter } from './datePicker';
 import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
 import type { KeyValueStorage } from './storage';
+import type { FilePicker } from './filePicker';
+import type { FileTransfer } from './fileTransfer';
+import type { PdfViewProps } from './pdfView';
+import type { VideoSurfaceProps } from './videoSurface';
 
 /** Everything that the app takes from the platform. The entry point passes it to `App`. */
 export interface Adapters {
@@ -16,4 +21,8 @@ export interface Adapters {
   network: NetworkAdapter;
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;
+  filePicker: FilePicker;
+  fileTransfer: FileTransfer;
+  PdfView: ComponentType<PdfViewProps>;
+  VideoSurface: ComponentType<VideoSurfaceProps>;
 }

@@ -1,4 +1,5 @@
 import { Barlow_400Regular } from '@expo-google-fonts/barlow/400Regular';
+import { Barlow_400Regular_Italic } from '@expo-google-fonts/barlow/400Regular_Italic';
 import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
 import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
 import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
@@ -7,6 +8,7 @@ import type { TextStyle } from 'react-native';
 
 export const fontAssets = {
   Barlow_400Regular,
+  Barlow_400Regular_Italic,
   Barlow_500Medium,
   Barlow_600SemiBold,
   Barlow_700Bold,
@@ -16,6 +18,7 @@ export const fontAssets = {
 /** One family per weight, because Android ignores `fontWeight` on fonts loaded at run time. */
 export const fonts = {
   regular: 'Barlow_400Regular',
+  italic: 'Barlow_400Regular_Italic',
   medium: 'Barlow_500Medium',
   semibold: 'Barlow_600SemiBold',
   bold: 'Barlow_700Bold',

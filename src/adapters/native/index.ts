@@ -7,6 +7,10 @@ import { datePicker } from './datePicker';
 import { getApiUrl } from './getApiUrl';
 import { createMapAdapter } from './map/createMapAdapter';
 import { secureStorage } from './secureStorage';
+import { nativeFilePicker } from './filePicker';
+import { nativeFileTransfer } from './fileTransfer';
+import { NativePdfView } from './NativePdfView';
+import { NativeVideoSurface } from './NativeVideoSurface';
 
 const apiUrl = getApiUrl();
 
@@ -19,4 +23,8 @@ export const nativeAdapters: Adapters = {
   network: createNetworkAdapter(apiUrl),
   secureStorage,
   storage: AsyncStorage,
+  filePicker: nativeFilePicker,
+  fileTransfer: nativeFileTransfer,
+  PdfView: NativePdfView,
+  VideoSurface: NativeVideoSurface,
 };
