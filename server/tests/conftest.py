@@ -20,6 +20,7 @@ from dustline.core.settings import DatabaseSettings, Settings
 from dustline.serving import create_server
 from tests.factory import Factory
 from tests.fakes import FakeClock, RecordingJobQueue, RecordingMailer
+from tests.scoring import create_scored_event
 from tests.sockets import RecordingSocket
 
 hypothesis.settings.register_profile(
@@ -126,6 +127,12 @@ async def organizer(factory):
 @pytest.fixture
 async def organizer_client(create_client, organizer):
     return await create_client(organizer)
+
+
+@pytest.fixture
+async def rally(factory, organizer_client):
+    """A live event with stages 1 and 2 and race numbers 1 to 3, and no times."""
+    return await create_scored_event(factory, organizer_client)
 
 
 @pytest.fixture

@@ -197,6 +197,18 @@ def upgrade() -> None:
         op.f("ix_logistics_options_event_id"), "logistics_options", ["event_id"], unique=False
     )
     op.create_table(
+        "points_tables",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("points", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_points_tables_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_points_tables")),
+        sa.UniqueConstraint("event_id", name=op.f("uq_points_tables_event_id")),
+    )
+    op.create_table(
         "schedule_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("day", sa.Date(), nullable=False),
@@ -291,6 +303,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("stage_id", name=op.f("uq_routes_stage_id")),
     )
     op.create_table(
+        "start_lists",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["stage_id"], ["stages.id"], name=op.f("fk_start_lists_stage_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_start_lists")),
+        sa.UniqueConstraint("stage_id", name=op.f("uq_start_lists_stage_id")),
+    )
+    op.create_table(
         "fix_arrivals",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("competitor_id", sa.Uuid(), nullable=False),
@@ -352,6 +375,29 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_latest_positions_event_id"), "latest_positions", ["event_id"], unique=False
     )
+    op.create_table(
+        "penalties",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=False),
+        sa.Column("competitor_id", sa.Uuid(), nullable=False),
+        sa.Column("duration_ms", sa.Integer(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["competitor_id"],
+            ["competitors.id"],
+            name=op.f("fk_penalties_competitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_id"], ["stages.id"], name=op.f("fk_penalties_stage_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_penalties")),
+    )
+    op.create_index(
+        op.f("ix_penalties_competitor_id"), "penalties", ["competitor_id"], unique=False
+    )
+    op.create_index(op.f("ix_penalties_stage_id"), "penalties", ["stage_id"], unique=False)
     op.create_table(
         "registrations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -460,6 +506,143 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sos_alerts_event_id"), "sos_alerts", ["event_id"], unique=False)
     op.create_index(op.f("ix_sos_alerts_status"), "sos_alerts", ["status"], unique=False)
     op.create_table(
+        "stage_times",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=False),
+        sa.Column("competitor_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "finished", "dnf", "dns", "dsq", name="timestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("time_ms", sa.Integer(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_stage_times_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["competitor_id"],
+            ["competitors.id"],
+            name=op.f("fk_stage_times_competitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_id"], ["stages.id"], name=op.f("fk_stage_times_stage_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stage_times")),
+        sa.UniqueConstraint(
+            "stage_id", "competitor_id", name=op.f("uq_stage_times_stage_id_competitor_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_stage_times_competitor_id"), "stage_times", ["competitor_id"], unique=False
+    )
+    op.create_table(
+        "start_times",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=False),
+        sa.Column("competitor_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["competitor_id"],
+            ["competitors.id"],
+            name=op.f("fk_start_times_competitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_id"], ["stages.id"], name=op.f("fk_start_times_stage_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_start_times")),
+        sa.UniqueConstraint(
+            "stage_id", "competitor_id", name=op.f("uq_start_times_stage_id_competitor_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_start_times_competitor_id"), "start_times", ["competitor_id"], unique=False
+    )
+    op.create_table(
+        "timing_changes",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=False),
+        sa.Column("competitor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "time", "penalty", "stage_status", name="changekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("old_ms", sa.Integer(), nullable=True),
+        sa.Column("new_ms", sa.Integer(), nullable=True),
+        sa.Column(
+            "old_status",
+            sa.Enum(
+                "finished", "dnf", "dns", "dsq", name="timestatus", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "new_status",
+            sa.Enum(
+                "finished", "dnf", "dns", "dsq", name="timestatus", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "old_stage_status",
+            sa.Enum(
+                "provisional",
+                "final",
+                "cancelled",
+                name="stagestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "new_stage_status",
+            sa.Enum(
+                "provisional",
+                "final",
+                "cancelled",
+                name="stagestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("is_imported", sa.Boolean(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["users.id"],
+            name=op.f("fk_timing_changes_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["competitor_id"],
+            ["competitors.id"],
+            name=op.f("fk_timing_changes_competitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_id"], ["stages.id"], name=op.f("fk_timing_changes_stage_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_timing_changes")),
+    )
+    op.create_index(
+        op.f("ix_timing_changes_competitor_id"), "timing_changes", ["competitor_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_timing_changes_stage_id_id"), "timing_changes", ["stage_id", "id"], unique=False
+    )
+    op.create_table(
         "pending_sos_mails",
         sa.Column("alert_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -478,17 +661,28 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("pending_sos_mails")
+    op.drop_index(op.f("ix_timing_changes_stage_id_id"), table_name="timing_changes")
+    op.drop_index(op.f("ix_timing_changes_competitor_id"), table_name="timing_changes")
+    op.drop_table("timing_changes")
+    op.drop_index(op.f("ix_start_times_competitor_id"), table_name="start_times")
+    op.drop_table("start_times")
+    op.drop_index(op.f("ix_stage_times_competitor_id"), table_name="stage_times")
+    op.drop_table("stage_times")
     op.drop_index(op.f("ix_sos_alerts_status"), table_name="sos_alerts")
     op.drop_index(op.f("ix_sos_alerts_event_id"), table_name="sos_alerts")
     op.drop_table("sos_alerts")
     op.drop_index(op.f("ix_registrations_event_id"), table_name="registrations")
     op.drop_index(op.f("ix_registrations_category_id"), table_name="registrations")
     op.drop_table("registrations")
+    op.drop_index(op.f("ix_penalties_stage_id"), table_name="penalties")
+    op.drop_index(op.f("ix_penalties_competitor_id"), table_name="penalties")
+    op.drop_table("penalties")
     op.drop_index(op.f("ix_latest_positions_event_id"), table_name="latest_positions")
     op.drop_table("latest_positions")
     op.drop_table("fixes")
     op.drop_index(op.f("ix_fix_arrivals_competitor_id"), table_name="fix_arrivals")
     op.drop_table("fix_arrivals")
+    op.drop_table("start_lists")
     op.drop_table("routes")
     op.drop_index(op.f("ix_competitors_event_id"), table_name="competitors")
     op.drop_index(op.f("ix_competitors_category_id"), table_name="competitors")
@@ -497,6 +691,7 @@ def downgrade() -> None:
     op.drop_table("stages")
     op.drop_index(op.f("ix_schedule_items_event_id"), table_name="schedule_items")
     op.drop_table("schedule_items")
+    op.drop_table("points_tables")
     op.drop_index(op.f("ix_logistics_options_event_id"), table_name="logistics_options")
     op.drop_table("logistics_options")
     op.drop_index(op.f("ix_categories_event_id"), table_name="categories")

@@ -7,6 +7,7 @@ import dustline.auth.router
 import dustline.auth.tasks
 import dustline.basemap.router
 import dustline.categories.router
+import dustline.championship.router
 import dustline.competitors.router
 import dustline.core.health
 import dustline.events.router
@@ -15,12 +16,16 @@ import dustline.media.router
 import dustline.media.tasks
 import dustline.realtime.schemas
 import dustline.registrations.models
+import dustline.results.router
 import dustline.routes.models
 import dustline.schedule.router
 import dustline.series.router
 import dustline.sos.router
 import dustline.sos.tasks
 import dustline.stages.router
+import dustline.start_lists.router
+import dustline.timing.router
+import dustline.timing.schemas
 import dustline.tracking.router
 import dustline.tracking.schemas
 import dustline.tracking.socket
@@ -30,16 +35,20 @@ from dustline.realtime.handlers import SocketHandler
 ROUTERS: list[APIRouter] = [
     dustline.auth.router.router,
     dustline.basemap.router.router,
-    dustline.core.health.router,
     dustline.categories.router.router,
+    dustline.championship.router.router,
     dustline.competitors.router.router,
+    dustline.core.health.router,
     dustline.events.router.router,
     dustline.logistics.router.router,
+    dustline.media.router.router,
+    dustline.results.router.router,
     dustline.schedule.router.router,
     dustline.series.router.router,
-    dustline.stages.router.router,
-    dustline.media.router.router,
     dustline.sos.router.router,
+    dustline.stages.router.router,
+    dustline.start_lists.router.router,
+    dustline.timing.router.router,
     dustline.tracking.router.router,
 ]
 
@@ -55,4 +64,5 @@ SOCKET_HANDLERS: dict[str, SocketHandler] = {"fix": dustline.tracking.socket.rec
 SOCKET_SCHEMAS: list[type[BaseModel]] = [
     dustline.realtime.schemas.ChangedMessage,
     dustline.realtime.schemas.JoinAcknowledgement,
+    dustline.timing.schemas.ResultMessage,
 ]

@@ -17,10 +17,6 @@ def finish_in(total_ms, penalty_ms=0):
     return Score(ResultStatus.FINISHED, total_ms, penalty_ms)
 
 
-def rank(scores):
-    return rank_scores(scores, {number: number for number in scores})
-
-
 def sum_stages(*stages):
     return accumulate_scores([1, 2], stages)[-1]
 
@@ -32,39 +28,39 @@ score_tables = st.dictionaries(
 
 
 def test_equal_totals_share_a_rank():
-    rows = rank({1: finish_in(38), 2: finish_in(40), 3: finish_in(40), 4: finish_in(42)})
+    rows = rank_scores({1: finish_in(38), 2: finish_in(40), 3: finish_in(40), 4: finish_in(42)})
 
     assert [row.rank for row in rows] == [1, 2, 2, 4]
 
 
 def test_unranked_rows_are_ordered_pending_dnf_dns_dsq():
-    rows = rank({1: DSQ, 2: DNS, 3: DNF, 4: PENDING_SCORE, 5: finish_in(10)})
+    rows = rank_scores({1: DSQ, 2: DNS, 3: DNF, 4: PENDING_SCORE, 5: finish_in(10)})
 
-    assert [row.competitor_id for row in rows] == [5, 4, 3, 2, 1]
+    assert [row.race_number for row in rows] == [5, 4, 3, 2, 1]
 
 
 @given(score_tables, st.data())
 def test_input_order_never_changes_the_ranking(scores, data):
     shuffled = dict(data.draw(st.permutations(list(scores.items()))))
 
-    assert rank(shuffled) == rank(scores)
+    assert rank_scores(shuffled) == rank_scores(scores)
 
 
 @given(score_tables)
 def test_gaps_are_never_negative(scores):
-    assert all(row.gap_ms >= 0 for row in rank(scores) if row.rank is not None)
+    assert all(row.gap_ms >= 0 for row in rank_scores(scores) if row.rank is not None)
 
 
 @given(score_tables)
 def test_non_finishers_never_outrank_finishers(scores):
-    has_finished = [row.score.status is ResultStatus.FINISHED for row in rank(scores)]
+    has_finished = [row.score.status is ResultStatus.FINISHED for row in rank_scores(scores)]
 
     assert has_finished == sorted(has_finished, reverse=True)
 
 
 @given(score_tables)
 def test_rank_is_one_more_than_the_count_of_lower_totals(scores):
-    rows = [row for row in rank(scores) if row.rank is not None]
+    rows = [row for row in rank_scores(scores) if row.rank is not None]
 
     for row in rows:
         assert row.rank == 1 + sum(other.score.total_ms < row.score.total_ms for other in rows)
@@ -110,13 +106,13 @@ def test_dsq_replaces_an_earlier_dnf():
 
 def test_rank_changes_count_overtakes_and_retirements():
     previous = {1: finish_in(10), 2: finish_in(11), 3: finish_in(12)}
-    current = rank({1: DNF, 2: finish_in(25), 3: finish_in(22)})
+    current = rank_scores({1: DNF, 2: finish_in(25), 3: finish_in(22)})
 
     assert compute_rank_changes(current, previous) == {3: 2, 2: 0}
 
 
 def test_rank_changes_ignore_competitors_still_on_the_stage():
     previous = {1: finish_in(10), 2: finish_in(11)}
-    current = rank({1: PENDING_SCORE, 2: finish_in(25)})
+    current = rank_scores({1: PENDING_SCORE, 2: finish_in(25)})
 
     assert compute_rank_changes(current, previous) == {2: 0}

@@ -3,17 +3,21 @@ export const addTagTypes = [
   "auth",
   "me",
   "basemap",
-  "health",
   "categories",
-  "competitors",
+  "championship",
   "events",
+  "competitors",
+  "health",
   "series",
   "stages",
   "routes",
   "logistics",
-  "schedule",
   "media",
+  "results",
+  "schedule",
   "sos",
+  "start_lists",
+  "timing",
   "positions",
 ] as const;
 const injectedRtkApi = api
@@ -82,17 +86,6 @@ const injectedRtkApi = api
         }),
         providesTags: ["basemap"],
       }),
-      checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
-        query: () => ({ url: `/health` }),
-        providesTags: ["health"],
-      }),
-      checkReadiness: build.query<
-        CheckReadinessApiResponse,
-        CheckReadinessApiArg
-      >({
-        query: () => ({ url: `/ready` }),
-        providesTags: ["health"],
-      }),
       listCategories: build.query<
         ListCategoriesApiResponse,
         ListCategoriesApiArg
@@ -133,6 +126,56 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["categories"],
+      }),
+      getPointsTable: build.query<
+        GetPointsTableApiResponse,
+        GetPointsTableApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/points-table`,
+        }),
+        providesTags: ["championship"],
+      }),
+      savePointsTable: build.mutation<
+        SavePointsTableApiResponse,
+        SavePointsTableApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/points-table`,
+          method: "PUT",
+          body: queryArg.pointsTableWrite,
+        }),
+        invalidatesTags: ["championship"],
+      }),
+      getSeriesStandings: build.query<
+        GetSeriesStandingsApiResponse,
+        GetSeriesStandingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/series/${encodeURIComponent(String(queryArg.seriesId))}/standings`,
+        }),
+        providesTags: ["championship", "events"],
+      }),
+      getEventStandings: build.query<
+        GetEventStandingsApiResponse,
+        GetEventStandingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/standings`,
+        }),
+        providesTags: ["championship", "events"],
+      }),
+      exportStandings: build.query<
+        ExportStandingsApiResponse,
+        ExportStandingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/standings/export`,
+          params: {
+            format: queryArg.format,
+          },
+        }),
+        providesTags: ["championship"],
       }),
       listCompetitors: build.query<
         ListCompetitorsApiResponse,
@@ -182,6 +225,17 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["competitors"],
+      }),
+      checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ["health"],
+      }),
+      checkReadiness: build.query<
+        CheckReadinessApiResponse,
+        CheckReadinessApiArg
+      >({
+        query: () => ({ url: `/ready` }),
+        providesTags: ["health"],
       }),
       listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
         query: () => ({ url: `/events` }),
@@ -257,6 +311,100 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["logistics"],
       }),
+      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            kind: queryArg.kind,
+          },
+        }),
+        invalidatesTags: ["media"],
+      }),
+      getMediaFile: build.query<GetMediaFileApiResponse, GetMediaFileApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.mediaId))}/${encodeURIComponent(String(queryArg.fileName))}`,
+        }),
+        providesTags: ["media"],
+      }),
+      getStageResults: build.query<
+        GetStageResultsApiResponse,
+        GetStageResultsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/results`,
+          params: {
+            categoryId: queryArg.categoryId,
+          },
+        }),
+        providesTags: ["results", "competitors", "stages"],
+      }),
+      getOverallResults: build.query<
+        GetOverallResultsApiResponse,
+        GetOverallResultsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/results`,
+          params: {
+            categoryId: queryArg.categoryId,
+            throughStageId: queryArg.throughStageId,
+          },
+        }),
+        providesTags: ["results", "competitors", "stages"],
+      }),
+      getEventProgress: build.query<
+        GetEventProgressApiResponse,
+        GetEventProgressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/progress`,
+        }),
+        providesTags: ["results", "competitors", "stages"],
+      }),
+      getCompetitorResults: build.query<
+        GetCompetitorResultsApiResponse,
+        GetCompetitorResultsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}/results`,
+        }),
+        providesTags: ["results", "competitors", "stages"],
+      }),
+      listEventLeaders: build.query<
+        ListEventLeadersApiResponse,
+        ListEventLeadersApiArg
+      >({
+        query: () => ({ url: `/leaders` }),
+        providesTags: ["results", "competitors", "stages", "events"],
+      }),
+      exportStageResults: build.query<
+        ExportStageResultsApiResponse,
+        ExportStageResultsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/results/export`,
+          params: {
+            format: queryArg.format,
+            categoryId: queryArg.categoryId,
+          },
+        }),
+        providesTags: ["results", "competitors", "stages"],
+      }),
+      exportOverallResults: build.query<
+        ExportOverallResultsApiResponse,
+        ExportOverallResultsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/results/export`,
+          params: {
+            format: queryArg.format,
+            categoryId: queryArg.categoryId,
+            throughStageId: queryArg.throughStageId,
+          },
+        }),
+        providesTags: ["results", "competitors", "stages"],
+      }),
       listScheduleItems: build.query<
         ListScheduleItemsApiResponse,
         ListScheduleItemsApiArg
@@ -331,58 +479,6 @@ const injectedRtkApi = api
           invalidatesTags: ["series"],
         },
       ),
-      listStages: build.query<ListStagesApiResponse, ListStagesApiArg>({
-        query: (queryArg) => ({
-          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/stages`,
-        }),
-        providesTags: ["stages", "routes"],
-      }),
-      createStage: build.mutation<CreateStageApiResponse, CreateStageApiArg>({
-        query: (queryArg) => ({
-          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/stages`,
-          method: "POST",
-          body: queryArg.stageCreate,
-        }),
-        invalidatesTags: ["stages"],
-      }),
-      getStage: build.query<GetStageApiResponse, GetStageApiArg>({
-        query: (queryArg) => ({
-          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}`,
-        }),
-        providesTags: ["stages", "routes"],
-      }),
-      updateStage: build.mutation<UpdateStageApiResponse, UpdateStageApiArg>({
-        query: (queryArg) => ({
-          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}`,
-          method: "PATCH",
-          body: queryArg.stageUpdate,
-        }),
-        invalidatesTags: ["stages"],
-      }),
-      deleteStage: build.mutation<DeleteStageApiResponse, DeleteStageApiArg>({
-        query: (queryArg) => ({
-          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["stages"],
-      }),
-      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
-        query: (queryArg) => ({
-          url: `/media`,
-          method: "POST",
-          body: queryArg.body,
-          params: {
-            kind: queryArg.kind,
-          },
-        }),
-        invalidatesTags: ["media"],
-      }),
-      getMediaFile: build.query<GetMediaFileApiResponse, GetMediaFileApiArg>({
-        query: (queryArg) => ({
-          url: `/media/${encodeURIComponent(String(queryArg.mediaId))}/${encodeURIComponent(String(queryArg.fileName))}`,
-        }),
-        providesTags: ["media"],
-      }),
       reportSos: build.mutation<ReportSosApiResponse, ReportSosApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.eventId))}/sos/${encodeURIComponent(String(queryArg.clientId))}`,
@@ -432,6 +528,168 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["sos"],
+      }),
+      listStages: build.query<ListStagesApiResponse, ListStagesApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/stages`,
+        }),
+        providesTags: ["stages", "routes"],
+      }),
+      createStage: build.mutation<CreateStageApiResponse, CreateStageApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/stages`,
+          method: "POST",
+          body: queryArg.stageCreate,
+        }),
+        invalidatesTags: ["stages"],
+      }),
+      getStage: build.query<GetStageApiResponse, GetStageApiArg>({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}`,
+        }),
+        providesTags: ["stages", "routes"],
+      }),
+      updateStage: build.mutation<UpdateStageApiResponse, UpdateStageApiArg>({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}`,
+          method: "PATCH",
+          body: queryArg.stageUpdate,
+        }),
+        invalidatesTags: ["stages"],
+      }),
+      deleteStage: build.mutation<DeleteStageApiResponse, DeleteStageApiArg>({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["stages"],
+      }),
+      getStartList: build.query<GetStartListApiResponse, GetStartListApiArg>({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/start-list`,
+        }),
+        providesTags: ["start_lists", "competitors"],
+      }),
+      generateStartList: build.mutation<
+        GenerateStartListApiResponse,
+        GenerateStartListApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/start-list`,
+          method: "PUT",
+          body: queryArg.startListCreate,
+        }),
+        invalidatesTags: ["start_lists"],
+      }),
+      setStartTime: build.mutation<SetStartTimeApiResponse, SetStartTimeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/start-list/${encodeURIComponent(String(queryArg.competitorId))}`,
+            method: "PUT",
+            body: queryArg.startTimeWrite,
+          }),
+          invalidatesTags: ["start_lists"],
+        },
+      ),
+      getTimingSheet: build.query<
+        GetTimingSheetApiResponse,
+        GetTimingSheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/times`,
+        }),
+        providesTags: ["timing", "competitors", "start_lists"],
+      }),
+      saveStageTime: build.mutation<
+        SaveStageTimeApiResponse,
+        SaveStageTimeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/times/${encodeURIComponent(String(queryArg.competitorId))}`,
+          method: "PUT",
+          body: queryArg.stageTimeWrite,
+        }),
+        invalidatesTags: ["timing", "results", "championship"],
+      }),
+      deleteStageTime: build.mutation<
+        DeleteStageTimeApiResponse,
+        DeleteStageTimeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/times/${encodeURIComponent(String(queryArg.competitorId))}`,
+          method: "DELETE",
+          params: {
+            version: queryArg.version,
+          },
+        }),
+        invalidatesTags: ["timing", "results", "championship"],
+      }),
+      importStageTimes: build.mutation<
+        ImportStageTimesApiResponse,
+        ImportStageTimesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/times/import`,
+          method: "POST",
+          body: queryArg.bodyImportStageTimes,
+          params: {
+            dryRun: queryArg.dryRun,
+            checksum: queryArg.checksum,
+          },
+        }),
+        invalidatesTags: ["timing", "results", "championship"],
+      }),
+      listPenalties: build.query<ListPenaltiesApiResponse, ListPenaltiesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}/penalties`,
+          }),
+          providesTags: ["timing"],
+        },
+      ),
+      createPenalty: build.mutation<
+        CreatePenaltyApiResponse,
+        CreatePenaltyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/penalties`,
+          method: "POST",
+          body: queryArg.penaltyCreate,
+        }),
+        invalidatesTags: ["timing", "results", "championship"],
+      }),
+      deletePenalty: build.mutation<
+        DeletePenaltyApiResponse,
+        DeletePenaltyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/penalties/${encodeURIComponent(String(queryArg.penaltyId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["timing", "results", "championship"],
+      }),
+      setStageStatus: build.mutation<
+        SetStageStatusApiResponse,
+        SetStageStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/status`,
+          method: "PUT",
+          body: queryArg.stageStatusWrite,
+        }),
+        invalidatesTags: ["timing", "results", "championship", "stages"],
+      }),
+      listTimingChanges: build.query<
+        ListTimingChangesApiResponse,
+        ListTimingChangesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/changes`,
+          params: {
+            beforeId: queryArg.beforeId,
+          },
+        }),
+        providesTags: ["timing"],
       }),
       uploadFixes: build.mutation<UploadFixesApiResponse, UploadFixesApiArg>({
         query: (queryArg) => ({
@@ -503,10 +761,6 @@ export type GetBasemapTileApiArg = {
   x: number;
   y: number;
 };
-export type CheckHealthApiResponse = unknown;
-export type CheckHealthApiArg = void;
-export type CheckReadinessApiResponse = unknown;
-export type CheckReadinessApiArg = void;
 export type ListCategoriesApiResponse =
   /** status 200 Successful Response */ CategoryRead[];
 export type ListCategoriesApiArg = {
@@ -527,6 +781,33 @@ export type UpdateCategoryApiArg = {
 export type DeleteCategoryApiResponse = unknown;
 export type DeleteCategoryApiArg = {
   categoryId: string;
+};
+export type GetPointsTableApiResponse =
+  /** status 200 Successful Response */ PointsTableRead;
+export type GetPointsTableApiArg = {
+  eventId: string;
+};
+export type SavePointsTableApiResponse =
+  /** status 200 Successful Response */ PointsTableRead;
+export type SavePointsTableApiArg = {
+  eventId: string;
+  pointsTableWrite: PointsTableWrite;
+};
+export type GetSeriesStandingsApiResponse =
+  /** status 200 Successful Response */ Standings;
+export type GetSeriesStandingsApiArg = {
+  seriesId: string;
+};
+export type GetEventStandingsApiResponse =
+  /** status 200 Successful Response */ Standings;
+export type GetEventStandingsApiArg = {
+  eventId: string;
+};
+export type ExportStandingsApiResponse =
+  /** status 200 Successful Response */ string;
+export type ExportStandingsApiArg = {
+  eventId: string;
+  format: ExportFormat;
 };
 export type ListCompetitorsApiResponse =
   /** status 200 Successful Response */ CompetitorRead[];
@@ -554,6 +835,10 @@ export type DeleteCompetitorApiResponse = unknown;
 export type DeleteCompetitorApiArg = {
   competitorId: string;
 };
+export type CheckHealthApiResponse = unknown;
+export type CheckHealthApiArg = void;
+export type CheckReadinessApiResponse = unknown;
+export type CheckReadinessApiArg = void;
 export type ListEventsApiResponse =
   /** status 200 Successful Response */ EventSummary[];
 export type ListEventsApiArg = void;
@@ -598,6 +883,60 @@ export type DeleteLogisticsOptionApiResponse = unknown;
 export type DeleteLogisticsOptionApiArg = {
   optionId: string;
 };
+export type UploadMediaApiResponse =
+  /** status 201 Successful Response */ MediaRead;
+export type UploadMediaApiArg = {
+  kind?: MediaKind | null;
+  body: {
+    file: Blob;
+  };
+};
+export type GetMediaFileApiResponse = unknown;
+export type GetMediaFileApiArg = {
+  mediaId: string;
+  fileName: PublicFile;
+};
+export type GetStageResultsApiResponse =
+  /** status 200 Successful Response */ ResultTable;
+export type GetStageResultsApiArg = {
+  stageId: string;
+  categoryId?: string | null;
+};
+export type GetOverallResultsApiResponse =
+  /** status 200 Successful Response */ ResultTable;
+export type GetOverallResultsApiArg = {
+  eventId: string;
+  categoryId?: string | null;
+  throughStageId?: string | null;
+};
+export type GetEventProgressApiResponse =
+  /** status 200 Successful Response */ EventProgress;
+export type GetEventProgressApiArg = {
+  eventId: string;
+};
+export type GetCompetitorResultsApiResponse =
+  /** status 200 Successful Response */ CompetitorResults;
+export type GetCompetitorResultsApiArg = {
+  competitorId: string;
+};
+export type ListEventLeadersApiResponse =
+  /** status 200 Successful Response */ EventLeader[];
+export type ListEventLeadersApiArg = void;
+export type ExportStageResultsApiResponse =
+  /** status 200 Successful Response */ string;
+export type ExportStageResultsApiArg = {
+  stageId: string;
+  format: ExportFormat;
+  categoryId?: string | null;
+};
+export type ExportOverallResultsApiResponse =
+  /** status 200 Successful Response */ string;
+export type ExportOverallResultsApiArg = {
+  eventId: string;
+  format: ExportFormat;
+  categoryId?: string | null;
+  throughStageId?: string | null;
+};
 export type ListScheduleItemsApiResponse =
   /** status 200 Successful Response */ ScheduleItemRead[];
 export type ListScheduleItemsApiArg = {
@@ -637,45 +976,6 @@ export type DeleteSeriesApiResponse = unknown;
 export type DeleteSeriesApiArg = {
   seriesId: string;
 };
-export type ListStagesApiResponse =
-  /** status 200 Successful Response */ StageRead[];
-export type ListStagesApiArg = {
-  eventId: string;
-};
-export type CreateStageApiResponse =
-  /** status 201 Successful Response */ StageRead;
-export type CreateStageApiArg = {
-  eventId: string;
-  stageCreate: StageCreate;
-};
-export type GetStageApiResponse =
-  /** status 200 Successful Response */ StageRead;
-export type GetStageApiArg = {
-  stageId: string;
-};
-export type UpdateStageApiResponse =
-  /** status 200 Successful Response */ StageRead;
-export type UpdateStageApiArg = {
-  stageId: string;
-  stageUpdate: StageUpdate;
-};
-export type DeleteStageApiResponse = unknown;
-export type DeleteStageApiArg = {
-  stageId: string;
-};
-export type UploadMediaApiResponse =
-  /** status 201 Successful Response */ MediaRead;
-export type UploadMediaApiArg = {
-  kind?: MediaKind | null;
-  body: {
-    file: Blob;
-  };
-};
-export type GetMediaFileApiResponse = unknown;
-export type GetMediaFileApiArg = {
-  mediaId: string;
-  fileName: PublicFile;
-};
 export type ReportSosApiResponse =
   /** status 200 Successful Response */ SosReceipt;
 export type ReportSosApiArg = {
@@ -705,6 +1005,103 @@ export type CloseSosAlertApiResponse =
   /** status 200 Successful Response */ SosReceipt;
 export type CloseSosAlertApiArg = {
   alertId: string;
+};
+export type ListStagesApiResponse =
+  /** status 200 Successful Response */ StageRead[];
+export type ListStagesApiArg = {
+  eventId: string;
+};
+export type CreateStageApiResponse =
+  /** status 201 Successful Response */ StageRead;
+export type CreateStageApiArg = {
+  eventId: string;
+  stageCreate: StageCreate;
+};
+export type GetStageApiResponse =
+  /** status 200 Successful Response */ StageRead;
+export type GetStageApiArg = {
+  stageId: string;
+};
+export type UpdateStageApiResponse =
+  /** status 200 Successful Response */ StageRead;
+export type UpdateStageApiArg = {
+  stageId: string;
+  stageUpdate: StageUpdate;
+};
+export type DeleteStageApiResponse = unknown;
+export type DeleteStageApiArg = {
+  stageId: string;
+};
+export type GetStartListApiResponse =
+  /** status 200 Successful Response */ StartListRead;
+export type GetStartListApiArg = {
+  stageId: string;
+};
+export type GenerateStartListApiResponse =
+  /** status 200 Successful Response */ StartListRead;
+export type GenerateStartListApiArg = {
+  stageId: string;
+  startListCreate: StartListCreate;
+};
+export type SetStartTimeApiResponse =
+  /** status 200 Successful Response */ StartListRead;
+export type SetStartTimeApiArg = {
+  competitorId: string;
+  stageId: string;
+  startTimeWrite: StartTimeWrite;
+};
+export type GetTimingSheetApiResponse =
+  /** status 200 Successful Response */ TimingSheet;
+export type GetTimingSheetApiArg = {
+  stageId: string;
+};
+export type SaveStageTimeApiResponse =
+  /** status 200 Successful Response */ StageTimeRead;
+export type SaveStageTimeApiArg = {
+  competitorId: string;
+  stageId: string;
+  stageTimeWrite: StageTimeWrite;
+};
+export type DeleteStageTimeApiResponse = unknown;
+export type DeleteStageTimeApiArg = {
+  competitorId: string;
+  stageId: string;
+  version?: number | null;
+};
+export type ImportStageTimesApiResponse =
+  /** status 200 Successful Response */ TimeImportReport;
+export type ImportStageTimesApiArg = {
+  stageId: string;
+  dryRun?: boolean;
+  checksum?: string | null;
+  bodyImportStageTimes: BodyImportStageTimes;
+};
+export type ListPenaltiesApiResponse =
+  /** status 200 Successful Response */ PenaltyRead[];
+export type ListPenaltiesApiArg = {
+  competitorId: string;
+};
+export type CreatePenaltyApiResponse =
+  /** status 201 Successful Response */ PenaltyRead;
+export type CreatePenaltyApiArg = {
+  stageId: string;
+  penaltyCreate: PenaltyCreate;
+};
+export type DeletePenaltyApiResponse = unknown;
+export type DeletePenaltyApiArg = {
+  penaltyId: string;
+  stageId: string;
+};
+export type SetStageStatusApiResponse = unknown;
+export type SetStageStatusApiArg = {
+  stageId: string;
+  stageStatusWrite: StageStatusWrite;
+};
+export type ListTimingChangesApiResponse =
+  /** status 200 Successful Response */ TimingChangePage;
+export type ListTimingChangesApiArg = {
+  stageId: string;
+  beforeId?: number | null;
 };
 export type UploadFixesApiResponse =
   /** status 200 Successful Response */ FixAcknowledgement;
@@ -809,6 +1206,56 @@ export type CategoryUpdate = {
   name?: string | null;
   colour?: string | null;
 };
+export type PointsPreset = "rally" | "marathon";
+export type PointsPresetRead = {
+  key: PointsPreset;
+  points: number[];
+};
+export type PointsTableRead = {
+  points: number[];
+  /** 0 while the event uses the default table. */
+  version: number;
+  presets: PointsPresetRead[];
+};
+export type PointsTableWrite = {
+  points: number[];
+  version?: number | null;
+};
+export type EventStatus = "draft" | "upcoming" | "live" | "finished";
+export type StandingsRound = {
+  eventId: string;
+  name: string;
+  status: EventStatus;
+};
+export type RoundResult = {
+  competitorId: string;
+  rank: number | null;
+  points: number;
+};
+export type ChampionshipStanding = {
+  position: number;
+  competitorName: string;
+  competitorId: string;
+  categoryId: string;
+  raceNumber: number;
+  points: number;
+  winCount: number;
+  /** Parallel to `Standings.rounds`. */
+  rounds: (RoundResult | null)[];
+  /** The person's competitor ids in every round. */
+  entryIds: string[];
+};
+export type CategoryStandings = {
+  name: string;
+  colour: string;
+  rows: ChampionshipStanding[];
+};
+export type Standings = {
+  name: string;
+  rounds: StandingsRound[];
+  categories: CategoryStandings[];
+};
+export type ExportFormat = "csv" | "pdf";
 export type CompetitorRead = {
   id: string;
   eventId: string;
@@ -845,7 +1292,6 @@ export type CompetitorUpdate = {
   nationality?: string | null;
   photoMediaId?: string | null;
 };
-export type EventStatus = "draft" | "upcoming" | "live" | "finished";
 export type EventSeries = {
   id: string;
   name: string;
@@ -966,6 +1412,89 @@ export type LogisticsOptionUpdate = {
   description?: string | null;
   price?: number | string | null;
 };
+export type MediaKind = "image" | "gpx" | "pdf";
+export type MediaRead = {
+  id: string;
+  kind: MediaKind;
+  contentType: string;
+  sizeBytes: number;
+  width: number | null;
+  height: number | null;
+  url: string | null;
+  thumbUrl: string | null;
+};
+export type PublicFile = "thumbnail.jpg" | "image.jpg" | "document.pdf";
+export type ResultStatus = "finished" | "pending" | "dnf" | "dns" | "dsq";
+export type ResultRow = {
+  competitorId: string;
+  raceNumber: number;
+  name: string;
+  vehicle: string;
+  categoryId: string;
+  colour: string;
+  rank: number | null;
+  status: ResultStatus;
+  totalMs: number | null;
+  penaltyMs: number;
+  gapMs: number | null;
+  /** Overall ranks gained since the previous stage. */
+  rankChange: number | null;
+};
+export type ResultTable = {
+  /** The stage shown, or the last one in an overall. */
+  stageId: string | null;
+  status: StageStatus;
+  fractionDigits: number;
+  /** Competitors still in the event and without a time. */
+  missingCount: number;
+  rows: ResultRow[];
+};
+export type StageProgress = {
+  stageId: string;
+  number: number;
+  name: string;
+  status: StageStatus;
+  timeCount: number;
+  missingCount: number;
+};
+export type EventProgress = {
+  stages: StageProgress[];
+};
+export type CompetitorScore = {
+  rank: number | null;
+  status: ResultStatus;
+  totalMs: number | null;
+  penaltyMs: number;
+  gapMs: number | null;
+};
+export type CompetitorStageResult = {
+  rank: number | null;
+  status: ResultStatus;
+  totalMs: number | null;
+  penaltyMs: number;
+  gapMs: number | null;
+  stageId: string;
+  number: number;
+  name: string;
+  stageStatus: StageStatus;
+  overallRank: number | null;
+};
+export type CompetitorResults = {
+  /** Through the competitor's last stage with a time. */
+  overall: CompetitorScore;
+  fractionDigits: number;
+  stages: CompetitorStageResult[];
+};
+export type EventLeader = {
+  competitorId: string;
+  raceNumber: number;
+  name: string;
+  vehicle: string;
+  categoryId: string;
+  colour: string;
+  eventId: string;
+  leadMs: number | null;
+};
 export type ScheduleItemRead = {
   id: string;
   eventId: string;
@@ -1001,29 +1530,6 @@ export type SeriesUpdate = {
   version?: number | null;
   name?: string | null;
 };
-export type StageCreate = {
-  number: number;
-  name: string;
-  date: string;
-};
-export type StageUpdate = {
-  version?: number | null;
-  number?: number | null;
-  name?: string | null;
-  date?: string | null;
-};
-export type MediaKind = "image" | "gpx" | "pdf";
-export type MediaRead = {
-  id: string;
-  kind: MediaKind;
-  contentType: string;
-  sizeBytes: number;
-  width: number | null;
-  height: number | null;
-  url: string | null;
-  thumbUrl: string | null;
-};
-export type PublicFile = "thumbnail.jpg" | "image.jpg" | "document.pdf";
 export type SosStatus = "open" | "acknowledged" | "closed" | "cancelled";
 export type SosReceipt = {
   status: SosStatus;
@@ -1073,6 +1579,163 @@ export type SosAlertRead = {
   position: SosPosition | null;
   nearestVehicles: NearbyVehicle[];
   medical: MedicalDetails | null;
+};
+export type StageCreate = {
+  number: number;
+  name: string;
+  date: string;
+};
+export type StageUpdate = {
+  version?: number | null;
+  number?: number | null;
+  name?: string | null;
+  date?: string | null;
+};
+export type StartListRow = {
+  competitorId: string;
+  raceNumber: number;
+  name: string;
+  vehicle: string;
+  categoryId: string;
+  colour: string;
+  startAt: string;
+};
+export type StartListRead = {
+  version: number;
+  timeZone: string;
+  rows: StartListRow[];
+};
+export type StartOrder = "previous_stage" | "race_number";
+export type StartListCreate = {
+  order: StartOrder;
+  /** On the stage's date, in the event's time zone. */
+  firstStartTime: string;
+  /** 0 is a mass start. */
+  intervalS: number;
+  isGroupedByCategory?: boolean;
+  version?: number | null;
+};
+export type StartTimeWrite = {
+  /** Local time; null removes the competitor. */
+  startTime: string | null;
+  /** The version of the start list. */
+  version?: number | null;
+};
+export type TimeStatus = "finished" | "dnf" | "dns" | "dsq";
+export type TimingSheetRow = {
+  competitorId: string;
+  raceNumber: number;
+  name: string;
+  categoryId: string;
+  colour: string;
+  startAt: string | null;
+  /** Out of the overall result since an earlier stage. */
+  hasRetired: boolean;
+  status: TimeStatus | null;
+  timeMs: number | null;
+  penaltyMs: number;
+  version: number;
+  authorName: string | null;
+};
+export type TimingSheet = {
+  stageId: string;
+  eventId: string;
+  number: number;
+  name: string;
+  status: StageStatus;
+  version: number;
+  timeZone: string;
+  rows: TimingSheetRow[];
+};
+export type StageTimeRead = {
+  id: string;
+  stageId: string;
+  competitorId: string;
+  status: TimeStatus;
+  timeMs: number | null;
+  penaltyMs: number;
+  version: number;
+};
+export type StageTimeWrite = {
+  status?: TimeStatus;
+  timeMs?: number | null;
+  /** The total of all penalty items. Omit it to keep them. */
+  penaltyMs?: number | null;
+  /** The version that the author saw; 0 if there was no time. */
+  version?: number | null;
+};
+export type TimeValue = {
+  status: TimeStatus;
+  timeMs: number | null;
+  penaltyMs: number;
+};
+export type TimeImportChange = {
+  row: number;
+  competitorId: string;
+  raceNumber: number;
+  name: string;
+  old: TimeValue | null;
+  new: TimeValue;
+};
+export type TimeImportProblem = {
+  cause: string;
+  row: number | null;
+  column: string | null;
+  value: string | null;
+};
+export type TimeImportReport = {
+  changes: TimeImportChange[];
+  problems: TimeImportProblem[];
+  unchangedCount: number;
+  skippedCount: number;
+  ignoredHeaders: string[];
+  /** Identifies `changes`; send it with the real import. */
+  checksum: string;
+};
+export type BodyImportStageTimes = {
+  file: Blob;
+};
+export type PenaltyRead = {
+  id: string;
+  stageId: string;
+  competitorId: string;
+  durationMs: number;
+  reason: string;
+  createdAt: string;
+};
+export type PenaltyCreate = {
+  /** Chosen by the client to make a retry safe. */
+  id?: string | null;
+  competitorId: string;
+  /** Negative for a time credit. */
+  durationMs: number;
+  reason: string;
+};
+export type StageStatusWrite = {
+  status: StageStatus;
+  version?: number | null;
+};
+export type ChangeKind = "time" | "penalty" | "stage_status";
+export type TimingChangeRead = {
+  id: number;
+  kind: ChangeKind;
+  raceNumber: number | null;
+  competitorName: string | null;
+  colour: string | null;
+  oldMs: number | null;
+  newMs: number | null;
+  oldStatus: TimeStatus | null;
+  newStatus: TimeStatus | null;
+  oldStageStatus: StageStatus | null;
+  newStageStatus: StageStatus | null;
+  reason: string;
+  isImported: boolean;
+  authorName: string | null;
+  createdAt: string;
+};
+export type TimingChangePage = {
+  items: TimingChangeRead[];
+  nextBeforeId: number | null;
 };
 export type RefusalReason =
   "malformed" | "inaccurate" | "in_future" | "event_not_live";
@@ -1143,15 +1806,20 @@ export const {
   useLazyGetBasemapQuery,
   useGetBasemapTileQuery,
   useLazyGetBasemapTileQuery,
-  useCheckHealthQuery,
-  useLazyCheckHealthQuery,
-  useCheckReadinessQuery,
-  useLazyCheckReadinessQuery,
   useListCategoriesQuery,
   useLazyListCategoriesQuery,
   useCreateCategoryMutation,
   useUpdateCategoryMutation,
   useDeleteCategoryMutation,
+  useGetPointsTableQuery,
+  useLazyGetPointsTableQuery,
+  useSavePointsTableMutation,
+  useGetSeriesStandingsQuery,
+  useLazyGetSeriesStandingsQuery,
+  useGetEventStandingsQuery,
+  useLazyGetEventStandingsQuery,
+  useExportStandingsQuery,
+  useLazyExportStandingsQuery,
   useListCompetitorsQuery,
   useLazyListCompetitorsQuery,
   useCreateCompetitorMutation,
@@ -1159,6 +1827,10 @@ export const {
   useLazyGetCompetitorQuery,
   useUpdateCompetitorMutation,
   useDeleteCompetitorMutation,
+  useCheckHealthQuery,
+  useLazyCheckHealthQuery,
+  useCheckReadinessQuery,
+  useLazyCheckReadinessQuery,
   useListEventsQuery,
   useLazyListEventsQuery,
   useCreateEventMutation,
@@ -1171,6 +1843,23 @@ export const {
   useCreateLogisticsOptionMutation,
   useUpdateLogisticsOptionMutation,
   useDeleteLogisticsOptionMutation,
+  useUploadMediaMutation,
+  useGetMediaFileQuery,
+  useLazyGetMediaFileQuery,
+  useGetStageResultsQuery,
+  useLazyGetStageResultsQuery,
+  useGetOverallResultsQuery,
+  useLazyGetOverallResultsQuery,
+  useGetEventProgressQuery,
+  useLazyGetEventProgressQuery,
+  useGetCompetitorResultsQuery,
+  useLazyGetCompetitorResultsQuery,
+  useListEventLeadersQuery,
+  useLazyListEventLeadersQuery,
+  useExportStageResultsQuery,
+  useLazyExportStageResultsQuery,
+  useExportOverallResultsQuery,
+  useLazyExportOverallResultsQuery,
   useListScheduleItemsQuery,
   useLazyListScheduleItemsQuery,
   useCreateScheduleItemMutation,
@@ -1181,16 +1870,6 @@ export const {
   useCreateSeriesMutation,
   useUpdateSeriesMutation,
   useDeleteSeriesMutation,
-  useListStagesQuery,
-  useLazyListStagesQuery,
-  useCreateStageMutation,
-  useGetStageQuery,
-  useLazyGetStageQuery,
-  useUpdateStageMutation,
-  useDeleteStageMutation,
-  useUploadMediaMutation,
-  useGetMediaFileQuery,
-  useLazyGetMediaFileQuery,
   useReportSosMutation,
   useListActiveSosAlertsQuery,
   useLazyListActiveSosAlertsQuery,
@@ -1200,6 +1879,29 @@ export const {
   useLazyGetSosAlertQuery,
   useAcknowledgeSosAlertMutation,
   useCloseSosAlertMutation,
+  useListStagesQuery,
+  useLazyListStagesQuery,
+  useCreateStageMutation,
+  useGetStageQuery,
+  useLazyGetStageQuery,
+  useUpdateStageMutation,
+  useDeleteStageMutation,
+  useGetStartListQuery,
+  useLazyGetStartListQuery,
+  useGenerateStartListMutation,
+  useSetStartTimeMutation,
+  useGetTimingSheetQuery,
+  useLazyGetTimingSheetQuery,
+  useSaveStageTimeMutation,
+  useDeleteStageTimeMutation,
+  useImportStageTimesMutation,
+  useListPenaltiesQuery,
+  useLazyListPenaltiesQuery,
+  useCreatePenaltyMutation,
+  useDeletePenaltyMutation,
+  useSetStageStatusMutation,
+  useListTimingChangesQuery,
+  useLazyListTimingChangesQuery,
   useUploadFixesMutation,
   useListPositionsQuery,
   useLazyListPositionsQuery,

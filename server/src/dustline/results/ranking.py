@@ -1,11 +1,11 @@
-"""Pure ranking rules for one stage and for the sum of several stages."""
+"""Pure ranking rules for one stage and for the sum of several stages.
+
+Every mapping is keyed by race number, which is unique in an event.
+"""
 
 from collections.abc import Iterable, Mapping, Sequence
-from dataclasses import dataclass
 from enum import StrEnum
-from typing import Generic, NamedTuple, TypeVar
-
-CompetitorId = TypeVar("CompetitorId")
+from typing import NamedTuple
 
 
 class ResultStatus(StrEnum):
@@ -32,9 +32,8 @@ class Score(NamedTuple):
 PENDING_SCORE = Score(ResultStatus.PENDING, None, 0)
 
 
-@dataclass(frozen=True, slots=True)
-class RankedScore(Generic[CompetitorId]):
-    competitor_id: CompetitorId
+class RankedScore(NamedTuple):
+    race_number: int
     score: Score
     rank: int | None = None
     gap_ms: int | None = None
@@ -50,59 +49,60 @@ def assign_ranks(sorted_keys: Iterable[object]) -> list[int]:
     return ranks
 
 
-def rank_scores(
-    scores: Mapping[CompetitorId, Score], race_numbers: Mapping[CompetitorId, int]
-) -> list[RankedScore[CompetitorId]]:
+def rank_scores(scores: Mapping[int, Score]) -> list[RankedScore]:
     """Rank finishers by total, then list the others by status. Race numbers order equal rows."""
     finishers = sorted(
-        ((score.total_ms, key) for key, score in scores.items() if score.total_ms is not None),
-        key=lambda finisher: (finisher[0], race_numbers[finisher[1]]),
+        (score.total_ms, number) for number, score in scores.items() if score.total_ms is not None
     )
-    unranked_ids = sorted(
-        (key for key, score in scores.items() if score.total_ms is None),
-        key=lambda key: (STATUS_ORDER[scores[key].status], race_numbers[key]),
+    others = sorted(
+        (STATUS_ORDER[score.status], number)
+        for number, score in scores.items()
+        if score.total_ms is None
     )
     ranks = assign_ranks(total_ms for total_ms, _ in finishers)
     return [
-        RankedScore(key, scores[key], rank, gap_ms=total_ms - finishers[0][0])
-        for (total_ms, key), rank in zip(finishers, ranks, strict=True)
-    ] + [RankedScore(key, scores[key]) for key in unranked_ids]
+        RankedScore(number, scores[number], rank, gap_ms=total_ms - finishers[0][0])
+        for (total_ms, number), rank in zip(finishers, ranks, strict=True)
+    ] + [RankedScore(number, scores[number]) for _, number in others]
 
 
-def add_stage_scores(
-    overall: Mapping[CompetitorId, Score], stage: Mapping[CompetitorId, Score]
-) -> dict[CompetitorId, Score]:
+def _add_stage_scores(overall: Mapping[int, Score], stage: Mapping[int, Score]) -> dict[int, Score]:
     """Return `overall` extended by one stage.
 
     A stage that none of these competitors has finished requires no time, so a DNS entered before
     the start, or a stage that a category did not run, unranks nobody else.
     """
-    is_time_required = any(stage.get(key, PENDING_SCORE).total_ms is not None for key in overall)
+    is_time_required = any(
+        stage.get(number, PENDING_SCORE).total_ms is not None for number in overall
+    )
     combined = dict(overall)
-    for key, previous in overall.items():
-        score = stage.get(key, PENDING_SCORE)
+    for number, previous in overall.items():
+        score = stage.get(number, PENDING_SCORE)
         if is_time_required or score.status is not ResultStatus.PENDING:
-            combined[key] = _combine_scores(previous, score)
+            combined[number] = _combine_scores(previous, score)
     return combined
 
 
 def accumulate_scores(
-    competitor_ids: Iterable[CompetitorId], stages: Sequence[Mapping[CompetitorId, Score]]
-) -> list[dict[CompetitorId, Score]]:
+    race_numbers: Iterable[int], stages: Sequence[Mapping[int, Score]]
+) -> list[dict[int, Score]]:
     """Return the overall scores after each of `stages`."""
-    overall = dict.fromkeys(competitor_ids, Score(ResultStatus.FINISHED, 0, 0))
+    overall = dict.fromkeys(race_numbers, Score(ResultStatus.FINISHED, 0, 0))
     history = []
     for stage in stages:
-        overall = add_stage_scores(overall, stage)
+        overall = _add_stage_scores(overall, stage)
         history.append(
-            {key: PENDING_SCORE if score.total_ms == 0 else score for key, score in overall.items()}
+            {
+                number: PENDING_SCORE if score.total_ms == 0 else score
+                for number, score in overall.items()
+            }
         )
     return history
 
 
 def compute_rank_changes(
-    current: Sequence[RankedScore[CompetitorId]], previous: Mapping[CompetitorId, Score]
-) -> dict[CompetitorId, int]:
+    current: Sequence[RankedScore], previous: Mapping[int, Score]
+) -> dict[int, int]:
     """Return the ranks gained (positive) or lost since `previous`.
 
     Pending competitors are left out of the earlier ranking, or the first finishers of a running
@@ -113,13 +113,13 @@ def compute_rank_changes(
             (total_ms, row)
             for row in current
             if row.score.status is not ResultStatus.PENDING
-            and (total_ms := previous[row.competitor_id].total_ms) is not None
+            and (total_ms := previous[row.race_number].total_ms) is not None
         ),
         key=lambda pair: pair[0],
     )
     previous_ranks = assign_ranks(total_ms for total_ms, _ in previous_totals)
     return {
-        row.competitor_id: previous_rank - row.rank
+        row.race_number: previous_rank - row.rank
         for (_, row), previous_rank in zip(previous_totals, previous_ranks, strict=True)
         if row.rank is not None
     }

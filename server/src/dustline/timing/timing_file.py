@@ -21,7 +21,9 @@ from dustline.timing.status import TimeStatus
 
 COLUMNS = (
     RACE_NUMBER_COLUMN,
-    Column("time", ("Time", "Stage time", "Elapsed", "Elapsed time", "Duration", "Tiempo", "Temps")),
+    Column(
+        "time", ("Time", "Stage time", "Elapsed", "Elapsed time", "Duration", "Tiempo", "Temps")
+    ),
     Column("penalty", ("Penalty", "Pen", "Penalties", "Penalty time", "Penalización", "Pénalité")),
     Column("status", ("Status", "Estado", "Statut")),
     Column("start", ("Start", "Start time", "Salida", "Départ")),
