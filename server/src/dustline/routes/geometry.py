@@ -13,6 +13,8 @@ from numpy.typing import NDArray
 EARTH_RADIUS_M = 6_371_008.8
 # Passes of the line whose distances from a point differ by less than this are equally plausible.
 PASS_TOLERANCE_M = 100.0
+# The binary form of a latitude or longitude in the database.
+COORDINATE_TYPE = np.dtype("<f8")
 
 Vectors = NDArray[np.float64]
 
@@ -120,4 +122,6 @@ class RouteLine:
         edge_length_m = self._edge_lengths_m[edge]
         fraction = (along_m - self._start_alongs_m[edge]) / edge_length_m if edge_length_m else 0
         x, y, z = self._starts[edge] + (self._ends[edge] - self._starts[edge]) * fraction
-        return GeoPoint(math.degrees(math.atan2(z, math.hypot(x, y))), math.degrees(math.atan2(y, x)))
+        return GeoPoint(
+            math.degrees(math.atan2(z, math.hypot(x, y))), math.degrees(math.atan2(y, x))
+        )

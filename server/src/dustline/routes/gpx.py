@@ -166,6 +166,7 @@ def parse_gpx(content: bytes) -> GpxDocument:
         for route in document.routes
     ]
     return GpxDocument(
-        lines=[line for line in tracks if line.segments] or [line for line in routes if line.segments],
+        lines=[line for line in tracks if line.segments]
+        or [line for line in routes if line.segments],
         waypoints=[_build_waypoint(point, unit_m) for point in document.waypoints],
     )

@@ -2,8 +2,12 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from itertools import accumulate
+from pathlib import Path
 
-from dustline.routes.geometry import GeoPoint, RouteLine, Segment
+import numpy as np
+
+from dustline.routes.geometry import COORDINATE_TYPE, GeoPoint, RouteLine, Segment
 from dustline.routes.gpx import GpxDocument, GpxError, GpxLine, GpxProblem, parse_gpx
 from dustline.routes.simplification import simplify_segments
 from dustline.routes.waypoints import MAX_NAME_LENGTH, Waypoint, place_in_sequence, place_on_line
@@ -17,8 +21,10 @@ OUTLINE_POINT_COUNT = 120
 
 @dataclass(frozen=True)
 class RouteContent:
+    # Bytes, because unpickling 250,000 tuples would hold the API's event loop.
+    coordinates: bytes
     # Without a line there is one segment, which connects the waypoints.
-    segments: Sequence[Segment]
+    segment_start_indexes: list[int]
     has_line: bool
     length_km: float
     waypoints: list[Waypoint]
@@ -42,7 +48,7 @@ class GpxImport:
 
 
 def _normalize_name(name: str) -> str:
-    return " ".join(name.split())[:MAX_NAME_LENGTH]
+    return " ".join(name.replace("\x7f", "").split())[:MAX_NAME_LENGTH]
 
 
 def build_route_content(segments: Sequence[Segment], waypoints: Sequence[Waypoint]) -> RouteContent:
@@ -66,7 +72,8 @@ def build_route_content(segments: Sequence[Segment], waypoints: Sequence[Waypoin
     placed = place_on_line(waypoints, line) if has_line else place_in_sequence(waypoints)
     overview = simplify_segments(segments, OVERVIEW_POINT_COUNT)
     return RouteContent(
-        segments=segments,
+        coordinates=np.concatenate(segments).astype(COORDINATE_TYPE).tobytes(),
+        segment_start_indexes=list(accumulate(map(len, segments[:-1]), initial=0)),
         has_line=has_line,
         length_km=length_km,
         waypoints=[
@@ -107,3 +114,7 @@ def import_gpx(content: bytes, track_index: int | None = None) -> GpxImport:
     waypoints = _choose_waypoints(document, line)
     route_content = build_route_content(line.segments, waypoints)
     return GpxImport(tracks, route_content, len(waypoints) - len(route_content.waypoints))
+
+
+def import_gpx_file(path: Path, track_index: int | None = None) -> GpxImport:
+    return import_gpx(path.read_bytes(), track_index)

@@ -20,7 +20,9 @@ def _to_line_string(segment: Segment) -> shapely.LineString:
 
 def _to_segment(line: shapely.Geometry) -> list[GeoPoint]:
     return [
-        GeoPoint(round(lat, COORDINATE_DECIMALS), round((lng + 180) % 360 - 180, COORDINATE_DECIMALS))
+        GeoPoint(
+            round(lat, COORDINATE_DECIMALS), round((lng + 180) % 360 - 180, COORDINATE_DECIMALS)
+        )
         for lng, lat in shapely.get_coordinates(line).tolist()
     ]
 

@@ -1,0 +1,79 @@
+"""Builds the responses that describe a route."""
+
+from collections.abc import Sequence
+from dataclasses import asdict
+from typing import Any
+
+import orjson
+
+from dustline.routes.importer import GpxImport
+from dustline.routes.models import Route
+from dustline.routes.schemas import (
+    ImportedRoute,
+    RouteFacts,
+    RouteOverview,
+    RoutePoint,
+    RoutePreview,
+    RouteRead,
+    RouteSummary,
+    TrackRead,
+    WaypointRead,
+)
+from dustline.routes.waypoints import Waypoint, WaypointGuidance
+
+
+def _build_facts(route: Route) -> dict[str, Any]:
+    return dict(RouteFacts.model_validate(route))
+
+
+def _build_segments(segments: Sequence[Sequence[Sequence[float]]]) -> list[list[RoutePoint]]:
+    return [[RoutePoint(lat=lat, lng=lng) for lat, lng in segment] for segment in segments]
+
+
+def _build_waypoints(waypoints: Sequence[Waypoint]) -> list[WaypointRead]:
+    return [
+        WaypointRead(number=number, guidance=waypoint.guidance, **asdict(waypoint))
+        for number, waypoint in enumerate(waypoints, start=1)
+    ]
+
+
+def build_summary(route: Route, *, is_released: bool, has_access: bool) -> RouteSummary:
+    outline = _build_segments(route.outline) if has_access else []
+    return RouteSummary(**_build_facts(route), is_released=is_released, outline=outline)
+
+
+def build_overview(route: Route, *, has_hidden_waypoints: bool) -> RouteOverview:
+    waypoints = [
+        waypoint
+        for waypoint in _build_waypoints(route.decode_waypoints())
+        if has_hidden_waypoints or waypoint.guidance == WaypointGuidance.ALWAYS
+    ]
+    segments = _build_segments(route.overview)
+    return RouteOverview(**_build_facts(route), segments=segments, waypoints=waypoints)
+
+
+def serialize_route(route: Route) -> bytes:
+    """Return a `RouteRead` as JSON. The points skip Pydantic, for speed."""
+    document = RouteRead(
+        **_build_facts(route),
+        points=[],
+        segment_start_indexes=route.segment_start_indexes,
+        waypoints=_build_waypoints(route.decode_waypoints()),
+    ).model_dump(mode="json")
+    document["points"] = [{"lat": lat, "lng": lng} for lat, lng in route.decode_points()]
+    return orjson.dumps(document)
+
+
+def build_preview(gpx_import: GpxImport) -> RoutePreview:
+    tracks = [TrackRead.model_validate(track) for track in gpx_import.tracks]
+    content = gpx_import.content
+    if content is None:
+        return RoutePreview(tracks=tracks, route=None)
+    route = ImportedRoute(
+        length_km=content.length_km,
+        has_line=content.has_line,
+        segments=_build_segments(content.overview),
+        waypoints=_build_waypoints(content.waypoints),
+        distant_waypoint_count=gpx_import.distant_waypoint_count,
+    )
+    return RoutePreview(tracks=tracks, route=route)

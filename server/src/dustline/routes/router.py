@@ -1,0 +1,65 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
+
+from dustline.auth.dependencies import Viewer
+from dustline.core.dependencies import Context, Session
+from dustline.core.schemas import Version
+from dustline.events.dependencies import VisibleEvent
+from dustline.routes import presentation, service
+from dustline.routes.access import ManagedRoute, ReadableRoute, can_read_route
+from dustline.routes.schemas import (
+    RouteOverview,
+    RouteRead,
+    RouteSummary,
+    RouteUpdate,
+)
+
+router = APIRouter()
+
+
+def _respond_with_json(content: bytes) -> Response:
+    return Response(content, media_type="application/json")
+
+
+@router.get("/events/{eventId}/routes", tags=["routes"])
+async def list_routes(
+    event: VisibleEvent, viewer: Viewer, context: Context, session: Session
+) -> list[RouteSummary]:
+    now = context.get_time()
+    return [
+        presentation.build_summary(
+            route, is_released=route.is_released(now), has_access=can_read_route(route, viewer, now)
+        )
+        for route in await service.list_event_routes(session, event.id)
+    ]
+
+
+@router.get("/routes/{routeId}", response_model=RouteRead, tags=["routes"])
+async def get_route(route: ReadableRoute, session: Session) -> Response:
+    """Every point of the route, which can be several megabytes. Maps use the overview."""
+    return _respond_with_json(await service.get_route_json(session, route))
+
+
+@router.get("/routes/{routeId}/overview", response_model=RouteOverview, tags=["routes"])
+async def get_route_overview(route: ReadableRoute, viewer: Viewer, session: Session) -> Response:
+    is_organizer = viewer is not None and viewer.is_organizer
+    return _respond_with_json(
+        await service.get_overview_json(session, route, has_hidden_waypoints=is_organizer)
+    )
+
+
+@router.patch("/routes/{routeId}", tags=["routes", "stages"])
+async def update_route(
+    body: RouteUpdate, route: ManagedRoute, context: Context, session: Session
+) -> RouteOverview:
+    await service.update_route(session, route=route, changes=body, now=context.get_time())
+    await service.load_route_columns(session, route, ["overview"])
+    return presentation.build_overview(route, has_hidden_waypoints=True)
+
+
+@router.delete("/routes/{routeId}", status_code=204, tags=["routes", "stages", "console"])
+async def delete_route(
+    route: ManagedRoute, session: Session, version: Annotated[Version | None, Query()] = None
+) -> None:
+    await service.delete_route(session, route=route, version=version)
