@@ -2,18 +2,22 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from dustline.auth.dependencies import Viewer
+from dustline.auth.dependencies import Organizer, Viewer
 from dustline.core.dependencies import Context, Session
 from dustline.core.schemas import Version
 from dustline.events.dependencies import VisibleEvent
-from dustline.routes import presentation, service
+from dustline.routes import presentation, service, uploads
 from dustline.routes.access import ManagedRoute, ReadableRoute, can_read_route
 from dustline.routes.schemas import (
     RouteOverview,
+    RoutePreview,
     RouteRead,
+    RouteReplacement,
+    RouteSource,
     RouteSummary,
     RouteUpdate,
 )
+from dustline.stages.dependencies import ManagedStage
 
 router = APIRouter()
 
@@ -47,6 +51,28 @@ async def get_route_overview(route: ReadableRoute, viewer: Viewer, session: Sess
     return _respond_with_json(
         await service.get_overview_json(session, route, has_hidden_waypoints=is_organizer)
     )
+
+
+@router.post("/routes/preview", tags=["route-previews"])
+async def preview_route(
+    body: RouteSource, _organizer: Organizer, context: Context, session: Session
+) -> RoutePreview:
+    """Read an uploaded GPX file without saving anything."""
+    return presentation.build_preview(await uploads.import_upload(context, session, body))
+
+
+@router.put(
+    "/stages/{stageId}/route", response_model=RouteRead, tags=["routes", "stages", "console"]
+)
+async def replace_route(
+    body: RouteReplacement, stage: ManagedStage, context: Context, session: Session
+) -> Response:
+    """A file with several tracks and no `trackIndex` gets 422 with `details.tracks`."""
+    content = uploads.require_content(await uploads.import_upload(context, session, body))
+    route = await service.save_route(
+        session, stage=stage, content=content, now=context.get_time(), changes=body
+    )
+    return _respond_with_json(await service.get_route_json(session, route))
 
 
 @router.patch("/routes/{routeId}", tags=["routes", "stages"])
