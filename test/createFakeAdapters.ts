@@ -5,6 +5,7 @@ import { fakeDatePicker } from './fakeDatePicker';
 import { FakeMap } from './FakeMap';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeSocket } from './FakeSocket';
+import { InMemoryFileStorage } from './InMemoryFileStorage';
 import { InMemoryStorage } from './InMemoryStorage';
 import {
   createFakeFilePicker,
@@ -31,6 +32,7 @@ export function createFakeAdapters() {
     createSocket: () => socket as unknown as Socket,
     datePicker: fakeDatePicker,
     map: new FakeMap(),
+    files: new InMemoryFileStorage(),
     network,
     secureStorage: new InMemoryStorage(),
     storage: new InMemoryStorage(),

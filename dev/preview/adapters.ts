@@ -7,6 +7,7 @@ import { NativeVideoSurface } from '../../src/adapters/native/NativeVideoSurface
 import type { Adapters } from '../../src/adapters/types';
 import { apiUrl } from './apiUrl';
 import { datePicker } from './datePicker';
+import { previewFileStorage } from './fileStorage';
 import { leafletMap } from './map/leafletMap';
 import { previewFileTransfer } from './fileTransfer';
 import { PreviewPdfView } from './PreviewPdfView';
@@ -16,6 +17,7 @@ export const previewAdapters: Adapters = {
   fetch: (request) => fetch(request),
   createSocket: io,
   datePicker,
+  files: previewFileStorage,
   map: leafletMap,
   network: createNetworkAdapter(apiUrl),
   // A browser has no keychain.

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { io } from 'socket.io-client';
 
 import type { DatePickerAdapter } from './datePicker';
+import type { FileStorage } from './fileStorage';
 import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
 import type { KeyValueStorage } from './storage';
@@ -17,6 +18,7 @@ export interface Adapters {
   fetch: (request: Request) => Promise<Response>;
   createSocket: (url: string, options: Parameters<typeof io>[1]) => ReturnType<typeof io>;
   datePicker: DatePickerAdapter;
+  files: FileStorage;
   map: MapAdapter;
   network: NetworkAdapter;
   secureStorage: KeyValueStorage;

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -293,8 +294,16 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("stage_id", sa.Uuid(), nullable=False),
         sa.Column("length_km", sa.Double(), nullable=False),
+        sa.Column("has_line", sa.Boolean(), nullable=False),
+        sa.Column("waypoint_count", sa.Integer(), nullable=False),
         sa.Column("release_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("coordinates", sa.LargeBinary(), nullable=False),
+        sa.Column("segment_start_indexes", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("waypoint_rows", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("overview", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("outline", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("version", sa.Integer(), server_default="1", nullable=False),
         sa.ForeignKeyConstraint(
             ["stage_id"], ["stages.id"], name=op.f("fk_routes_stage_id"), ondelete="CASCADE"
@@ -374,6 +383,37 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_latest_positions_event_id"), "latest_positions", ["event_id"], unique=False
+    )
+    op.create_table(
+        "packs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=False),
+        sa.Column("route_revision", sa.Integer(), nullable=False),
+        sa.Column("basemap_version", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("building", "ready", "failed", name="packstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=True),
+        sa.Column("sha256", sa.Text(), nullable=True),
+        sa.Column("tile_count", sa.Integer(), nullable=True),
+        sa.Column("tile_size", sa.Integer(), nullable=True),
+        sa.Column("max_zoom", sa.Integer(), nullable=True),
+        sa.Column("attribution", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["route_id"], ["routes.id"], name=op.f("fk_packs_route_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_packs")),
+        sa.UniqueConstraint(
+            "route_id",
+            "route_revision",
+            "basemap_version",
+            name=op.f("uq_packs_route_id_route_revision_basemap_version"),
+        ),
     )
     op.create_table(
         "penalties",
@@ -677,6 +717,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_penalties_stage_id"), table_name="penalties")
     op.drop_index(op.f("ix_penalties_competitor_id"), table_name="penalties")
     op.drop_table("penalties")
+    op.drop_table("packs")
     op.drop_index(op.f("ix_latest_positions_event_id"), table_name="latest_positions")
     op.drop_table("latest_positions")
     op.drop_table("fixes")

@@ -14,10 +14,13 @@ import dustline.events.router
 import dustline.logistics.router
 import dustline.media.router
 import dustline.media.tasks
+import dustline.packs.router
+import dustline.packs.tasks
 import dustline.realtime.schemas
 import dustline.registrations.models
 import dustline.results.router
-import dustline.routes.models
+import dustline.routes.router
+import dustline.routes.tasks
 import dustline.schedule.router
 import dustline.series.router
 import dustline.sos.router
@@ -42,7 +45,9 @@ ROUTERS: list[APIRouter] = [
     dustline.events.router.router,
     dustline.logistics.router.router,
     dustline.media.router.router,
+    dustline.packs.router.router,
     dustline.results.router.router,
+    dustline.routes.router.router,
     dustline.schedule.router.router,
     dustline.series.router.router,
     dustline.sos.router.router,
@@ -55,6 +60,8 @@ ROUTERS: list[APIRouter] = [
 JOBS: list[Job] = [
     *dustline.auth.tasks.JOBS,
     *dustline.media.tasks.JOBS,
+    *dustline.packs.tasks.JOBS,
+    *dustline.routes.tasks.JOBS,
     *dustline.sos.tasks.JOBS,
 ]
 

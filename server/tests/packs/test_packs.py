@@ -62,7 +62,9 @@ async def test_a_pack_holds_the_route_and_the_tiles_along_it(basemap, build_pack
     zip_file = await download_archive(client, pack)
 
     assert zip_file.namelist() == ["route.json", "tiles/3/4/4", "tiles/4/8/8"]
-    assert json.loads(zip_file.read("route.json")) == (await client.get(f"/routes/{route.id}")).json()
+    assert (
+        json.loads(zip_file.read("route.json")) == (await client.get(f"/routes/{route.id}")).json()
+    )
     assert (pack["maxZoom"], pack["attribution"]) == (4, "Survey Office")
 
 
@@ -187,5 +189,7 @@ async def test_an_unreleased_pack_is_for_organizers(
     body = {"releaseAt": (clock() + timedelta(hours=1)).isoformat()}
     await organizer_client.patch(f"/routes/{pack['routeId']}", json=body)
 
-    assert (await client.request(method, path.format(**pack))).json()["code"] == "route_not_released"
+    assert (await client.request(method, path.format(**pack))).json()[
+        "code"
+    ] == "route_not_released"
     assert (await organizer_client.request(method, path.format(**pack))).status_code == 200

@@ -4,6 +4,7 @@ import { io } from 'socket.io-client';
 import type { Adapters } from '../types';
 import { createNetworkAdapter } from './createNetworkAdapter';
 import { datePicker } from './datePicker';
+import { nativeFileStorage } from './fileStorage';
 import { getApiUrl } from './getApiUrl';
 import { createMapAdapter } from './map/createMapAdapter';
 import { secureStorage } from './secureStorage';
@@ -19,6 +20,7 @@ export const nativeAdapters: Adapters = {
   fetch: (request) => fetch(request),
   createSocket: io,
   datePicker,
+  files: nativeFileStorage,
   map: createMapAdapter(),
   network: createNetworkAdapter(apiUrl),
   secureStorage,

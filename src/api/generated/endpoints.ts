@@ -13,7 +13,10 @@ export const addTagTypes = [
   "routes",
   "logistics",
   "media",
+  "packs",
   "results",
+  "console",
+  "route-previews",
   "schedule",
   "sos",
   "start_lists",
@@ -328,6 +331,25 @@ const injectedRtkApi = api
         }),
         providesTags: ["media"],
       }),
+      requestPack: build.mutation<RequestPackApiResponse, RequestPackApiArg>({
+        query: (queryArg) => ({
+          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}/pack`,
+          method: "POST",
+        }),
+        invalidatesTags: ["packs"],
+      }),
+      getPack: build.query<GetPackApiResponse, GetPackApiArg>({
+        query: (queryArg) => ({
+          url: `/packs/${encodeURIComponent(String(queryArg.packId))}`,
+        }),
+        providesTags: ["packs"],
+      }),
+      downloadPack: build.query<DownloadPackApiResponse, DownloadPackApiArg>({
+        query: (queryArg) => ({
+          url: `/packs/${encodeURIComponent(String(queryArg.packId))}/archive`,
+        }),
+        providesTags: ["packs"],
+      }),
       getStageResults: build.query<
         GetStageResultsApiResponse,
         GetStageResultsApiArg
@@ -405,6 +427,65 @@ const injectedRtkApi = api
         }),
         providesTags: ["results", "competitors", "stages"],
       }),
+      listRoutes: build.query<ListRoutesApiResponse, ListRoutesApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/routes`,
+        }),
+        providesTags: ["routes"],
+      }),
+      getRoute: build.query<GetRouteApiResponse, GetRouteApiArg>({
+        query: (queryArg) => ({
+          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}`,
+        }),
+        providesTags: ["routes"],
+      }),
+      updateRoute: build.mutation<UpdateRouteApiResponse, UpdateRouteApiArg>({
+        query: (queryArg) => ({
+          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}`,
+          method: "PATCH",
+          body: queryArg.routeUpdate,
+        }),
+        invalidatesTags: ["routes", "stages"],
+      }),
+      deleteRoute: build.mutation<DeleteRouteApiResponse, DeleteRouteApiArg>({
+        query: (queryArg) => ({
+          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}`,
+          method: "DELETE",
+          params: {
+            version: queryArg.version,
+          },
+        }),
+        invalidatesTags: ["routes", "stages", "console"],
+      }),
+      getRouteOverview: build.query<
+        GetRouteOverviewApiResponse,
+        GetRouteOverviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}/overview`,
+        }),
+        providesTags: ["routes"],
+      }),
+      previewRoute: build.mutation<PreviewRouteApiResponse, PreviewRouteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/routes/preview`,
+            method: "POST",
+            body: queryArg.routeSource,
+          }),
+          invalidatesTags: ["route-previews"],
+        },
+      ),
+      replaceRoute: build.mutation<ReplaceRouteApiResponse, ReplaceRouteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/route`,
+            method: "PUT",
+            body: queryArg.routeReplacement,
+          }),
+          invalidatesTags: ["routes", "stages", "console"],
+        },
+      ),
       listScheduleItems: build.query<
         ListScheduleItemsApiResponse,
         ListScheduleItemsApiArg
@@ -896,6 +977,21 @@ export type GetMediaFileApiArg = {
   mediaId: string;
   fileName: PublicFile;
 };
+export type RequestPackApiResponse =
+  | /** status 200 Successful Response */ PackReadRead
+  | /** status 202 Accepted */ PackReadRead;
+export type RequestPackApiArg = {
+  routeId: string;
+};
+export type GetPackApiResponse =
+  /** status 200 Successful Response */ PackReadRead;
+export type GetPackApiArg = {
+  packId: string;
+};
+export type DownloadPackApiResponse = unknown;
+export type DownloadPackApiArg = {
+  packId: string;
+};
 export type GetStageResultsApiResponse =
   /** status 200 Successful Response */ ResultTable;
 export type GetStageResultsApiArg = {
@@ -936,6 +1032,43 @@ export type ExportOverallResultsApiArg = {
   format: ExportFormat;
   categoryId?: string | null;
   throughStageId?: string | null;
+};
+export type ListRoutesApiResponse =
+  /** status 200 Successful Response */ RouteSummary[];
+export type ListRoutesApiArg = {
+  eventId: string;
+};
+export type GetRouteApiResponse =
+  /** status 200 Successful Response */ RouteRead;
+export type GetRouteApiArg = {
+  routeId: string;
+};
+export type UpdateRouteApiResponse =
+  /** status 200 Successful Response */ RouteOverview;
+export type UpdateRouteApiArg = {
+  routeId: string;
+  routeUpdate: RouteUpdate;
+};
+export type DeleteRouteApiResponse = unknown;
+export type DeleteRouteApiArg = {
+  routeId: string;
+  version?: number | null;
+};
+export type GetRouteOverviewApiResponse =
+  /** status 200 Successful Response */ RouteOverview;
+export type GetRouteOverviewApiArg = {
+  routeId: string;
+};
+export type PreviewRouteApiResponse =
+  /** status 200 Successful Response */ RoutePreview;
+export type PreviewRouteApiArg = {
+  routeSource: RouteSource;
+};
+export type ReplaceRouteApiResponse =
+  /** status 200 Successful Response */ RouteRead;
+export type ReplaceRouteApiArg = {
+  stageId: string;
+  routeReplacement: RouteReplacement;
 };
 export type ListScheduleItemsApiResponse =
   /** status 200 Successful Response */ ScheduleItemRead[];
@@ -1424,6 +1557,35 @@ export type MediaRead = {
   thumbUrl: string | null;
 };
 export type PublicFile = "thumbnail.jpg" | "image.jpg" | "document.pdf";
+export type PackState = "building" | "ready" | "failed";
+export type PackRead = {
+  id: string;
+  routeId: string;
+  routeRevision: number;
+  state: PackState;
+  progress: number;
+  sizeBytes: number | null;
+  sha256: string | null;
+  tileCount: number | null;
+  tileSize: number | null;
+  maxZoom: number | null;
+  attribution: string | null;
+};
+export type PackReadRead = {
+  id: string;
+  routeId: string;
+  routeRevision: number;
+  state: PackState;
+  progress: number;
+  sizeBytes: number | null;
+  sha256: string | null;
+  tileCount: number | null;
+  tileSize: number | null;
+  maxZoom: number | null;
+  attribution: string | null;
+  /** The archive's URL, relative to the API. */
+  url: string;
+};
 export type ResultStatus = "finished" | "pending" | "dnf" | "dns" | "dsq";
 export type ResultRow = {
   competitorId: string;
@@ -1494,6 +1656,112 @@ export type EventLeader = {
   colour: string;
   eventId: string;
   leadMs: number | null;
+};
+export type RoutePoint = {
+  lat: number;
+  lng: number;
+};
+export type RouteSummary = {
+  id: string;
+  stageId: string;
+  version: number;
+  revision: number;
+  updatedAt: string;
+  releaseAt: string | null;
+  lengthKm: number;
+  hasLine: boolean;
+  waypointCount: number;
+  isReleased: boolean;
+  outline: RoutePoint[][];
+};
+export type WaypointType =
+  | "standard"
+  | "start"
+  | "finish"
+  | "visible"
+  | "precise"
+  | "masked"
+  | "safety"
+  | "navigation"
+  | "eclipse"
+  | "control"
+  | "note";
+export type WaypointGuidance =
+  "always" | "within_open_radius" | "after_previous" | "never";
+export type WaypointRead = {
+  lat: number;
+  lng: number;
+  number: number;
+  name: string;
+  radiusM: number;
+  openRadiusM: number | null;
+  type: WaypointType;
+  guidance: WaypointGuidance;
+  alongM: number;
+};
+export type RouteRead = {
+  id: string;
+  stageId: string;
+  version: number;
+  revision: number;
+  updatedAt: string;
+  releaseAt: string | null;
+  lengthKm: number;
+  hasLine: boolean;
+  waypointCount: number;
+  points: RoutePoint[];
+  segmentStartIndexes: number[];
+  waypoints: WaypointRead[];
+};
+export type RouteOverview = {
+  id: string;
+  stageId: string;
+  version: number;
+  revision: number;
+  updatedAt: string;
+  releaseAt: string | null;
+  lengthKm: number;
+  hasLine: boolean;
+  waypointCount: number;
+  segments: RoutePoint[][];
+  waypoints: WaypointRead[];
+};
+export type WaypointUpdate = {
+  number: number;
+  name?: string | null;
+  radiusM?: number | null;
+};
+export type RouteUpdate = {
+  releaseAt?: string | null;
+  waypoints?: WaypointUpdate[];
+  version?: number | null;
+};
+export type TrackRead = {
+  index: number;
+  name: string;
+  lengthKm: number;
+};
+export type ImportedRoute = {
+  lengthKm: number;
+  hasLine: boolean;
+  segments: RoutePoint[][];
+  waypoints: WaypointRead[];
+  distantWaypointCount: number;
+};
+export type RoutePreview = {
+  tracks: TrackRead[];
+  route: ImportedRoute | null;
+};
+export type RouteSource = {
+  mediaId: string;
+  trackIndex?: number | null;
+};
+export type RouteReplacement = {
+  releaseAt?: string | null;
+  waypoints?: WaypointUpdate[];
+  version?: number | null;
+  mediaId: string;
+  trackIndex?: number | null;
 };
 export type ScheduleItemRead = {
   id: string;
@@ -1846,6 +2114,11 @@ export const {
   useUploadMediaMutation,
   useGetMediaFileQuery,
   useLazyGetMediaFileQuery,
+  useRequestPackMutation,
+  useGetPackQuery,
+  useLazyGetPackQuery,
+  useDownloadPackQuery,
+  useLazyDownloadPackQuery,
   useGetStageResultsQuery,
   useLazyGetStageResultsQuery,
   useGetOverallResultsQuery,
@@ -1860,6 +2133,16 @@ export const {
   useLazyExportStageResultsQuery,
   useExportOverallResultsQuery,
   useLazyExportOverallResultsQuery,
+  useListRoutesQuery,
+  useLazyListRoutesQuery,
+  useGetRouteQuery,
+  useLazyGetRouteQuery,
+  useUpdateRouteMutation,
+  useDeleteRouteMutation,
+  useGetRouteOverviewQuery,
+  useLazyGetRouteOverviewQuery,
+  usePreviewRouteMutation,
+  useReplaceRouteMutation,
   useListScheduleItemsQuery,
   useLazyListScheduleItemsQuery,
   useCreateScheduleItemMutation,
