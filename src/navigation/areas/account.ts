@@ -4,4 +4,10 @@ export type AccountParamList = {
   SignIn: undefined;
 };
 
-export const accountScreens = {} as AreaScreens<AccountParamList>;
+export const accountScreens: AreaScreens<AccountParamList> = {
+  SignIn: {
+    path: 'sign-in',
+    getComponent: () => require('../../screens/account/SignInScreen').SignInScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
+};

@@ -1,12 +1,15 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Badge, Card, Text } from '../../components/ui';
+import { Avatar, Badge, Card, IconButton, Text } from '../../components/ui';
 import type { User } from '../../services/session/credentials';
 import { spacing } from '../../theme';
+import { DisplayNameSheet } from './DisplayNameSheet';
 
 export function ProfileCard({ user }: { user: User }) {
   const { t } = useTranslation('account');
+  const [isEditing, setIsEditing] = useState(false);
   const hasPressBadge = user.pressApproved && user.role !== 'press';
 
   return (
@@ -24,6 +27,14 @@ export function ProfileCard({ user }: { user: User }) {
           {hasPressBadge && <Badge label={t('roles.press')} tone="info" />}
         </View>
       </View>
+      <IconButton
+        icon="pencil-outline"
+        label={t('displayName.edit')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <DisplayNameSheet displayName={user.displayName} onClose={() => setIsEditing(false)} />
+      )}
     </Card>
   );
 }
