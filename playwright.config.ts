@@ -12,6 +12,8 @@ export default defineConfig<object, ServerOptions>({
   expect: { timeout: 15_000 },
   use: {
     launchOptions: { executablePath: findChromium() },
+    // Chromium asks before a page that it did not load from loopback may call the test server.
+    permissions: ['local-network-access'],
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'America/Los_Angeles',

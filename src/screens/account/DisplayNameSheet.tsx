@@ -9,7 +9,7 @@ import { Button, Sheet } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 
-const MAX_NAME_LENGTH = 100;
+const MAX_NAME_LENGTH = 120;
 
 interface DisplayNameSheetProps {
   displayName: string;

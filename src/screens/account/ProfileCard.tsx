@@ -14,10 +14,10 @@ export function ProfileCard({ user }: { user: User }) {
 
   return (
     <Card style={styles.card}>
-      <Avatar name={user.displayName} size={56} />
+      <Avatar name={user.displayName || user.email} size={56} />
       <View style={styles.details}>
         <Text variant="heading" numberOfLines={2}>
-          {user.displayName}
+          {user.displayName || t('displayName.missing')}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {user.email}
