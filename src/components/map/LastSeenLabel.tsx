@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { applyOpacity, lightColors, radius, spacing } from '../../theme';
+import { Text } from '../ui';
+
+/** The marker box that holds a plate or cluster in its centre and this label below it. */
+export const LABELLED_MARKER_SIZE = { width: 160, height: 80 };
+
+export function LastSeenLabel({ age }: { age: string }) {
+  const { t } = useTranslation('map');
+  return (
+    <View style={styles.label}>
+      <Text variant="micro" color="onMedia" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {t('marker.lastSeen', { age })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    bottom: 2,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: applyOpacity(lightColors.text, 0.82),
+  },
+});

@@ -1,0 +1,81 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAdapters } from '../../hooks/useAdapters';
+import { useFormatters } from '../../hooks/useFormatters';
+import { applyOpacity, lightColors, radius, shadows, spacing } from '../../theme';
+import { NumberPlate } from '../ui';
+import { LABELLED_MARKER_SIZE, LastSeenLabel } from './LastSeenLabel';
+
+const MARKER_SIZE = { width: 60, height: 44 };
+const SELECTED_MARKER_SIZE = { width: 92, height: 60 };
+const SELECTED_LABELLED_MARKER_SIZE = { ...LABELLED_MARKER_SIZE, height: 100 };
+
+/** Every prop is a primitive or a stable callback, so that an unchanged vehicle skips its render. */
+interface VehicleMarkerProps {
+  competitorId: string;
+  raceNumber: number;
+  name: string;
+  colour: string | undefined;
+  lat: number;
+  lng: number;
+  /** Null while the position is current. */
+  staleMinutes: number | null;
+  isSelected: boolean;
+  onPress: (competitorId: string) => void;
+}
+
+function getMarkerSize(isSelected: boolean, isStale: boolean) {
+  if (isSelected) return isStale ? SELECTED_LABELLED_MARKER_SIZE : SELECTED_MARKER_SIZE;
+  return isStale ? LABELLED_MARKER_SIZE : MARKER_SIZE;
+}
+
+export const VehicleMarker = memo(function VehicleMarker(props: VehicleMarkerProps) {
+  const { competitorId, raceNumber, name, lat, lng, staleMinutes, isSelected, onPress } = props;
+  const { t } = useTranslation('map');
+  const { map } = useAdapters();
+  const format = useFormatters();
+  const isStale = staleMinutes !== null;
+  const age = isStale ? format.age(staleMinutes * 60_000) : '';
+  const colour = isStale ? undefined : props.colour;
+  const label = t(isStale ? 'marker.staleLabel' : 'marker.label', { raceNumber, name, age });
+  const unselectedZIndex = isStale ? 1 : 3;
+
+  return (
+    <map.Marker
+      position={{ lat, lng }}
+      {...getMarkerSize(isSelected, isStale)}
+      appearanceKey={`${label} ${colour} ${isSelected}`}
+      accessibilityLabel={label}
+      zIndex={isSelected ? 4 : unselectedZIndex}
+      onPress={() => onPress(competitorId)}
+    >
+      <Plate raceNumber={raceNumber} colour={colour} isSelected={isSelected} />
+      {isStale && <LastSeenLabel age={age} />}
+    </map.Marker>
+  );
+});
+
+type PlateProps = Pick<VehicleMarkerProps, 'raceNumber' | 'colour' | 'isSelected'>;
+
+/** Memoized separately, because a marker that only moves does not change its plate. */
+const Plate = memo(function Plate({ raceNumber, colour, isSelected }: PlateProps) {
+  const haloColour = applyOpacity(colour ?? lightColors.stale, 0.3);
+  return (
+    <View style={isSelected && [styles.halo, { backgroundColor: haloColour }]}>
+      <NumberPlate
+        raceNumber={raceNumber}
+        color={colour}
+        size={isSelected ? 'large' : 'medium'}
+        isOutlined
+        style={[shadows.card, isSelected && styles.selectedPlate]}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  halo: { padding: spacing.xs + 1, borderRadius: radius.md + 1 },
+  selectedPlate: { minWidth: 54, height: 38 },
+});

@@ -1,0 +1,54 @@
+import type { CategoryRead, CompetitorRead, PositionFix } from '../../api/generated/endpoints';
+
+export interface Entrant {
+  competitor: CompetitorRead;
+  category: CategoryRead | undefined;
+}
+
+/** An entrant that has reported a position. */
+export interface Vehicle extends Entrant {
+  position: PositionFix;
+}
+
+export interface VehicleFilter {
+  categoryId: string | null;
+  isFavouritesOnly: boolean;
+}
+
+export const NO_FILTER: VehicleFilter = { categoryId: null, isFavouritesOnly: false };
+
+export function listEntrants(competitors: CompetitorRead[], categories: CategoryRead[]): Entrant[] {
+  const categoriesById = new Map(categories.map((category) => [category.id, category]));
+  return competitors.map((competitor) => ({
+    competitor,
+    category: categoriesById.get(competitor.categoryId),
+  }));
+}
+
+export function filterEntrants(
+  entrants: Entrant[],
+  { categoryId, isFavouritesOnly }: VehicleFilter,
+  favouriteIds: ReadonlySet<string>,
+): Entrant[] {
+  return entrants.filter(
+    ({ competitor }) =>
+      (categoryId === null || competitor.categoryId === categoryId) &&
+      (!isFavouritesOnly || favouriteIds.has(competitor.id)),
+  );
+}
+
+export function listVehicles(
+  entrants: Entrant[],
+  positions: ReadonlyMap<string, PositionFix>,
+): Vehicle[] {
+  const vehicles: Vehicle[] = [];
+  for (const { competitor, category } of entrants) {
+    const position = positions.get(competitor.id);
+    if (position) vehicles.push({ competitor, category, position });
+  }
+  return vehicles;
+}
+
+export function describeVehicle({ competitor, category }: Entrant): string {
+  return [competitor.vehicle, category?.name].filter(Boolean).join(' · ');
+}
