@@ -1,9 +1,8 @@
 import type { GeoPoint } from './geo';
 import {
   getWorldSize,
-  type MapCamera,
+  type MapViewport,
   projectLatitude,
-  type ViewportSize,
   wrapLongitude,
 } from './mapCamera';
 
@@ -38,7 +37,7 @@ function findOverlappingAnchor<Item>(anchors: Map<number, Anchor<Item>>, x: numb
  */
 export function clusterItems<Item extends { position: GeoPoint }>(
   items: readonly Item[],
-  { camera, size }: { camera: MapCamera; size: ViewportSize },
+  { camera, size }: MapViewport,
 ): Cluster<Item>[] {
   // Half-level steps keep a small pinch from regrouping everything.
   const worldSize = getWorldSize(Math.floor(camera.zoom * 2) / 2);

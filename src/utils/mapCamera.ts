@@ -11,6 +11,11 @@ export interface ViewportSize {
   height: number;
 }
 
+export interface MapViewport {
+  camera: MapCamera;
+  size: ViewportSize;
+}
+
 export interface ViewportPadding {
   top: number;
   right: number;

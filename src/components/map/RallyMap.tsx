@@ -33,6 +33,8 @@ export interface RallyMapHandle {
   fitTo: (points: readonly GeoPoint[], maxZoom?: number) => void;
   /** Keeps the current zoom when `zoom` is omitted. */
   centerOn: (point: GeoPoint, zoom?: number) => void;
+  /** The zoom that the map has or is animating to. */
+  getZoom: () => number;
 }
 
 interface RallyMapProps {
@@ -96,6 +98,7 @@ export function RallyMap({
   }, [initialPoints, size]);
 
   useImperativeHandle(ref, () => ({
+    getZoom: () => targetZoomRef.current,
     fitTo: (points, maxZoom) => animateCamera(getFittedCamera(points, maxZoom)),
     centerOn: (point, zoom) =>
       animateCamera(centerCamera(point, zoom ?? targetZoomRef.current, padding)),

@@ -9,14 +9,16 @@ export const ABOVE_ROUTE_Z_INDEX = 3;
 
 interface RouteLineProps {
   segments: readonly (readonly GeoPoint[])[];
+  /** For a route of waypoints only, whose connecting line nobody has to follow. */
+  isDashed?: boolean;
 }
 
-export const RouteLine = memo(function RouteLine({ segments }: RouteLineProps) {
+export const RouteLine = memo(function RouteLine({ segments, isDashed }: RouteLineProps) {
   const { colors } = useTheme();
   return segments.map((points, index) => (
     <Fragment key={index}>
       <MapLine points={points} colour={colors.routeCasing} width={8} zIndex={1} />
-      <MapLine points={points} colour={colors.route} width={4.5} zIndex={2} />
+      <MapLine points={points} colour={colors.route} width={4.5} isDashed={isDashed} zIndex={2} />
     </Fragment>
   ));
 });
