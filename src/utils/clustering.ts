@@ -1,10 +1,5 @@
 import type { GeoPoint } from './geo';
-import {
-  getWorldSize,
-  type MapViewport,
-  projectLatitude,
-  wrapLongitude,
-} from './mapCamera';
+import { getWorldSize, type MapViewport, projectLatitude, wrapLongitude } from './mapCamera';
 
 /** Markers closer than this on screen would cover each other's number. */
 export const CLUSTER_CELL = { width: 44, height: 32 };

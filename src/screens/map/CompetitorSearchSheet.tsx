@@ -45,7 +45,9 @@ export const CompetitorSearchSheet = memo(function CompetitorSearchSheet(
           <ListRow
             title={item.competitor.name}
             subtitle={describeVehicle(item)}
-            leading={<NumberPlate raceNumber={item.competitor.raceNumber} color={item.category?.colour} />}
+            leading={
+              <NumberPlate raceNumber={item.competitor.raceNumber} color={item.category?.colour} />
+            }
             onPress={() => {
               onClose();
               onSelect(item.competitor.id);
@@ -53,7 +55,11 @@ export const CompetitorSearchSheet = memo(function CompetitorSearchSheet(
           />
         )}
         ListEmptyComponent={
-          <EmptyState icon="search" title={t('search.emptyTitle')} message={t('search.emptyMessage')} />
+          <EmptyState
+            icon="search"
+            title={t('search.emptyTitle')}
+            message={t('search.emptyMessage')}
+          />
         }
       />
     </Sheet>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import { RouteLine } from '../../components/map/RouteLine';
 import { useFavouriteIds } from '../../hooks/useFavouriteIds';
 import { useIsDisconnected } from '../../hooks/useIsDisconnected';
 import { useLivePositions } from '../../hooks/useLivePositions';
+import type { RootScreenProps } from '../../navigation/types';
 import { lightColors, spacing } from '../../theme';
 import type { GeoPoint } from '../../utils/geo';
 import type { MapViewport } from '../../utils/mapCamera';
@@ -36,6 +38,7 @@ interface LiveMapProps extends HubTabProps {
 
 export function LiveMap({ event, isActive, competitorId, competitors, categories }: LiveMapProps) {
   const { t } = useTranslation('map');
+  const navigation = useNavigation<RootScreenProps<'EventHub'>['navigation']>();
   const mapRef = useRef<RallyMapHandle>(null);
   const [viewport, setViewport] = useState<MapViewport>();
   const [filter, setFilter] = useState(NO_FILTER);
@@ -49,7 +52,10 @@ export function LiveMap({ event, isActive, competitorId, competitors, categories
 
   const favouriteIds = useFavouriteIds();
   const entrants = useMemo(() => listEntrants(competitors, categories), [competitors, categories]);
-  const matches = useMemo(() => filterEntrants(entrants, filter, favouriteIds), [entrants, filter, favouriteIds]);
+  const matches = useMemo(
+    () => filterEntrants(entrants, filter, favouriteIds),
+    [entrants, filter, favouriteIds],
+  );
   const vehicles = listVehicles(matches, positions);
   const selectedEntrant = entrants.find(({ competitor }) => competitor.id === focus.selectedId);
   const [selectedVehicle] = listVehicles(selectedEntrant ? [selectedEntrant] : [], positions);
@@ -73,13 +79,20 @@ export function LiveMap({ event, isActive, competitorId, competitors, categories
   }, [chosenStage, hasRoute, fitRoute]);
 
   useEffect(() => {
-    if (competitorId) zoomToVehicle(competitorId);
-  }, [competitorId, zoomToVehicle]);
+    if (!competitorId) return;
+    zoomToVehicle(competitorId);
+    // Cleared so that a second link to the same competitor is a change again.
+    navigation.setParams({ competitorId: undefined });
+  }, [competitorId, navigation, zoomToVehicle]);
 
   function openCluster(members: Vehicle[]) {
     setIsFollowing(false);
     if (viewport && viewport.camera.zoom >= MAX_CLUSTER_ZOOM - 0.5) setParkedVehicles(members);
-    else mapRef.current?.fitTo(members.map(({ position }) => position), MAX_CLUSTER_ZOOM);
+    else
+      mapRef.current?.fitTo(
+        members.map(({ position }) => position),
+        MAX_CLUSTER_ZOOM,
+      );
   }
 
   const notice = getMapNotice({
@@ -124,11 +137,19 @@ export function LiveMap({ event, isActive, competitorId, competitors, categories
       </RallyMap>
       <View style={styles.controls}>
         {entrants.length > 0 && (
-          <MapFilters categories={categories} vehicleCount={entrants.length} filter={filter} onChange={setFilter} />
+          <MapFilters
+            categories={categories}
+            vehicleCount={entrants.length}
+            filter={filter}
+            onChange={setFilter}
+          />
         )}
         <View style={styles.controlRow}>
           {notice && (
-            <MapNotice kind={notice} onRetry={notice === 'failed' ? positionsQuery.refetch : route.refetch} />
+            <MapNotice
+              kind={notice}
+              onRetry={notice === 'failed' ? positionsQuery.refetch : route.refetch}
+            />
           )}
           <MapButtons
             eventId={event.id}

@@ -35,10 +35,20 @@ export const MapButtons = memo(function MapButtons(props: MapButtonsProps) {
 
   return (
     <View style={styles.column}>
-      <IconButton variant="floating" icon="search-outline" label={t('search.title')} onPress={() => setOpenSheet('search')} />
+      <IconButton
+        variant="floating"
+        icon="search-outline"
+        label={t('search.title')}
+        onPress={() => setOpenSheet('search')}
+      />
       <IconButton variant="floating" icon="scan-outline" label={t('fitRoute')} onPress={onFit} />
       {stageOptions.some(({ value }) => value !== stageId) && (
-        <IconButton variant="floating" icon="layers-outline" label={t('chooseStage')} onPress={() => setOpenSheet('stages')} />
+        <IconButton
+          variant="floating"
+          icon="layers-outline"
+          label={t('chooseStage')}
+          onPress={() => setOpenSheet('stages')}
+        />
       )}
       {openSheet === 'search' && (
         <CompetitorSearchSheet

@@ -43,7 +43,9 @@ export function VehicleMarkers(props: VehicleMarkersProps) {
     latestRef.current = { clusters, onClusterPress };
   });
   const handleClusterPress = useCallback((anchorId: string) => {
-    const members = latestRef.current.clusters.find(([anchor]) => anchor.competitor.id === anchorId);
+    const members = latestRef.current.clusters.find(
+      ([anchor]) => anchor.competitor.id === anchorId,
+    );
     if (members) latestRef.current.onClusterPress(members);
   }, []);
 

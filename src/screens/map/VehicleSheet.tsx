@@ -30,7 +30,10 @@ function PositionStats({ event, position }: { event: EventRead; position: Positi
   const format = useFormatters();
   const staleMinutes = getStaleMinutes(position, useServerTime(5000));
   const speed = position.speedKmh === null ? { value: '–' } : format.speedParts(position.speedKmh);
-  const fixTime = format.clockTime(position.recordedAt, { timeZone: event.timeZone, hasSeconds: true });
+  const fixTime = format.clockTime(position.recordedAt, {
+    timeZone: event.timeZone,
+    hasSeconds: true,
+  });
 
   return (
     <>
@@ -39,7 +42,10 @@ function PositionStats({ event, position }: { event: EventRead; position: Positi
         <Stat label={t('sheet.lastFix')} value={fixTime} />
       </View>
       {staleMinutes !== null && (
-        <Notice icon="time-outline" message={t('sheet.stale', { age: format.age(staleMinutes * 60_000) })} />
+        <Notice
+          icon="time-outline"
+          message={t('sheet.stale', { age: format.age(staleMinutes * 60_000) })}
+        />
       )}
     </>
   );
@@ -72,14 +78,22 @@ export const VehicleSheet = memo(function VehicleSheet(props: VehicleSheetProps)
           <View style={styles.identity}>
             <Text variant="heading" accessibilityRole="header" numberOfLines={2}>
               {competitor.name}
-              <Text variant="captionStrong" color="textSecondary">{` ${competitor.nationality}`}</Text>
+              <Text
+                variant="captionStrong"
+                color="textSecondary"
+              >{` ${competitor.nationality}`}</Text>
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {describeVehicle(entrant)}
             </Text>
           </View>
           <FavouriteButton competitorId={competitor.id} name={competitor.name} />
-          <IconButton icon="close" color="textSecondary" label={t('sheet.close')} onPress={onClose} />
+          <IconButton
+            icon="close"
+            color="textSecondary"
+            label={t('sheet.close')}
+            onPress={onClose}
+          />
         </View>
         {position ? (
           <PositionStats event={event} position={position} />
@@ -98,7 +112,12 @@ export const VehicleSheet = memo(function VehicleSheet(props: VehicleSheetProps)
           <Button
             label={t('sheet.profile')}
             variant="secondary"
-            onPress={() => navigation.navigate('CompetitorProfile', { competitorId: competitor.id })}
+            onPress={() =>
+              navigation.navigate('CompetitorProfile', {
+                eventId: event.id,
+                competitorId: competitor.id,
+              })
+            }
             style={styles.button}
           />
         </View>

@@ -47,7 +47,12 @@ export const VehicleTrail = memo(function VehicleTrail({ position, colour }: Veh
   return (
     <>
       <MapLine points={fetchedPart} colour={colour} width={4.5} zIndex={ABOVE_ROUTE_Z_INDEX} />
-      <MapLine points={getLatestRun(tail)} colour={colour} width={4.5} zIndex={ABOVE_ROUTE_Z_INDEX} />
+      <MapLine
+        points={getLatestRun(tail)}
+        colour={colour}
+        width={4.5}
+        zIndex={ABOVE_ROUTE_Z_INDEX}
+      />
     </>
   );
 });

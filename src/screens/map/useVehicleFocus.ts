@@ -12,7 +12,10 @@ interface Selection {
 }
 
 /** Holds the selected competitor, and keeps its marker in view above the sheet. */
-export function useVehicleFocus(mapRef: RefObject<RallyMapHandle | null>, positions: PositionsById) {
+export function useVehicleFocus(
+  mapRef: RefObject<RallyMapHandle | null>,
+  positions: PositionsById,
+) {
   const [selection, setSelection] = useState<Selection | null>(null);
   const [isFollowing, setIsFollowing] = useState(false);
   const [sheetHeight, setSheetHeight] = useState(0);
