@@ -2,7 +2,7 @@ import { createContext, type ReactNode, use, useCallback, useEffect, useState } 
 
 import type { QueryState } from '../../api/combineQueries';
 import { isNetworkError } from '../../api/errors';
-import { useAppSelector } from '../../store/hooks';
+import { useIsDisconnected } from '../../hooks/useIsDisconnected';
 import { OfflineBanner } from './OfflineBanner';
 
 interface StaleQuery {
@@ -12,12 +12,6 @@ interface StaleQuery {
 type RegisterStaleQuery = (query: StaleQuery) => () => void;
 
 const OfflineScopeContext = createContext<RegisterStaleQuery | null>(null);
-
-function useIsDisconnected() {
-  return useAppSelector(
-    ({ connectivity }) => !connectivity.isOnline || connectivity.isRealtimeInterrupted,
-  );
-}
 
 /** Shows the Offline banner above `children`, with the age of the oldest data among them. */
 export function OfflineScope({ children }: { children: ReactNode }) {
