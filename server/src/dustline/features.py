@@ -9,6 +9,7 @@ import dustline.basemap.router
 import dustline.categories.router
 import dustline.championship.router
 import dustline.competitors.router
+import dustline.console.router
 import dustline.core.health
 import dustline.events.router
 import dustline.logistics.router
@@ -41,6 +42,7 @@ ROUTERS: list[APIRouter] = [
     dustline.categories.router.router,
     dustline.championship.router.router,
     dustline.competitors.router.router,
+    dustline.console.router.router,
     dustline.core.health.router,
     dustline.events.router.router,
     dustline.logistics.router.router,

@@ -7,17 +7,18 @@ export const addTagTypes = [
   "championship",
   "events",
   "competitors",
-  "health",
-  "series",
+  "registrations",
+  "logistics",
+  "schedule",
   "stages",
   "routes",
-  "logistics",
+  "health",
+  "series",
   "media",
   "packs",
   "results",
   "console",
   "route-previews",
-  "schedule",
   "sos",
   "start_lists",
   "timing",
@@ -228,6 +229,52 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["competitors"],
+      }),
+      importCompetitors: build.mutation<
+        ImportCompetitorsApiResponse,
+        ImportCompetitorsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/competitors/import`,
+          method: "POST",
+          body: queryArg.bodyImportCompetitors,
+          params: {
+            dryRun: queryArg.dryRun,
+          },
+        }),
+        invalidatesTags: ["competitors", "categories"],
+      }),
+      exportCompetitors: build.query<
+        ExportCompetitorsApiResponse,
+        ExportCompetitorsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/competitors/export`,
+        }),
+        providesTags: ["competitors"],
+      }),
+      listWaitingCounts: build.query<
+        ListWaitingCountsApiResponse,
+        ListWaitingCountsApiArg
+      >({
+        query: () => ({ url: `/console/waiting` }),
+        providesTags: ["registrations"],
+      }),
+      getConsoleSummary: build.query<
+        GetConsoleSummaryApiResponse,
+        GetConsoleSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/console`,
+        }),
+        providesTags: [
+          "events",
+          "categories",
+          "logistics",
+          "schedule",
+          "stages",
+          "routes",
+        ],
       }),
       checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -916,6 +963,26 @@ export type DeleteCompetitorApiResponse = unknown;
 export type DeleteCompetitorApiArg = {
   competitorId: string;
 };
+export type ImportCompetitorsApiResponse =
+  /** status 200 Successful Response */ EntryImportReport;
+export type ImportCompetitorsApiArg = {
+  eventId: string;
+  dryRun?: boolean;
+  bodyImportCompetitors: BodyImportCompetitors;
+};
+export type ExportCompetitorsApiResponse =
+  /** status 200 Successful Response */ string;
+export type ExportCompetitorsApiArg = {
+  eventId: string;
+};
+export type ListWaitingCountsApiResponse =
+  /** status 200 Successful Response */ WaitingCount[];
+export type ListWaitingCountsApiArg = void;
+export type GetConsoleSummaryApiResponse =
+  /** status 200 Successful Response */ ConsoleSummary;
+export type GetConsoleSummaryApiArg = {
+  eventId: string;
+};
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type CheckReadinessApiResponse = unknown;
@@ -1424,6 +1491,57 @@ export type CompetitorUpdate = {
   vehicle?: string | null;
   nationality?: string | null;
   photoMediaId?: string | null;
+};
+export type EntryAction = "create" | "update" | "keep";
+export type EntryChange = {
+  row: number;
+  action: EntryAction;
+  raceNumber: number;
+  name: string;
+  previousName: string | null;
+  categoryName: string;
+  categoryColour: string;
+};
+export type EntryProblem = {
+  cause: string;
+  row: number | null;
+  column: string | null;
+  value: string | null;
+};
+export type EntryImportReport = {
+  changes: EntryChange[];
+  problems: EntryProblem[];
+  newCategoryNames: string[];
+  ignoredHeaders: string[];
+};
+export type BodyImportCompetitors = {
+  file: Blob;
+};
+export type WaitingCount = {
+  eventId: string;
+  registrationCount: number;
+};
+export type ChecklistKey =
+  | "categories"
+  | "stages"
+  | "routes"
+  | "cover"
+  | "info"
+  | "rulebook"
+  | "schedule"
+  | "emergency_phone"
+  | "payment_instructions";
+export type ChecklistItem = {
+  key: ChecklistKey;
+  isDone: boolean;
+};
+export type ConsoleSummary = {
+  categoryCount: number;
+  logisticsOptionCount: number;
+  scheduleItemCount: number;
+  stageCount: number;
+  missingRouteCount: number;
+  checklist: ChecklistItem[];
 };
 export type EventSeries = {
   id: string;
@@ -2095,6 +2213,13 @@ export const {
   useLazyGetCompetitorQuery,
   useUpdateCompetitorMutation,
   useDeleteCompetitorMutation,
+  useImportCompetitorsMutation,
+  useExportCompetitorsQuery,
+  useLazyExportCompetitorsQuery,
+  useListWaitingCountsQuery,
+  useLazyListWaitingCountsQuery,
+  useGetConsoleSummaryQuery,
+  useLazyGetConsoleSummaryQuery,
   useCheckHealthQuery,
   useLazyCheckHealthQuery,
   useCheckReadinessQuery,

@@ -1,10 +1,22 @@
-from fastapi import APIRouter
+from typing import Annotated
 
+from fastapi import APIRouter, Query, Response, UploadFile
+
+from dustline.categories.service import list_categories
 from dustline.competitors import service
 from dustline.competitors.dependencies import ManagedCompetitor, VisibleCompetitor
-from dustline.competitors.schemas import CompetitorCreate, CompetitorRead, CompetitorUpdate
+from dustline.competitors.entry_list import write_entry_list
+from dustline.competitors.importing import import_entry_list
+from dustline.competitors.schemas import (
+    CompetitorCreate,
+    CompetitorRead,
+    CompetitorUpdate,
+    EntryImportReport,
+)
 from dustline.core.dependencies import Context, Session
 from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.media.service import delete_unused_media
+from dustline.spreadsheets.limits import MAX_FILE_BYTES
 
 router = APIRouter(tags=["competitors"])
 
@@ -36,11 +48,46 @@ async def get_competitor(context: Context, competitor: VisibleCompetitor) -> Com
 async def update_competitor(
     context: Context, session: Session, competitor: ManagedCompetitor, body: CompetitorUpdate
 ) -> CompetitorRead:
+    previous_photo_id = competitor.photo_media_id
     await service.update_competitor(session, competitor=competitor, body=body)
+    await delete_unused_media(context, session, [previous_photo_id])
     return service.describe_competitor(context.settings, competitor)
 
 
 @router.delete("/competitors/{competitorId}", status_code=204)
-async def delete_competitor(session: Session, competitor: ManagedCompetitor) -> None:
+async def delete_competitor(
+    context: Context, session: Session, competitor: ManagedCompetitor
+) -> None:
     """Refused while the competitor has times, fixes or a registration."""
     await service.delete_competitor(session, competitor=competitor)
+    await delete_unused_media(context, session, [competitor.photo_media_id])
+
+
+@router.post("/events/{eventId}/competitors/import", tags=["categories"])
+async def import_competitors(
+    session: Session,
+    event: ManagedEvent,
+    file: UploadFile,
+    is_dry_run: Annotated[bool, Query(alias="dryRun")] = False,
+) -> EntryImportReport:
+    """A dry run reports problems with status 200; a real import refuses them with 422."""
+    content = await file.read(MAX_FILE_BYTES + 1)
+    return await import_entry_list(
+        session, event_id=event.id, content=content, is_dry_run=is_dry_run
+    )
+
+
+@router.get(
+    "/events/{eventId}/competitors/export",
+    response_class=Response,
+    responses={200: {"content": {"text/csv": {}}}},
+)
+async def export_competitors(session: Session, event: ManagedEvent) -> Response:
+    """The entry list as a CSV file that the import accepts."""
+    competitors = await service.list_competitors(session, event_id=event.id)
+    categories = await list_categories(session, event_id=event.id)
+    return Response(
+        write_entry_list(competitors, {category.id: category.name for category in categories}),
+        media_type="text/csv",
+        headers={"Content-Disposition": 'attachment; filename="entry-list.csv"'},
+    )

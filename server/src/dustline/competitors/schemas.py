@@ -1,3 +1,4 @@
+from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
@@ -47,3 +48,35 @@ class CompetitorRead(ApiModel):
     photo_media_id: UUID | None
     photo_url: str | None
     version: int
+
+
+class EntryAction(StrEnum):
+    CREATE = "create"
+    UPDATE = "update"
+    KEEP = "keep"
+
+
+class EntryChange(ApiModel):
+    """`previous_name` is set when the row replaces the name of an existing competitor."""
+
+    row: int
+    action: EntryAction
+    race_number: int
+    name: str
+    previous_name: str | None
+    category_name: str
+    category_colour: str
+
+
+class EntryProblem(ApiModel):
+    cause: str
+    row: int | None
+    column: str | None
+    value: str | None
+
+
+class EntryImportReport(ApiModel):
+    changes: list[EntryChange]
+    problems: list[EntryProblem]
+    new_category_names: list[str]
+    ignored_headers: list[str]

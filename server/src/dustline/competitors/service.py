@@ -21,6 +21,8 @@ from dustline.media.models import MediaKind
 from dustline.media.service import get_media_of_kind
 from dustline.media.storage import PublicFile, get_media_url
 from dustline.registrations.models import Registration
+from dustline.timing.models import Penalty, StageTime
+from dustline.tracking.models import LatestPosition
 
 MAX_COMPETITOR_COUNT = 5_000
 
@@ -73,6 +75,9 @@ async def update_competitor(
 
 async def delete_competitor(session: AsyncSession, *, competitor: Competitor) -> None:
     dependents = {
+        "competitor_has_results": StageTime.competitor_id == competitor.id,
+        "competitor_has_penalties": Penalty.competitor_id == competitor.id,
+        "competitor_has_fixes": LatestPosition.competitor_id == competitor.id,
         "competitor_has_registration": Registration.competitor_id == competitor.id,
     }
     await delete_unless_referenced(session, competitor, dependents)

@@ -7,6 +7,7 @@ from dustline.core.dependencies import Context, Session
 from dustline.events import queries, service
 from dustline.events.dependencies import ManagedEvent, VisibleEvent
 from dustline.events.schemas import EventCreate, EventRead, EventSummary, EventUpdate
+from dustline.media.service import delete_unused_media
 
 # An event's summary counts these, so the app refetches it when one of them changes.
 SUMMARY_TAGS: list[str | Enum] = ["series", "stages", "routes", "competitors"]
@@ -39,7 +40,9 @@ async def update_event(
     context: Context, session: Session, event: ManagedEvent, body: EventUpdate
 ) -> EventRead:
     """Finishing an event also closes its registration."""
+    previous_media_ids = [event.cover_media_id, event.rulebook_media_id]
     await service.update_event(session, event=event, body=body, now=context.get_time())
+    await delete_unused_media(context, session, previous_media_ids)
     return await queries.describe_event(context, session, event)
 
 

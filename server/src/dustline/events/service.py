@@ -1,5 +1,6 @@
 from datetime import datetime
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.core.errors import InvalidInputError
@@ -10,6 +11,9 @@ from dustline.media.models import MediaKind
 from dustline.media.service import get_media_of_kind
 from dustline.realtime.publishing import ORGANIZERS_ROOM, publish_change
 from dustline.registrations.models import Registration
+from dustline.stages.models import Stage
+from dustline.timing.models import StageTime
+from dustline.tracking.models import LatestPosition
 
 
 async def create_event(session: AsyncSession, *, body: EventCreate, now: datetime) -> Event:
@@ -38,7 +42,10 @@ async def update_event(
 
 
 async def delete_event(session: AsyncSession, *, event: Event) -> None:
+    stage_ids = select(Stage.id).where(Stage.event_id == event.id)
     dependents = {
+        "event_has_results": StageTime.stage_id.in_(stage_ids),
+        "event_has_fixes": LatestPosition.event_id == event.id,
         "event_has_registrations": Registration.event_id == event.id,
     }
     await delete_unless_referenced(session, event, dependents)

@@ -12,6 +12,7 @@ from dustline.events.editing import (
 )
 from dustline.stages.models import Stage
 from dustline.stages.schemas import StageCreate, StageUpdate
+from dustline.timing.models import Penalty, StageTime
 
 
 async def _check_number_is_free(session: AsyncSession, event_id: UUID, number: int) -> None:
@@ -40,5 +41,9 @@ async def update_stage(session: AsyncSession, *, stage: Stage, body: StageUpdate
 
 
 async def delete_stage(session: AsyncSession, *, stage: Stage) -> None:
-    await delete_unless_referenced(session, stage, {})
+    dependents = {
+        "stage_has_results": StageTime.stage_id == stage.id,
+        "stage_has_penalties": Penalty.stage_id == stage.id,
+    }
+    await delete_unless_referenced(session, stage, dependents)
     await announce_change(session, stage.event_id, "stages", affects_results=True)

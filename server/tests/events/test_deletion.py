@@ -1,0 +1,72 @@
+from dataclasses import dataclass
+
+import pytest
+from dustline.timing.models import StageTime
+
+from dustline.competitors.models import Competitor
+from dustline.stages.models import Stage
+from dustline.timing.status import TimeStatus
+from dustline.tracking.models import LatestPosition
+
+
+@dataclass
+class Race:
+    stage: Stage
+    competitor: Competitor
+
+    def get_url(self, resource):
+        return {
+            "event": f"/events/{self.stage.event_id}",
+            "stage": f"/stages/{self.stage.id}",
+            "competitor": f"/competitors/{self.competitor.id}",
+            "category": f"/categories/{self.competitor.category_id}",
+        }[resource]
+
+
+@pytest.fixture
+async def race(factory):
+    event = await factory.create_event()
+    return Race(await factory.create_stage(event), await factory.create_competitor(event))
+
+
+@pytest.mark.parametrize("resource", ["event", "stage", "competitor"])
+async def test_row_without_dependents_is_deleted(organizer_client, race, resource):
+    response = await organizer_client.delete(race.get_url(resource))
+
+    assert response.status_code == 204
+    assert (await organizer_client.get(race.get_url(resource))).status_code == 404
+
+
+@pytest.mark.parametrize("resource", ["event", "stage", "competitor"])
+async def test_stage_time_prevents_deletion(factory, organizer_client, race, resource):
+    await factory.save(
+        StageTime(stage_id=race.stage.id, competitor_id=race.competitor.id, status=TimeStatus.DNF)
+    )
+
+    response = await organizer_client.delete(race.get_url(resource))
+
+    assert (response.status_code, response.json()["code"]) == (409, f"{resource}_has_results")
+
+
+@pytest.mark.parametrize("resource", ["event", "competitor"])
+async def test_fix_prevents_deletion(factory, organizer_client, clock, race, resource):
+    await factory.save(
+        LatestPosition(
+            competitor_id=race.competitor.id,
+            event_id=race.competitor.event_id,
+            recorded_at=clock(),
+            lat=36.2,
+            lng=-116.8,
+            accuracy_m=5,
+        )
+    )
+
+    response = await organizer_client.delete(race.get_url(resource))
+
+    assert (response.status_code, response.json()["code"]) == (409, f"{resource}_has_fixes")
+
+
+async def test_competitor_prevents_deletion_of_its_category(organizer_client, race):
+    response = await organizer_client.delete(race.get_url("category"))
+
+    assert response.json()["code"] == "category_has_competitors"
