@@ -19,11 +19,11 @@ export const CompetitorRow = memo(function CompetitorRow({
 }: CompetitorRowProps) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { id: competitorId, eventId, name } = competitor;
+  const { id: competitorId, name } = competitor;
   return (
     <View style={styles.row}>
       <Touchable
-        onPress={() => navigation.navigate('CompetitorProfile', { eventId, competitorId })}
+        onPress={() => navigation.navigate('CompetitorProfile', { competitorId })}
         style={styles.link}
       >
         <NumberPlate raceNumber={competitor.raceNumber} color={category?.colour} />
