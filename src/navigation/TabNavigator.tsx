@@ -18,6 +18,10 @@ export function TabNavigator() {
       )}
     >
       <Tab.Screen
+        name="Events"
+        getComponent={() => require('../screens/home/HomeScreen').HomeScreen}
+      />
+      <Tab.Screen
         name="Account"
         getComponent={() => require('../screens/account/AccountScreen').AccountScreen}
       />

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { EventLeader, EventSummary } from '../../api/generated/endpoints';
+import { Card, EventStatusBadge, Text } from '../../components/ui';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createStyles, MAX_INSTRUMENT_FONT_SCALE, radius, spacing } from '../../theme';
+import { joinDetails } from '../../utils/format';
+
+/** Below this window width, in points at normal text size, the badge moves under the name. */
+const MIN_INLINE_BADGE_WIDTH = 350;
+
+interface EventCardProps {
+  event: EventSummary;
+  leader: EventLeader | undefined;
+}
+
+export function EventCard({ event, leader }: EventCardProps) {
+  const { t } = useTranslation('events');
+  const styles = useStyles();
+  const format = useFormatters();
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+  const isAhead = event.status === 'upcoming' || event.status === 'live';
+  const hasYear = Number(event.startDate.slice(0, 4)) !== new Date().getFullYear();
+  const tileTextProps = {
+    color: isAhead ? 'accent' : 'textSecondary',
+    maxFontSizeMultiplier: MAX_INSTRUMENT_FONT_SCALE,
+  } as const;
+
+  function getHighlight(): string | undefined {
+    if (event.status === 'finished' && leader) return t('home.wonBy', { name: leader.name });
+    if (event.status === 'upcoming' && event.registrationOpen) return t('home.entriesOpen');
+    return event.totalLengthKm > 0 ? format.distance(event.totalLengthKm) : event.location;
+  }
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('EventHub', { eventId: event.id })}
+      style={styles.card}
+    >
+      <View aria-hidden style={[styles.dateTile, isAhead && styles.accentTile]}>
+        <Text variant="overline" {...tileTextProps}>
+          {format.date(event.startDate, 'month')}
+        </Text>
+        <Text variant="title" {...tileTextProps}>
+          {format.date(event.startDate, 'day')}
+        </Text>
+      </View>
+      <View style={[styles.body, isBadgeInline && styles.inlineBody]}>
+        <View style={isBadgeInline && styles.inlineText}>
+          <Text variant="subheading" numberOfLines={2}>
+            {event.name}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {joinDetails(
+              format.dateRange(event.startDate, event.endDate, { hasYear }),
+              getHighlight(),
+            )}
+          </Text>
+        </View>
+        <EventStatusBadge status={event.status} />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  dateTile: {
+    width: 54,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+  },
+  accentTile: { backgroundColor: colors.accentTint },
+  body: { flex: 1, gap: 6 },
+  inlineBody: { flexDirection: 'row', alignItems: 'center' },
+  inlineText: { flex: 1 },
+}));
