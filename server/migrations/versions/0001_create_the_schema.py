@@ -198,6 +198,29 @@ def upgrade() -> None:
         op.f("ix_logistics_options_event_id"), "logistics_options", ["event_id"], unique=False
     )
     op.create_table(
+        "news_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body_html", sa.Text(), nullable=False),
+        sa.Column("excerpt", sa.Text(), nullable=False),
+        sa.Column("cover_media_id", sa.Uuid(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["cover_media_id"], ["media.id"], name=op.f("fk_news_items_cover_media_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_news_items_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_news_items")),
+    )
+    op.create_index(
+        op.f("ix_news_items_cover_media_id"), "news_items", ["cover_media_id"], unique=False
+    )
+    op.create_index(op.f("ix_news_items_event_id"), "news_items", ["event_id"], unique=False)
+    op.create_table(
         "points_tables",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -290,6 +313,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_competitors_event_id"), "competitors", ["event_id"], unique=False)
     op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=True),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("caption", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_photos_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_photos_media_id")),
+        sa.ForeignKeyConstraint(
+            ["stage_id"], ["stages.id"], name=op.f("fk_photos_stage_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+        sa.UniqueConstraint("media_id", name=op.f("uq_photos_media_id")),
+    )
+    op.create_index(op.f("ix_photos_event_id"), "photos", ["event_id"], unique=False)
+    op.create_index(op.f("ix_photos_stage_id"), "photos", ["stage_id"], unique=False)
+    op.create_table(
         "routes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("stage_id", sa.Uuid(), nullable=False),
@@ -322,6 +366,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_start_lists")),
         sa.UniqueConstraint("stage_id", name=op.f("uq_start_lists_stage_id")),
     )
+    op.create_table(
+        "streams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("hls_url", sa.Text(), nullable=False),
+        sa.Column("is_live", sa.Boolean(), nullable=False),
+        sa.Column("poster_media_id", sa.Uuid(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_streams_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["poster_media_id"], ["media.id"], name=op.f("fk_streams_poster_media_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_id"], ["stages.id"], name=op.f("fk_streams_stage_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_streams")),
+    )
+    op.create_index(op.f("ix_streams_event_id"), "streams", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_streams_poster_media_id"), "streams", ["poster_media_id"], unique=False
+    )
+    op.create_index(op.f("ix_streams_stage_id"), "streams", ["stage_id"], unique=False)
     op.create_table(
         "fix_arrivals",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -723,8 +793,15 @@ def downgrade() -> None:
     op.drop_table("fixes")
     op.drop_index(op.f("ix_fix_arrivals_competitor_id"), table_name="fix_arrivals")
     op.drop_table("fix_arrivals")
+    op.drop_index(op.f("ix_streams_stage_id"), table_name="streams")
+    op.drop_index(op.f("ix_streams_poster_media_id"), table_name="streams")
+    op.drop_index(op.f("ix_streams_event_id"), table_name="streams")
+    op.drop_table("streams")
     op.drop_table("start_lists")
     op.drop_table("routes")
+    op.drop_index(op.f("ix_photos_stage_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_event_id"), table_name="photos")
+    op.drop_table("photos")
     op.drop_index(op.f("ix_competitors_event_id"), table_name="competitors")
     op.drop_index(op.f("ix_competitors_category_id"), table_name="competitors")
     op.drop_table("competitors")
@@ -733,6 +810,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_schedule_items_event_id"), table_name="schedule_items")
     op.drop_table("schedule_items")
     op.drop_table("points_tables")
+    op.drop_index(op.f("ix_news_items_event_id"), table_name="news_items")
+    op.drop_index(op.f("ix_news_items_cover_media_id"), table_name="news_items")
+    op.drop_table("news_items")
     op.drop_index(op.f("ix_logistics_options_event_id"), table_name="logistics_options")
     op.drop_table("logistics_options")
     op.drop_index(op.f("ix_categories_event_id"), table_name="categories")

@@ -12,9 +12,11 @@ import dustline.competitors.router
 import dustline.console.router
 import dustline.core.health
 import dustline.events.router
+import dustline.gallery.router
 import dustline.logistics.router
 import dustline.media.router
 import dustline.media.tasks
+import dustline.news.router
 import dustline.packs.router
 import dustline.packs.tasks
 import dustline.realtime.schemas
@@ -28,6 +30,8 @@ import dustline.sos.router
 import dustline.sos.tasks
 import dustline.stages.router
 import dustline.start_lists.router
+import dustline.streams.router
+import dustline.streams.schemas
 import dustline.timing.router
 import dustline.timing.schemas
 import dustline.tracking.router
@@ -45,8 +49,10 @@ ROUTERS: list[APIRouter] = [
     dustline.console.router.router,
     dustline.core.health.router,
     dustline.events.router.router,
+    dustline.gallery.router.router,
     dustline.logistics.router.router,
     dustline.media.router.router,
+    dustline.news.router.router,
     dustline.packs.router.router,
     dustline.results.router.router,
     dustline.routes.router.router,
@@ -55,6 +61,7 @@ ROUTERS: list[APIRouter] = [
     dustline.sos.router.router,
     dustline.stages.router.router,
     dustline.start_lists.router.router,
+    dustline.streams.router.router,
     dustline.timing.router.router,
     dustline.tracking.router.router,
 ]
@@ -73,5 +80,6 @@ SOCKET_HANDLERS: dict[str, SocketHandler] = {"fix": dustline.tracking.socket.rec
 SOCKET_SCHEMAS: list[type[BaseModel]] = [
     dustline.realtime.schemas.ChangedMessage,
     dustline.realtime.schemas.JoinAcknowledgement,
+    dustline.streams.schemas.StreamMessage,
     dustline.timing.schemas.ResultMessage,
 ]

@@ -14,13 +14,16 @@ export const addTagTypes = [
   "routes",
   "health",
   "series",
+  "gallery",
   "media",
+  "news",
   "packs",
   "results",
   "console",
   "route-previews",
   "sos",
   "start_lists",
+  "streams",
   "timing",
   "positions",
 ] as const;
@@ -320,6 +323,64 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["events"],
       }),
+      listPhotoAlbums: build.query<
+        ListPhotoAlbumsApiResponse,
+        ListPhotoAlbumsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/photo-albums`,
+        }),
+        providesTags: ["gallery", "stages"],
+      }),
+      listPhotos: build.query<ListPhotosApiResponse, ListPhotosApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/photos`,
+          params: {
+            stageId: queryArg.stageId,
+            offset: queryArg.offset,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["gallery", "stages"],
+      }),
+      createPhoto: build.mutation<CreatePhotoApiResponse, CreatePhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/photos`,
+          method: "POST",
+          body: queryArg.photoCreate,
+        }),
+        invalidatesTags: ["gallery"],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.photoId))}`,
+        }),
+        providesTags: ["gallery"],
+      }),
+      updatePhoto: build.mutation<UpdatePhotoApiResponse, UpdatePhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.photoId))}`,
+          method: "PATCH",
+          body: queryArg.photoUpdate,
+        }),
+        invalidatesTags: ["gallery"],
+      }),
+      deletePhoto: build.mutation<DeletePhotoApiResponse, DeletePhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.photoId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["gallery"],
+      }),
+      downloadPhotoOriginal: build.query<
+        DownloadPhotoOriginalApiResponse,
+        DownloadPhotoOriginalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.photoId))}/original`,
+        }),
+        providesTags: ["gallery"],
+      }),
       listLogisticsOptions: build.query<
         ListLogisticsOptionsApiResponse,
         ListLogisticsOptionsApiArg
@@ -377,6 +438,67 @@ const injectedRtkApi = api
           url: `/media/${encodeURIComponent(String(queryArg.mediaId))}/${encodeURIComponent(String(queryArg.fileName))}`,
         }),
         providesTags: ["media"],
+      }),
+      listNews: build.query<ListNewsApiResponse, ListNewsApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/news`,
+          params: {
+            offset: queryArg.offset,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["news"],
+      }),
+      createNewsItem: build.mutation<
+        CreateNewsItemApiResponse,
+        CreateNewsItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/news`,
+          method: "POST",
+          body: queryArg.newsItemCreate,
+        }),
+        invalidatesTags: ["news"],
+      }),
+      listNewsDrafts: build.query<
+        ListNewsDraftsApiResponse,
+        ListNewsDraftsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/news-drafts`,
+          params: {
+            offset: queryArg.offset,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["news"],
+      }),
+      getNewsItem: build.query<GetNewsItemApiResponse, GetNewsItemApiArg>({
+        query: (queryArg) => ({
+          url: `/news/${encodeURIComponent(String(queryArg.newsId))}`,
+        }),
+        providesTags: ["news"],
+      }),
+      updateNewsItem: build.mutation<
+        UpdateNewsItemApiResponse,
+        UpdateNewsItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/news/${encodeURIComponent(String(queryArg.newsId))}`,
+          method: "PATCH",
+          body: queryArg.newsItemUpdate,
+        }),
+        invalidatesTags: ["news"],
+      }),
+      deleteNewsItem: build.mutation<
+        DeleteNewsItemApiResponse,
+        DeleteNewsItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/news/${encodeURIComponent(String(queryArg.newsId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["news"],
       }),
       requestPack: build.mutation<RequestPackApiResponse, RequestPackApiArg>({
         query: (queryArg) => ({
@@ -719,6 +841,47 @@ const injectedRtkApi = api
           invalidatesTags: ["start_lists"],
         },
       ),
+      listStreams: build.query<ListStreamsApiResponse, ListStreamsApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/streams`,
+        }),
+        providesTags: ["streams", "stages"],
+      }),
+      createStream: build.mutation<CreateStreamApiResponse, CreateStreamApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/events/${encodeURIComponent(String(queryArg.eventId))}/streams`,
+            method: "POST",
+            body: queryArg.streamCreate,
+          }),
+          invalidatesTags: ["streams"],
+        },
+      ),
+      getStream: build.query<GetStreamApiResponse, GetStreamApiArg>({
+        query: (queryArg) => ({
+          url: `/streams/${encodeURIComponent(String(queryArg.streamId))}`,
+        }),
+        providesTags: ["streams"],
+      }),
+      updateStream: build.mutation<UpdateStreamApiResponse, UpdateStreamApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/streams/${encodeURIComponent(String(queryArg.streamId))}`,
+            method: "PATCH",
+            body: queryArg.streamUpdate,
+          }),
+          invalidatesTags: ["streams"],
+        },
+      ),
+      deleteStream: build.mutation<DeleteStreamApiResponse, DeleteStreamApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/streams/${encodeURIComponent(String(queryArg.streamId))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["streams"],
+        },
+      ),
       getTimingSheet: build.query<
         GetTimingSheetApiResponse,
         GetTimingSheetApiArg
@@ -1010,6 +1173,44 @@ export type DeleteEventApiResponse = unknown;
 export type DeleteEventApiArg = {
   eventId: string;
 };
+export type ListPhotoAlbumsApiResponse =
+  /** status 200 Successful Response */ PhotoAlbum[];
+export type ListPhotoAlbumsApiArg = {
+  eventId: string;
+};
+export type ListPhotosApiResponse =
+  /** status 200 Successful Response */ PhotoPage;
+export type ListPhotosApiArg = {
+  eventId: string;
+  stageId?: string | null;
+  offset?: number;
+  limit?: number;
+};
+export type CreatePhotoApiResponse =
+  /** status 201 Successful Response */ PhotoRead;
+export type CreatePhotoApiArg = {
+  eventId: string;
+  photoCreate: PhotoCreate;
+};
+export type GetPhotoApiResponse =
+  /** status 200 Successful Response */ PhotoRead;
+export type GetPhotoApiArg = {
+  photoId: string;
+};
+export type UpdatePhotoApiResponse =
+  /** status 200 Successful Response */ PhotoRead;
+export type UpdatePhotoApiArg = {
+  photoId: string;
+  photoUpdate: PhotoUpdate;
+};
+export type DeletePhotoApiResponse = unknown;
+export type DeletePhotoApiArg = {
+  photoId: string;
+};
+export type DownloadPhotoOriginalApiResponse = unknown;
+export type DownloadPhotoOriginalApiArg = {
+  photoId: string;
+};
 export type ListLogisticsOptionsApiResponse =
   /** status 200 Successful Response */ LogisticsOptionRead[];
 export type ListLogisticsOptionsApiArg = {
@@ -1043,6 +1244,41 @@ export type GetMediaFileApiResponse = unknown;
 export type GetMediaFileApiArg = {
   mediaId: string;
   fileName: PublicFile;
+};
+export type ListNewsApiResponse =
+  /** status 200 Successful Response */ NewsPage;
+export type ListNewsApiArg = {
+  eventId: string;
+  offset?: number;
+  limit?: number;
+};
+export type CreateNewsItemApiResponse =
+  /** status 201 Successful Response */ NewsItemRead;
+export type CreateNewsItemApiArg = {
+  eventId: string;
+  newsItemCreate: NewsItemCreate;
+};
+export type ListNewsDraftsApiResponse =
+  /** status 200 Successful Response */ NewsPage;
+export type ListNewsDraftsApiArg = {
+  eventId: string;
+  offset?: number;
+  limit?: number;
+};
+export type GetNewsItemApiResponse =
+  /** status 200 Successful Response */ NewsItemRead;
+export type GetNewsItemApiArg = {
+  newsId: string;
+};
+export type UpdateNewsItemApiResponse =
+  /** status 200 Successful Response */ NewsItemRead;
+export type UpdateNewsItemApiArg = {
+  newsId: string;
+  newsItemUpdate: NewsItemUpdate;
+};
+export type DeleteNewsItemApiResponse = unknown;
+export type DeleteNewsItemApiArg = {
+  newsId: string;
 };
 export type RequestPackApiResponse =
   | /** status 200 Successful Response */ PackReadRead
@@ -1249,6 +1485,32 @@ export type SetStartTimeApiArg = {
   competitorId: string;
   stageId: string;
   startTimeWrite: StartTimeWrite;
+};
+export type ListStreamsApiResponse =
+  /** status 200 Successful Response */ StreamRead[];
+export type ListStreamsApiArg = {
+  eventId: string;
+};
+export type CreateStreamApiResponse =
+  /** status 201 Successful Response */ StreamRead;
+export type CreateStreamApiArg = {
+  eventId: string;
+  streamCreate: StreamCreate;
+};
+export type GetStreamApiResponse =
+  /** status 200 Successful Response */ StreamRead;
+export type GetStreamApiArg = {
+  streamId: string;
+};
+export type UpdateStreamApiResponse =
+  /** status 200 Successful Response */ StreamRead;
+export type UpdateStreamApiArg = {
+  streamId: string;
+  streamUpdate: StreamUpdate;
+};
+export type DeleteStreamApiResponse = unknown;
+export type DeleteStreamApiArg = {
+  streamId: string;
 };
 export type GetTimingSheetApiResponse =
   /** status 200 Successful Response */ TimingSheet;
@@ -1644,6 +1906,38 @@ export type EventUpdate = {
   coverMediaId?: string | null;
   rulebookMediaId?: string | null;
 };
+export type PhotoAlbum = {
+  stageId: string | null;
+  photoCount: number;
+};
+export type PhotoRead = {
+  id: string;
+  eventId: string;
+  stageId: string | null;
+  caption: string;
+  thumbUrl: string;
+  imageUrl: string;
+  width: number;
+  height: number;
+  originalFileName: string;
+  originalSizeBytes: number;
+  version: number;
+};
+export type PhotoPage = {
+  totalCount: number;
+  nextOffset: number | null;
+  items: PhotoRead[];
+};
+export type PhotoCreate = {
+  mediaId: string;
+  stageId?: string | null;
+  caption?: string;
+};
+export type PhotoUpdate = {
+  version?: number | null;
+  stageId?: string | null;
+  caption?: string | null;
+};
 export type LogisticsOptionRead = {
   id: string;
   eventId: string;
@@ -1675,6 +1969,47 @@ export type MediaRead = {
   thumbUrl: string | null;
 };
 export type PublicFile = "thumbnail.jpg" | "image.jpg" | "document.pdf";
+export type NewsItemSummary = {
+  id: string;
+  eventId: string;
+  title: string;
+  excerpt: string;
+  coverUrl: string | null;
+  coverThumbUrl: string | null;
+  publishedAt: string | null;
+  updatedAt: string;
+};
+export type NewsPage = {
+  totalCount: number;
+  nextOffset: number | null;
+  items: NewsItemSummary[];
+};
+export type NewsItemRead = {
+  id: string;
+  eventId: string;
+  title: string;
+  excerpt: string;
+  coverUrl: string | null;
+  coverThumbUrl: string | null;
+  publishedAt: string | null;
+  updatedAt: string;
+  bodyHtml: string;
+  coverMediaId: string | null;
+  version: number;
+};
+export type NewsItemCreate = {
+  title: string;
+  bodyHtml?: string;
+  coverMediaId?: string | null;
+  isPublished?: boolean;
+};
+export type NewsItemUpdate = {
+  version?: number | null;
+  title?: string | null;
+  bodyHtml?: string | null;
+  coverMediaId?: string | null;
+  isPublished?: boolean | null;
+};
 export type PackState = "building" | "ready" | "failed";
 export type PackRead = {
   id: string;
@@ -2007,6 +2342,32 @@ export type StartTimeWrite = {
   /** The version of the start list. */
   version?: number | null;
 };
+export type StreamRead = {
+  id: string;
+  eventId: string;
+  stageId: string | null;
+  title: string;
+  hlsUrl: string;
+  isLive: boolean;
+  posterMediaId: string | null;
+  posterUrl: string | null;
+  version: number;
+};
+export type StreamCreate = {
+  title: string;
+  hlsUrl: string;
+  stageId?: string | null;
+  isLive?: boolean;
+  posterMediaId?: string | null;
+};
+export type StreamUpdate = {
+  version?: number | null;
+  title?: string | null;
+  hlsUrl?: string | null;
+  stageId?: string | null;
+  isLive?: boolean | null;
+  posterMediaId?: string | null;
+};
 export type TimeStatus = "finished" | "dnf" | "dns" | "dsq";
 export type TimingSheetRow = {
   competitorId: string;
@@ -2231,6 +2592,17 @@ export const {
   useLazyGetEventQuery,
   useUpdateEventMutation,
   useDeleteEventMutation,
+  useListPhotoAlbumsQuery,
+  useLazyListPhotoAlbumsQuery,
+  useListPhotosQuery,
+  useLazyListPhotosQuery,
+  useCreatePhotoMutation,
+  useGetPhotoQuery,
+  useLazyGetPhotoQuery,
+  useUpdatePhotoMutation,
+  useDeletePhotoMutation,
+  useDownloadPhotoOriginalQuery,
+  useLazyDownloadPhotoOriginalQuery,
   useListLogisticsOptionsQuery,
   useLazyListLogisticsOptionsQuery,
   useCreateLogisticsOptionMutation,
@@ -2239,6 +2611,15 @@ export const {
   useUploadMediaMutation,
   useGetMediaFileQuery,
   useLazyGetMediaFileQuery,
+  useListNewsQuery,
+  useLazyListNewsQuery,
+  useCreateNewsItemMutation,
+  useListNewsDraftsQuery,
+  useLazyListNewsDraftsQuery,
+  useGetNewsItemQuery,
+  useLazyGetNewsItemQuery,
+  useUpdateNewsItemMutation,
+  useDeleteNewsItemMutation,
   useRequestPackMutation,
   useGetPackQuery,
   useLazyGetPackQuery,
@@ -2298,6 +2679,13 @@ export const {
   useLazyGetStartListQuery,
   useGenerateStartListMutation,
   useSetStartTimeMutation,
+  useListStreamsQuery,
+  useLazyListStreamsQuery,
+  useCreateStreamMutation,
+  useGetStreamQuery,
+  useLazyGetStreamQuery,
+  useUpdateStreamMutation,
+  useDeleteStreamMutation,
   useGetTimingSheetQuery,
   useLazyGetTimingSheetQuery,
   useSaveStageTimeMutation,

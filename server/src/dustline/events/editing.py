@@ -1,5 +1,6 @@
 """The steps that every organizer's edit shares: limits, versions, dependents and messages."""
 
+from collections.abc import Set
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
@@ -21,9 +22,12 @@ class VersionedUpdate(ApiModel):
     version: Version | None = None
 
 
-def apply_update(entity: VersionedEntity, update: VersionedUpdate) -> None:
+def apply_update(
+    entity: VersionedEntity, update: VersionedUpdate, *, excluded_fields: Set[str] = frozenset()
+) -> None:
+    """`excluded_fields` are request fields that have no column of the same name."""
     check_version(entity, update.version)
-    for name in update.model_fields_set - {"version"}:
+    for name in update.model_fields_set - {"version", *excluded_fields}:
         value = getattr(update, name)
         if value is None and not entity.__table__.c[name].nullable:
             raise InvalidInputError(

@@ -1,0 +1,69 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, HttpUrl, StringConstraints
+
+from dustline.core.schemas import ApiModel, Name
+from dustline.core.settings import Settings
+from dustline.events.editing import VersionedUpdate
+from dustline.media.storage import PublicFile, get_media_url
+from dustline.streams.models import Stream
+
+
+def _normalize_url(url: str) -> str:
+    return str(HttpUrl(url))
+
+
+HlsUrl = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=2000), AfterValidator(_normalize_url)
+]
+
+
+class StreamCreate(ApiModel):
+    title: Name
+    hls_url: HlsUrl
+    stage_id: UUID | None = None
+    is_live: bool = False
+    poster_media_id: UUID | None = None
+
+
+class StreamUpdate(VersionedUpdate):
+    title: Name | None = None
+    hls_url: HlsUrl | None = None
+    stage_id: UUID | None = None
+    is_live: bool | None = None
+    poster_media_id: UUID | None = None
+
+
+class StreamRead(ApiModel):
+    id: UUID
+    event_id: UUID
+    stage_id: UUID | None
+    title: str
+    hls_url: str
+    is_live: bool
+    poster_media_id: UUID | None
+    poster_url: str | None
+    version: int
+
+
+class StreamMessage(ApiModel):
+    """The payload of the socket event `stream`: a stream went live or offline."""
+
+    id: UUID
+    event_id: UUID
+    is_live: bool
+
+
+def describe_stream(settings: Settings, stream: Stream) -> StreamRead:
+    return StreamRead(
+        id=stream.id,
+        event_id=stream.event_id,
+        stage_id=stream.stage_id,
+        title=stream.title,
+        hls_url=stream.hls_url,
+        is_live=stream.is_live,
+        poster_media_id=stream.poster_media_id,
+        poster_url=get_media_url(settings, stream.poster_media_id, PublicFile.IMAGE),
+        version=stream.version,
+    )
