@@ -11,6 +11,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Annotated
 
+import httpx
 import psycopg
 import typer
 
@@ -21,13 +22,16 @@ from dev.databases import (
     prepare_database,
     replace_database_name,
 )
+from dev.demo.api import ApiClient
+from dev.demo.seed import seed_demo
 from dev.logins import ORGANIZER_EMAIL
 from dev.mail_sink import start_mail_sink
 from dev.processes import SERVER_DIRECTORY, find_free_port, run_module
+from dev.simulator.race import simulate_race
 from dev.terrain.tile_server import get_tile_source_environment
 from dustline.app import create_app
 from dustline.auth.service import grant_organizer_role
-from dustline.core.context import create_context
+from dustline.core.context import AppContext, create_context
 from dustline.core.settings import Settings
 from dustline.serving import create_server
 
@@ -47,6 +51,25 @@ def open_storage(stack: ExitStack, *, is_temporary: bool, has_demo: bool) -> tup
     return database_url, SERVER_DIRECTORY / ".data" / get_database_name(database_url)
 
 
+async def run_demo(
+    context: AppContext, api_url: str, mail_directory: Path, *, demo: bool, simulate: bool
+) -> None:
+    async with httpx.AsyncClient(base_url=api_url, timeout=120, trust_env=False) as http:
+        api = ApiClient(context, http, ORGANIZER_EMAIL)
+        has_events = bool(await api.call("GET", "/events"))
+        if demo and not has_events:
+            print("Seeding the demo series...", flush=True)
+            await seed_demo(context, api)
+        addresses = {"apiUrl": api_url, "mailDirectory": str(mail_directory)}
+        print("READY", json.dumps(addresses), flush=True)
+        if simulate:
+            try:
+                await simulate_race(context, api, api_url)
+            except ExceptionGroup as errors:
+                # An organizer may have made the stage final or deleted a competitor.
+                print(f"The simulator stopped: {errors.exceptions[0]}", flush=True)
+
+
 async def run_services(
     stack: ExitStack, listener: socket.socket, data_directory: Path, *, demo: bool, simulate: bool
 ) -> None:
@@ -62,12 +85,16 @@ async def run_services(
     async with context.open_transaction() as session:
         await grant_organizer_role(session, email=ORGANIZER_EMAIL)
     server = create_server(create_app(context), host=host, port=port)
-    serving = asyncio.create_task(server.serve([listener]))
+    # After its shutdown uvicorn raises the signal again, which must not skip the cleanup.
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, signal.SIG_IGN)
     api_url = f"http://127.0.0.1:{port}"
-    print(
-        "READY", json.dumps({"apiUrl": api_url, "mailDirectory": str(mail_directory)}), flush=True
-    )
-    await serving
+    async with asyncio.TaskGroup() as group:
+        demo_task = group.create_task(
+            run_demo(context, api_url, mail_directory, demo=demo, simulate=simulate)
+        )
+        await server.serve([listener])
+        demo_task.cancel()
 
 
 def serve_development(
@@ -77,9 +104,6 @@ def serve_development(
     demo: Annotated[bool, typer.Option(help="Seed the demo series once.")] = False,
     simulate: Annotated[bool, typer.Option(help="Drive the demo's live stage.")] = False,
 ) -> None:
-    # SystemExit unwinds the stack, which stops the children and drops a temporary database.
-    for signal_number in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(signal_number, lambda *_: sys.exit(0))
     with ExitStack() as stack:
         try:
             listener = stack.enter_context(socket.create_server((host, port)))

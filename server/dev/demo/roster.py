@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from itertools import cycle
 
+from dev.logins import CREW_EMAIL
+
 CREW_RACE_NUMBER = 231
 
 
@@ -25,6 +27,11 @@ class RosterEntry:
     vehicle: str
     category: CategoryPlan
     average_speed_kmh: float
+
+    @property
+    def email(self) -> str:
+        is_test_login = self.race_number == CREW_RACE_NUMBER
+        return CREW_EMAIL if is_test_login else f"crew{self.race_number}@example.com"
 
 
 # fmt: off
@@ -103,3 +110,4 @@ def _build_roster() -> tuple[RosterEntry, ...]:
 
 
 ROSTER = _build_roster()
+ROSTER_BY_NUMBER = {entry.race_number: entry for entry in ROSTER}

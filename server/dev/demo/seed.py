@@ -1,0 +1,50 @@
+"""Seeds the demo series, through the public API wherever it has a path."""
+
+from functools import partial
+
+from sqlalchemy import update
+
+from dev.demo.api import ApiClient
+from dev.demo.events import seed_event
+from dev.demo.model import Demo
+from dev.demo.past_stages import seed_past_stages
+from dev.demo.plan import ANNOUNCED_EVENT, FINISHED_EVENT, LIVE_EVENT, OPEN_EVENT
+from dev.demo.roster import ROSTER
+from dev.logins import PRESS_EMAIL
+from dustline.auth.models import Role, User
+from dustline.auth.service import get_or_create_user
+from dustline.core.context import AppContext
+
+
+async def _assign_roles(context: AppContext) -> None:
+    async with context.open_transaction() as session:
+        crew_emails = [entry.email for entry in ROSTER]
+        await session.execute(
+            update(User).where(User.email.in_(crew_emails)).values(role=Role.PARTICIPANT)
+        )
+        photographer = await get_or_create_user(session, email=PRESS_EMAIL)
+        photographer.display_name = "Dana Whitlock"
+        photographer.role = Role.PRESS
+        photographer.press_approved = True
+
+
+async def seed_demo(context: AppContext, api: ApiClient) -> None:
+    """`api` is signed in as an organizer."""
+    await api.call("PATCH", "/me", {"displayName": "Morgan Ellery"})
+    series_name = f"Desert Series {context.get_time().year}"
+    series = await api.call("POST", "/series", {"name": series_name})
+    seed_round = partial(seed_event, context, api, series_id=series["id"])
+    demo = Demo(
+        context=context,
+        api=api,
+        finished_event=await seed_round(FINISHED_EVENT, has_competitors=True),
+        live_event=await seed_round(LIVE_EVENT, has_competitors=True),
+        open_event=await seed_round(OPEN_EVENT, has_competitors=False),
+        announced_event=await seed_round(ANNOUNCED_EVENT, has_competitors=False),
+    )
+    await _assign_roles(context)
+    await api.call("PATCH", f"/events/{demo.finished_event.id}", {"status": "finished"})
+    await api.call("PATCH", f"/events/{demo.live_event.id}", {"status": "live"})
+    await api.call("PATCH", f"/events/{demo.open_event.id}", {"registrationOpen": True})
+
+    await seed_past_stages(demo)
