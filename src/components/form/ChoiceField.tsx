@@ -36,5 +36,6 @@ export function ChoiceField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  choice: { minWidth: '23%' },
+  // Short choices, such as blood types, line up four to a row.
+  choice: { minWidth: '22.8%' },
 });

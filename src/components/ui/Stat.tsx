@@ -40,6 +40,7 @@ export function Stat({ label, value, unit, style }: StatProps) {
 }
 
 const styles = StyleSheet.create({
-  stat: { flex: 1, gap: 2 },
+  // Sized from its content, so that a long time never runs into the next stat at 320 points.
+  stat: { flexGrow: 1, flexShrink: 1, gap: 2 },
   valueRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
 });

@@ -22,6 +22,9 @@ function renderHome(responses: FakeResponses = {}) {
   });
 }
 
+// The list renders further rows from a timer.
+jest.useFakeTimers();
+
 it('says that there are no events yet', async () => {
   await renderHome({ 'GET /events': [] });
 

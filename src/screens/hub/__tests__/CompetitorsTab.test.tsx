@@ -29,6 +29,9 @@ function getVisibleNames() {
   return screen.queryAllByText(/^(Inés|Aiko) /).map((element) => element.props.children);
 }
 
+// The list renders further rows from a timer.
+jest.useFakeTimers();
+
 it('says that there are no competitors yet', async () => {
   await renderTab([]);
 
