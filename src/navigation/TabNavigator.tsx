@@ -22,6 +22,10 @@ export function TabNavigator() {
         getComponent={() => require('../screens/home/HomeScreen').HomeScreen}
       />
       <Tab.Screen
+        name="Console"
+        getComponent={() => require('../screens/console/home/ConsoleHomeScreen').ConsoleHomeScreen}
+      />
+      <Tab.Screen
         name="Account"
         getComponent={() => require('../screens/account/AccountScreen').AccountScreen}
       />

@@ -20,7 +20,7 @@ from dustline.events.models import Category
 from dustline.spreadsheets.problems import Problem
 
 MAX_REPORTED_PROBLEM_COUNT = 100
-NEW_CATEGORY_COLOURS = ("#c2410c", "#1d4ed8", "#7c3aed", "#0f766e", "#be185d", "#a16207")
+NEW_CATEGORY_COLOURS = ("#c2410c", "#1d4ed8", "#7c3aed", "#0f766e", "#be185d", "#4d7c0f")
 
 
 class ImportPlan:

@@ -1,0 +1,7 @@
+/** The ISO 4217 codes that the editor offers. The server accepts every code. */
+export const CURRENCY_CODES = `
+  AED ARS AUD BOB BRL BWP CAD CHF CLP CNY COP CZK DKK DZD EGP EUR GBP HUF IDR ILS INR ISK JOD JPY
+  KES KRW KWD KZT MAD MNT MXN MYR NAD NOK NZD OMR PEN PLN PYG QAR RON RSD RUB SAR SEK THB TND TRY
+  UAH USD UYU XOF ZAR`
+  .trim()
+  .split(/\s+/);

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { i18n } from '../../../i18n/i18n';
+
+/** The server's limits on a single-line and a multiline text. */
+export const MAX_NAME_LENGTH = 120;
+export const MAX_TEXT_LENGTH = 4000;
+
+const required = { error: () => i18n.t('console:validation.required') };
+
+export const requiredText = z.string().trim().min(1, required);
+
+export const requiredNumber = z.number().nullable().pipe(z.number(required));
+
+/** An empty amount is zero. */
+export const money = z
+  .string()
+  .regex(/^(\d{1,10}(\.\d{0,2})?|\.\d{1,2})?$/, { error: () => i18n.t('console:validation.money') })
+  .transform((amount) => amount || '0');
+
+export function toMoneyValue(amount: string | undefined): string {
+  return amount && Number(amount) > 0 ? amount : '';
+}
+
+export const uploadedImage = z.object({ id: z.string(), url: z.string() }).nullable();

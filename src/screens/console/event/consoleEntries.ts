@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+
+import { DetailsRow, EntrySettingsRow, InfoRow } from './setupRows';
+import type { ConsoleEntryProps } from './types';
+
+type ConsoleEntry = ComponentType<ConsoleEntryProps>;
+
+/** Shown above the groups. A card renders null while it has nothing to say. */
+export const consoleCards: ConsoleEntry[] = [];
+
+/** Each entry renders one `ListRow`. */
+export const consoleRows: Record<'raceDay' | 'event' | 'setup', ConsoleEntry[]> = {
+  raceDay: [],
+  event: [],
+  setup: [DetailsRow, EntrySettingsRow, InfoRow],
+};
+
+/** The Console tab's rows that belong to no single event. */
+export const consoleHomeRows: ComponentType[] = [];
