@@ -28,6 +28,7 @@ test('a launch without a network shows the saved events under the Offline banner
   const event = await createEvent(organizer, { status: 'upcoming' });
   await page.goto('/');
   await page.waitForFunction((name) => JSON.stringify(localStorage).includes(name), event.name);
+  await expect(page.getByText(/^Offline/)).toBeHidden();
 
   await setOffline(page, true);
   await page.reload();

@@ -99,7 +99,7 @@ function SearchableOptions<Value extends OptionValue>({
         initialNumToRender={16}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
-          <EmptyState icon="search" tone="neutral" title={t('field.noMatches')} />
+          <EmptyState icon="search-outline" tone="neutral" title={t('field.noMatches')} />
         }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

@@ -72,6 +72,8 @@ export function HoldButton({
         accessibilityLabel={label}
         accessibilityActions={[{ name: 'activate', label: confirmLabel }]}
         onAccessibilityAction={() => setIsDialogVisible(true)}
+        // iOS reports VoiceOver's double tap here and not as the `activate` action.
+        onAccessibilityTap={() => setIsDialogVisible(true)}
         disabled={disabled}
         delayLongPress={HOLD_DURATION_MS}
         onPressIn={startHold}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { EventLeader, EventSummary } from '../../api/generated/endpoints';
-import { Card, EventStatusBadge, Text } from '../../components/ui';
+import { Card, EventStatusBadge, Icon, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyles, MAX_INSTRUMENT_FONT_SCALE, radius, spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
@@ -31,7 +31,6 @@ export function EventCard({ event, leader }: EventCardProps) {
   } as const;
 
   function getHighlight(): string | undefined {
-    if (event.status === 'finished' && leader) return t('home.wonBy', { name: leader.name });
     if (event.status === 'upcoming' && event.registrationOpen) return t('home.entriesOpen');
     return event.totalLengthKm > 0 ? format.distance(event.totalLengthKm) : event.location;
   }
@@ -50,7 +49,7 @@ export function EventCard({ event, leader }: EventCardProps) {
         </Text>
       </View>
       <View style={[styles.body, isBadgeInline && styles.inlineBody]}>
-        <View style={isBadgeInline && styles.inlineText}>
+        <View style={isBadgeInline && styles.fill}>
           <Text variant="subheading" numberOfLines={2}>
             {event.name}
           </Text>
@@ -60,6 +59,19 @@ export function EventCard({ event, leader }: EventCardProps) {
               getHighlight(),
             )}
           </Text>
+          {event.status === 'finished' && leader && (
+            <View style={styles.winner}>
+              <Icon name="trophy" size={13} color="gold" />
+              <Text
+                variant="captionStrong"
+                numberOfLines={1}
+                accessibilityLabel={t('home.wonBy', { name: leader.name })}
+                style={styles.fill}
+              >
+                {leader.name}
+              </Text>
+            </View>
+          )}
         </View>
         <EventStatusBadge status={event.status} />
       </View>
@@ -80,5 +92,6 @@ const useStyles = createStyles(({ colors }) => ({
   accentTile: { backgroundColor: colors.accentTint },
   body: { flex: 1, gap: 6 },
   inlineBody: { flexDirection: 'row', alignItems: 'center' },
-  inlineText: { flex: 1 },
+  fill: { flex: 1 },
+  winner: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 2 },
 }));

@@ -86,7 +86,7 @@ export function HomeScreen() {
 
   const noMatches = (
     <EmptyState
-      icon="search"
+      icon="search-outline"
       title={t('home.noMatches.title')}
       message={t('home.noMatches.message')}
       action={{ label: t('home.noMatches.reset'), onPress: resetFilters }}

@@ -108,7 +108,7 @@ function CompetitorList({ competitors, categories, onRefresh }: CompetitorListPr
         )}
         ListEmptyComponent={
           <EmptyState
-            icon={isFavouritesOnly ? 'star-outline' : 'search'}
+            icon={isFavouritesOnly ? 'star-outline' : 'search-outline'}
             title={t(`${emptyKey}.title`)}
             message={t(`${emptyKey}.message`)}
             action={{ label: t('competitors.noMatches.reset'), onPress: resetFilters }}

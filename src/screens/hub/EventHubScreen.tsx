@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { isAccessError } from '../../api/errors';
 import { useGetEventQuery, type EventRead } from '../../api/generated/endpoints';
@@ -50,15 +51,14 @@ function EventHub({
   const activeKey = hubTabs.find(({ key }) => key === route.params.tab)?.key ?? defaultKey;
   const footer = useHubFooter(event);
 
+  function selectTab(tab: HubTabKey) {
+    Keyboard.dismiss();
+    navigation.setParams({ tab });
+  }
+
   return (
     <Screen
-      header={
-        <HubHeader
-          event={event}
-          activeKey={activeKey}
-          onTabChange={(tab) => navigation.setParams({ tab })}
-        />
-      }
+      header={<HubHeader event={event} activeKey={activeKey} onTabChange={selectTab} />}
       footer={footer}
     >
       <HubTabPanels event={event} activeKey={activeKey} competitorId={route.params.competitorId} />

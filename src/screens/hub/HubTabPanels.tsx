@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createStyles } from '../../theme';
 import { hubTabs } from './hubTabs';
 import type { HubTabKey, HubTabProps } from './types';
 
@@ -10,6 +11,7 @@ interface HubTabPanelsProps extends Omit<HubTabProps, 'isActive'> {
 
 /** Mounts each tab on its first visit and keeps it, with its filters and scroll position. */
 export function HubTabPanels({ activeKey, ...tabProps }: HubTabPanelsProps) {
+  const styles = useStyles();
   const [visitedKeys, setVisitedKeys] = useState([activeKey]);
   if (!visitedKeys.includes(activeKey)) setVisitedKeys([...visitedKeys, activeKey]);
 
@@ -18,7 +20,12 @@ export function HubTabPanels({ activeKey, ...tabProps }: HubTabPanelsProps) {
       {hubTabs
         .filter(({ key }) => visitedKeys.includes(key))
         .map(({ key, Component }) => (
-          <View key={key} style={key === activeKey ? styles.panels : styles.hidden}>
+          <View
+            key={key}
+            collapsable={false}
+            aria-hidden={key !== activeKey}
+            style={[StyleSheet.absoluteFill, key === activeKey ? styles.active : styles.hidden]}
+          >
             <Component {...tabProps} isActive={key === activeKey} />
           </View>
         ))}
@@ -26,7 +33,9 @@ export function HubTabPanels({ activeKey, ...tabProps }: HubTabPanelsProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   panels: { flex: 1 },
-  hidden: { display: 'none' },
-});
+  active: { zIndex: 1, backgroundColor: colors.background },
+  // `display: 'none'` would destroy the native views, and the map's camera with them.
+  hidden: { zIndex: 0, opacity: 0, pointerEvents: 'none' },
+}));

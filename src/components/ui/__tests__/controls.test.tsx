@@ -39,14 +39,17 @@ describe('HoldButton', () => {
     expect(onConfirm).toHaveBeenCalledTimes(1);
   });
 
-  it("confirms through a dialog after a screen reader's activation", async () => {
-    const { onConfirm, button } = await renderHoldButton();
+  it.each(['accessibilityAction', 'accessibilityTap'])(
+    'confirms through a dialog after %s',
+    async (eventName) => {
+      const { onConfirm, button } = await renderHoldButton();
 
-    fireEvent(button, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
-    fireEvent.press(screen.getByRole('button', { name: 'Stop sharing' }));
+      fireEvent(button, eventName);
+      fireEvent.press(screen.getByRole('button', { name: 'Stop sharing' }));
 
-    expect(onConfirm).toHaveBeenCalledTimes(1);
-  });
+      expect(onConfirm).toHaveBeenCalledTimes(1);
+    },
+  );
 });
 
 describe('NumberPlate', () => {

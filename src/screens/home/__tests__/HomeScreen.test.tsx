@@ -46,7 +46,7 @@ it("shows the live leader's margin", async () => {
 it('names the winner of a finished event', async () => {
   await renderHome({ 'GET /leaders': [{ ...leader, eventId: 'e3' }] });
 
-  expect(await screen.findByText(/Won by Inés Carvallo/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Won by Inés Carvallo')).toBeOnTheScreen();
 });
 
 it('still lists the events when the leaders fail to load', async () => {
