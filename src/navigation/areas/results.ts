@@ -1,5 +1,13 @@
 import type { AreaScreens } from '../screenDefinition';
 
-export type ResultsParamList = Record<never, never>;
+export type ResultsParamList = {
+  CompetitorProfile: { eventId: string; competitorId: string };
+};
 
-export const resultsScreens: AreaScreens<ResultsParamList> = {};
+export const resultsScreens: AreaScreens<ResultsParamList> = {
+  CompetitorProfile: {
+    path: 'events/:eventId/competitors/:competitorId',
+    getComponent: () =>
+      require('../../screens/profile/CompetitorProfileScreen').CompetitorProfileScreen,
+  },
+};

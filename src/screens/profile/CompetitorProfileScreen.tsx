@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { combineQueries } from '../../api/combineQueries';
+import { isAccessError } from '../../api/errors';
+import {
+  useGetCompetitorQuery,
+  useGetCompetitorResultsQuery,
+  useGetEventQuery,
+  useListCategoriesQuery,
+  useListStagesQuery,
+} from '../../api/generated/endpoints';
+import { FavouriteButton } from '../../components/competitor';
+import { OfflineScope } from '../../components/feedback/OfflineScope';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Header, Screen, useBottomInset } from '../../components/layout';
+import { Button, Skeleton } from '../../components/ui';
+import { useEventRoom } from '../../hooks/useEventRoom';
+import type { RootScreenProps } from '../../navigation/types';
+import { radius, spacing } from '../../theme';
+import { CrewDetails } from './CrewDetails';
+import { ProfileHero } from './ProfileHero';
+import { ProfileStats } from './ProfileStats';
+import { RankChart } from './RankChart';
+import { StageResultList } from './StageResultList';
+
+/** The scroll offset at which the buttons on the cover have left, and a header replaces them. */
+const HEADER_THRESHOLD = 48;
+
+export function CompetitorProfileScreen({
+  route,
+  navigation,
+}: RootScreenProps<'CompetitorProfile'>) {
+  const { t } = useTranslation('results');
+  const { eventId, competitorId } = route.params;
+  const bottomInset = useBottomInset();
+  const [hasHeader, setHasHeader] = useState(false);
+  const identityQuery = combineQueries({
+    competitor: useGetCompetitorQuery({ competitorId }),
+    event: useGetEventQuery({ eventId }),
+    categories: useListCategoriesQuery({ eventId }),
+  });
+  const resultsQuery = combineQueries({
+    results: useGetCompetitorResultsQuery({ competitorId }),
+    stages: useListStagesQuery({ eventId }),
+  });
+  useEventRoom(eventId);
+
+  if (!identityQuery.currentData || isAccessError(identityQuery.error)) {
+    return (
+      <Screen header={<Header title={t('profile.title')} />} isScrollable>
+        <QueryView query={identityQuery} skeleton={<CardSkeletons />}>
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  const { competitor, event, categories } = identityQuery.currentData;
+  const category = categories.find(({ id }) => id === competitor.categoryId);
+
+  return (
+    <Screen hasOfflineBanner={false}>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setHasHeader(nativeEvent.contentOffset.y > HEADER_THRESHOLD)}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
+      >
+        <ProfileHero
+          competitor={competitor}
+          category={category}
+          coverUrl={event.coverUrl}
+          isUnderStatusBar={!hasHeader}
+        />
+        <OfflineScope>
+          <View style={styles.content}>
+            <QueryView query={resultsQuery} skeleton={<CardSkeletons />}>
+              {({ results, stages }) => (
+                <>
+                  <ProfileStats event={event} competitorId={competitorId} results={results} />
+                  {event.status === 'live' && (
+                    <Button
+                      icon="map"
+                      label={t('profile.showOnMap')}
+                      onPress={() =>
+                        navigation.popTo('EventHub', { eventId, tab: 'map', competitorId })
+                      }
+                    />
+                  )}
+                  <RankChart stages={results.stages} colour={category?.colour} />
+                  <StageResultList
+                    event={event}
+                    competitor={competitor}
+                    results={results}
+                    stages={stages}
+                  />
+                </>
+              )}
+            </QueryView>
+            <CrewDetails competitor={competitor} category={category} eventName={event.name} />
+          </View>
+        </OfflineScope>
+      </ScrollView>
+      {hasHeader && (
+        <View style={styles.header}>
+          <Header
+            title={competitor.name}
+            subtitle={event.name}
+            trailing={<FavouriteButton competitorId={competitorId} name={competitor.name} />}
+          />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+function CardSkeletons() {
+  return [80, 160, 220].map((height) => (
+    <Skeleton key={height} height={height} borderRadius={radius.lg} />
+  ));
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.md },
+  header: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

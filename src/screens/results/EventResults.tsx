@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type {
+  CategoryRead,
+  EventProgress,
+  EventRead,
+  StageRead,
+} from '../../api/generated/endpoints';
+import { CategoryChips, FavouritesChip } from '../../components/competitor';
+import { useStageLabel } from '../../components/event/useStageLabel';
+import { useTableStyles } from '../../components/results/table';
+import { Chip, ChipRow } from '../../components/ui';
+import { spacing, useTheme } from '../../theme';
+import { OverallPanel } from './OverallPanel';
+import { StagePanel } from './StagePanel';
+import { useRowFilter } from './useRowFilter';
+
+interface EventResultsProps {
+  event: EventRead;
+  stages: StageRead[];
+  categories: CategoryRead[];
+  progress: EventProgress;
+}
+
+export function EventResults({ event, stages, categories, progress }: EventResultsProps) {
+  const { t } = useTranslation('results');
+  const { colors } = useTheme();
+  const tableStyles = useTableStyles();
+  const getStageLabel = useStageLabel();
+  const filter = useRowFilter();
+  const [stageId, setStageId] = useState<string | null>(null);
+
+  const selectedStage = stages.find(({ id }) => id === stageId);
+  const timedStageIds = progress.stages.flatMap((s) => (s.timeCount > 0 ? s.stageId : []));
+  const runningStageId = progress.stages.find(
+    (stage) =>
+      event.status === 'live' &&
+      stage.stageId === event.currentStage?.id &&
+      stage.status === 'provisional' &&
+      stage.missingCount > 0,
+  )?.stageId;
+
+  return (
+    <>
+      <ChipRow>
+        <Chip label={t('overall')} selected={!selectedStage} onPress={() => setStageId(null)} />
+        {stages.map(({ id, number }) => (
+          <Chip
+            key={id}
+            label={getStageLabel(number)}
+            dotColor={id === runningStageId ? colors.danger : undefined}
+            selected={id === stageId}
+            onPress={() => setStageId(id)}
+          />
+        ))}
+      </ChipRow>
+      <ChipRow style={styles.categories}>
+        <CategoryChips
+          categories={categories}
+          selectedId={filter.categoryId}
+          onSelect={filter.setCategoryId}
+        />
+        <FavouritesChip
+          selected={filter.isFavouritesOnly}
+          onPress={() => filter.setIsFavouritesOnly(!filter.isFavouritesOnly)}
+        />
+      </ChipRow>
+      <View style={tableStyles.panel}>
+        {selectedStage ? (
+          <StagePanel
+            key={selectedStage.id}
+            event={event}
+            stage={selectedStage}
+            hasTimes={timedStageIds.includes(selectedStage.id)}
+            filter={filter}
+          />
+        ) : (
+          <OverallPanel
+            event={event}
+            stages={stages.filter((s) => s.status !== 'cancelled' && timedStageIds.includes(s.id))}
+            filter={filter}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  categories: { marginBottom: spacing.xs },
+});

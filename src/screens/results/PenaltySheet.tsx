@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  useListPenaltiesQuery,
+  type ResultRow,
+  type StageRead,
+} from '../../api/generated/endpoints';
+import { useStageLabel } from '../../components/event/useStageLabel';
+import { QueryView } from '../../components/feedback/QueryView';
+import { PenaltyItem } from '../../components/results/PenaltyItem';
+import { ListGroup, Sheet, SkeletonList, Text } from '../../components/ui';
+import { joinDetails } from '../../utils/format';
+
+interface PenaltySheetProps {
+  competitor: Pick<ResultRow, 'competitorId' | 'raceNumber' | 'name'>;
+  stages: StageRead[];
+  onClose: () => void;
+}
+
+export function PenaltySheet({ competitor, stages, onClose }: PenaltySheetProps) {
+  const { t } = useTranslation('results');
+  const getStageLabel = useStageLabel();
+  const { competitorId, raceNumber, name } = competitor;
+  const query = useListPenaltiesQuery({ competitorId });
+
+  return (
+    <Sheet visible title={t('penalties.title')} onClose={onClose}>
+      <QueryView query={query} skeleton={<SkeletonList rowCount={2} />}>
+        {(penalties) => (
+          <ListGroup title={joinDetails(`#${raceNumber}`, name)}>
+            {stages.flatMap((stage) =>
+              penalties
+                .filter(({ stageId }) => stageId === stage.id)
+                .map((penalty) => (
+                  <PenaltyItem
+                    key={penalty.id}
+                    penalty={penalty}
+                    subtitle={joinDetails(getStageLabel(stage.number), stage.name)}
+                  />
+                )),
+            )}
+          </ListGroup>
+        )}
+      </QueryView>
+      <Text variant="caption" color="textSecondary">
+        {t('penalties.explanation')}
+      </Text>
+    </Sheet>
+  );
+}

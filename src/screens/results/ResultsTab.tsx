@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { combineQueries } from '../../api/combineQueries';
+import {
+  useGetEventProgressQuery,
+  useGetEventStandingsQuery,
+  useListCategoriesQuery,
+  useListStagesQuery,
+  type EventRead,
+} from '../../api/generated/endpoints';
+import { QueryView } from '../../components/feedback/QueryView';
+import { EmptyState, SegmentedControl, SkeletonList } from '../../components/ui';
+import { spacing } from '../../theme';
+import type { HubTabProps } from '../hub/types';
+import { StandingsView } from '../standings/StandingsView';
+import { EventResults } from './EventResults';
+
+export function ResultsTab({ event }: Pick<HubTabProps, 'event'>) {
+  const { t } = useTranslation('results');
+  const [scope, setScope] = useState<'event' | 'championship'>('event');
+  return (
+    <>
+      <SegmentedControl
+        options={[
+          { value: 'event', label: t('scope.event') },
+          { value: 'championship', label: t('scope.championship') },
+        ]}
+        value={scope}
+        onChange={setScope}
+        style={styles.scope}
+      />
+      {scope === 'event' ? <EventScope event={event} /> : <ChampionshipScope eventId={event.id} />}
+    </>
+  );
+}
+
+function EventScope({ event }: { event: EventRead }) {
+  const { t } = useTranslation('results');
+  const eventId = event.id;
+  const query = combineQueries({
+    stages: useListStagesQuery({ eventId }),
+    categories: useListCategoriesQuery({ eventId }),
+    progress: useGetEventProgressQuery({ eventId }),
+  });
+  return (
+    <QueryView
+      query={query}
+      skeleton={<SkeletonList rowCount={8} />}
+      isEmpty={({ stages }) => stages.length === 0}
+      empty={
+        <EmptyState icon="stopwatch-outline" title={t('empty.title')} message={t('empty.noStages')} />
+      }
+    >
+      {(data) => <EventResults event={event} {...data} />}
+    </QueryView>
+  );
+}
+
+function ChampionshipScope({ eventId }: { eventId: string }) {
+  return <StandingsView query={useGetEventStandingsQuery({ eventId })} eventId={eventId} />;
+}
+
+const styles = StyleSheet.create({
+  scope: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
+});
