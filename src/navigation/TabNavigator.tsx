@@ -22,6 +22,10 @@ export function TabNavigator() {
         getComponent={() => require('../screens/home/HomeScreen').HomeScreen}
       />
       <Tab.Screen
+        name="Standings"
+        getComponent={() => require('../screens/standings/StandingsScreen').StandingsScreen}
+      />
+      <Tab.Screen
         name="Console"
         getComponent={() => require('../screens/console/home/ConsoleHomeScreen').ConsoleHomeScreen}
       />

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, MAX_INSTRUMENT_FONT_SCALE, radius, spacing, type ColorName } from '../../theme';
+import {
+  createStyles,
+  MAX_INSTRUMENT_FONT_SCALE,
+  radius,
+  spacing,
+  type ColorName,
+} from '../../theme';
 import { NumberPlate, Text } from '../ui';
 
 const MEDAL_COLORS: ColorName[] = ['gold', 'silver', 'bronze'];
@@ -137,16 +143,16 @@ export const useTableStyles = createStyles(({ colors }) => {
     backgroundColor: colors.card,
   };
   return {
-  panel: {
-    flex: 1,
-    borderTopLeftRadius: radius.lg,
-    borderTopRightRadius: radius.lg,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    marginHorizontal: -1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
+    panel: {
+      flex: 1,
+      borderTopLeftRadius: radius.lg,
+      borderTopRightRadius: radius.lg,
+      borderWidth: 1,
+      borderBottomWidth: 0,
+      marginHorizontal: -1,
+      borderColor: colors.border,
+      backgroundColor: colors.card,
+    },
     head: { ...line, paddingVertical: spacing.sm },
     row: { ...line, minHeight: 56 },
     ownRow: { backgroundColor: colors.infoTint, borderLeftColor: colors.info },

@@ -19,7 +19,12 @@ interface ProfileHeroProps {
   isUnderStatusBar: boolean;
 }
 
-export function ProfileHero({ competitor, category, coverUrl, isUnderStatusBar }: ProfileHeroProps) {
+export function ProfileHero({
+  competitor,
+  category,
+  coverUrl,
+  isUnderStatusBar,
+}: ProfileHeroProps) {
   const { t } = useTranslation('ui');
   const { colors } = useTheme();
   const styles = useStyles();

@@ -30,7 +30,8 @@ export function StageResultList({ event, competitor, results, stages }: StageRes
   const [penaltyStageId, setPenaltyStageId] = useState<string>();
   if (results.stages.length === 0) return null;
 
-  const isRacing = event.status === 'live' && ['finished', 'pending'].includes(results.overall.status);
+  const isRacing =
+    event.status === 'live' && ['finished', 'pending'].includes(results.overall.status);
 
   function describeStage({ stageId, name, penaltyMs }: CompetitorStageResult): string {
     const lengthKm = stages.find(({ id }) => id === stageId)?.lengthKm;
@@ -96,7 +97,9 @@ function StageOutcome({ result, fractionDigits, isRunning }: StageOutcomeProps) 
       <ValueCell
         value={formatDuration(totalMs, fractionDigits)}
         caption={
-          gapMs ? formatGap(gapMs, fractionDigits) : t(stageStatus === 'final' ? 'winner' : 'leader')
+          gapMs
+            ? formatGap(gapMs, fractionDigits)
+            : t(stageStatus === 'final' ? 'winner' : 'leader')
         }
       />
     </>

@@ -36,7 +36,11 @@ export function ResultList(props: ResultListProps) {
       skeleton={<SkeletonList />}
       isEmpty={({ rows }) => rows.every(({ status }) => status === 'pending')}
       empty={
-        <EmptyState icon="stopwatch-outline" title={t('empty.title')} message={t('empty.noTimes')} />
+        <EmptyState
+          icon="stopwatch-outline"
+          title={t('empty.title')}
+          message={t('empty.noTimes')}
+        />
       }
     >
       {(table) => <LoadedResultList {...props} table={table} />}
@@ -51,7 +55,9 @@ function describeRow({ competitorId, rank, status, totalMs, penaltyMs }: ResultR
 function listPodiumEntries({ rows, fractionDigits }: ResultTable): PodiumEntry[] {
   return rows.slice(0, 3).flatMap(({ rank, totalMs, gapMs, ...competitor }) => {
     if (rank === null || totalMs === null) return [];
-    const value = gapMs ? formatGap(gapMs, fractionDigits) : formatDuration(totalMs, fractionDigits);
+    const value = gapMs
+      ? formatGap(gapMs, fractionDigits)
+      : formatDuration(totalMs, fractionDigits);
     return { ...competitor, rank, value };
   });
 }

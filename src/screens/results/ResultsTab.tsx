@@ -50,7 +50,11 @@ function EventScope({ event }: { event: EventRead }) {
       skeleton={<SkeletonList rowCount={8} />}
       isEmpty={({ stages }) => stages.length === 0}
       empty={
-        <EmptyState icon="stopwatch-outline" title={t('empty.title')} message={t('empty.noStages')} />
+        <EmptyState
+          icon="stopwatch-outline"
+          title={t('empty.title')}
+          message={t('empty.noStages')}
+        />
       }
     >
       {(data) => <EventResults event={event} {...data} />}

@@ -42,7 +42,12 @@ export function StartListView({ stage: { id: stageId, eventId }, filter }: Stage
                 row={row}
                 timeZone={timeZone}
                 isOwn={row.competitorId === ownId}
-                onPress={() => navigation.navigate('CompetitorProfile', { eventId, competitorId: row.competitorId })}
+                onPress={() =>
+                  navigation.navigate('CompetitorProfile', {
+                    eventId,
+                    competitorId: row.competitorId,
+                  })
+                }
               />
             )}
             onRefresh={query.refetch}
