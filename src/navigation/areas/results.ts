@@ -1,12 +1,12 @@
 import type { AreaScreens } from '../screenDefinition';
 
 export type ResultsParamList = {
-  CompetitorProfile: { eventId: string; competitorId: string };
+  CompetitorProfile: { competitorId: string };
 };
 
 export const resultsScreens: AreaScreens<ResultsParamList> = {
   CompetitorProfile: {
-    path: 'events/:eventId/competitors/:competitorId',
+    path: 'competitors/:competitorId',
     getComponent: () =>
       require('../../screens/profile/CompetitorProfileScreen').CompetitorProfileScreen,
   },

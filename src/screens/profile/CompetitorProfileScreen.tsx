@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -33,24 +34,32 @@ export function CompetitorProfileScreen({
   navigation,
 }: RootScreenProps<'CompetitorProfile'>) {
   const { t } = useTranslation('results');
-  const { eventId, competitorId } = route.params;
+  const { competitorId } = route.params;
   const bottomInset = useBottomInset();
   const [hasHeader, setHasHeader] = useState(false);
+  const competitorQuery = useGetCompetitorQuery({ competitorId });
+  const eventId = competitorQuery.currentData?.eventId;
+  const eventArgs = eventId ? { eventId } : skipToken;
+  const eventQuery = useGetEventQuery(eventArgs);
+  const categoriesQuery = useListCategoriesQuery(eventArgs);
+  const stagesQuery = useListStagesQuery(eventArgs);
+  const scoresQuery = useGetCompetitorResultsQuery({ competitorId });
   const identityQuery = combineQueries({
-    competitor: useGetCompetitorQuery({ competitorId }),
-    event: useGetEventQuery({ eventId }),
-    categories: useListCategoriesQuery({ eventId }),
+    competitor: competitorQuery,
+    event: eventQuery,
+    categories: categoriesQuery,
   });
-  const resultsQuery = combineQueries({
-    results: useGetCompetitorResultsQuery({ competitorId }),
-    stages: useListStagesQuery({ eventId }),
-  });
+  const resultsQuery = combineQueries({ results: scoresQuery, stages: stagesQuery });
   useEventRoom(eventId);
 
   if (!identityQuery.currentData || isAccessError(identityQuery.error)) {
     return (
       <Screen header={<Header title={t('profile.title')} />} isScrollable>
-        <QueryView query={identityQuery} skeleton={<CardSkeletons />}>
+        {/* The other queries wait for the competitor, and cannot be retried until then. */}
+        <QueryView<unknown>
+          query={eventId ? identityQuery : competitorQuery}
+          skeleton={<CardSkeletons />}
+        >
           {() => null}
         </QueryView>
       </Screen>
@@ -84,7 +93,11 @@ export function CompetitorProfileScreen({
                       icon="map"
                       label={t('profile.showOnMap')}
                       onPress={() =>
-                        navigation.popTo('EventHub', { eventId, tab: 'map', competitorId })
+                        navigation.popTo('EventHub', {
+                          eventId: event.id,
+                          tab: 'map',
+                          competitorId,
+                        })
                       }
                     />
                   )}

@@ -76,8 +76,8 @@ function LoadedResultList({
   const changes = useChangedRows(table.rows, describeRow);
   const [penalizedRow, setPenalizedRow] = useState<ResultRow>();
   const openProfile = useCallback(
-    (competitorId: string) => navigation.navigate('CompetitorProfile', { eventId, competitorId }),
-    [navigation, eventId],
+    (competitorId: string) => navigation.navigate('CompetitorProfile', { competitorId }),
+    [navigation],
   );
 
   const rows = table.rows.filter(filter.matchesRow);

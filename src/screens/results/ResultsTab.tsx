@@ -39,16 +39,15 @@ export function ResultsTab({ event }: Pick<HubTabProps, 'event'>) {
 function EventScope({ event }: { event: EventRead }) {
   const { t } = useTranslation('results');
   const eventId = event.id;
-  const query = combineQueries({
-    stages: useListStagesQuery({ eventId }),
-    categories: useListCategoriesQuery({ eventId }),
-    progress: useGetEventProgressQuery({ eventId }),
-  });
+  const stages = useListStagesQuery({ eventId });
+  const categories = useListCategoriesQuery({ eventId });
+  const progress = useGetEventProgressQuery({ eventId });
+  const query = combineQueries({ stages, categories, progress });
   return (
     <QueryView
       query={query}
       skeleton={<SkeletonList rowCount={8} />}
-      isEmpty={({ stages }) => stages.length === 0}
+      isEmpty={(data) => data.stages.length === 0}
       empty={
         <EmptyState
           icon="stopwatch-outline"
@@ -63,7 +62,8 @@ function EventScope({ event }: { event: EventRead }) {
 }
 
 function ChampionshipScope({ eventId }: { eventId: string }) {
-  return <StandingsView query={useGetEventStandingsQuery({ eventId })} eventId={eventId} />;
+  const query = useGetEventStandingsQuery({ eventId });
+  return <StandingsView query={query} eventId={eventId} />;
 }
 
 const styles = StyleSheet.create({

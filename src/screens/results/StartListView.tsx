@@ -44,7 +44,6 @@ export function StartListView({ stage: { id: stageId, eventId }, filter }: Stage
                 isOwn={row.competitorId === ownId}
                 onPress={() =>
                   navigation.navigate('CompetitorProfile', {
-                    eventId,
                     competitorId: row.competitorId,
                   })
                 }

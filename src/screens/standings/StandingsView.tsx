@@ -95,10 +95,7 @@ function CategoryTable({ standings, category, eventId, onRefresh }: CategoryTabl
   const finishedCount = rounds.filter(({ status }) => status === 'finished').length;
 
   function openProfile(competitorId: string) {
-    const round = rounds.find((_, index) =>
-      rows.some((row) => row.rounds[index]?.competitorId === competitorId),
-    );
-    if (round) navigation.navigate('CompetitorProfile', { eventId: round.eventId, competitorId });
+    navigation.navigate('CompetitorProfile', { competitorId });
   }
 
   return (
