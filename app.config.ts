@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.dustline.rally';
 const BRAND_BACKGROUND = '#0a1a14';
+const BACKGROUND_LOCATION_PURPOSE =
+  'While you share your position in a rally, Dustline keeps sending it with the screen off.';
 
 const config: ExpoConfig = {
   name: 'Dustline',
@@ -30,6 +32,12 @@ const config: ExpoConfig = {
     },
     // The registration draft and the saved responses hold medical details.
     allowBackup: false,
+    permissions: [
+      // Android 13 hides the notification of the location service without it.
+      'android.permission.POST_NOTIFICATIONS',
+      // expo-task-manager persists its jobs without declaring this, which crashes on the first fix.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -37,6 +45,16 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // Loaded by name, so R8 would remove it and the location task could not start headless.
+          extraProguardRules:
+            '-keep class expo.modules.adapters.react.apploader.RNHeadlessAppLoader { *; }',
+        },
+      },
+    ],
     'expo-font',
     [
       'expo-image-picker',
@@ -47,6 +65,19 @@ const config: ExpoConfig = {
       },
     ],
     'expo-localization',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Dustline guides you along the stage, and shows your vehicle on the live map while you share your position.',
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_PURPOSE,
+        locationAlwaysPermission: BACKGROUND_LOCATION_PURPOSE,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
     ['expo-secure-store', { faceIDPermission: false }],

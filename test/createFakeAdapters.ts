@@ -1,10 +1,13 @@
 import type { Socket } from 'socket.io-client';
 
 import { FakeApi } from './FakeApi';
+import { FakeBattery } from './FakeBattery';
 import { fakeDatePicker } from './fakeDatePicker';
+import { FakeLocation } from './FakeLocation';
 import { FakeMap } from './FakeMap';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeSocket } from './FakeSocket';
+import { InMemoryDatabase } from './InMemoryDatabase';
 import { InMemoryFileStorage } from './InMemoryFileStorage';
 import { InMemoryStorage } from './InMemoryStorage';
 import {
@@ -33,6 +36,9 @@ export function createFakeAdapters() {
     datePicker: fakeDatePicker,
     map: new FakeMap(),
     files: new InMemoryFileStorage(),
+    battery: new FakeBattery(),
+    database: new InMemoryDatabase(),
+    location: new FakeLocation(),
     network,
     secureStorage: new InMemoryStorage(),
     storage: new InMemoryStorage(),

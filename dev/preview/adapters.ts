@@ -6,10 +6,13 @@ import { nativeFilePicker } from '../../src/adapters/native/filePicker';
 import { NativeVideoSurface } from '../../src/adapters/native/NativeVideoSurface';
 import type { Adapters } from '../../src/adapters/types';
 import { apiUrl } from './apiUrl';
+import { previewBattery } from './battery';
+import { previewDatabase } from './database';
 import { datePicker } from './datePicker';
 import { previewFileStorage } from './fileStorage';
 import { leafletMap } from './map/leafletMap';
 import { previewFileTransfer } from './fileTransfer';
+import { previewLocation } from './location';
 import { PreviewPdfView } from './PreviewPdfView';
 
 export const previewAdapters: Adapters = {
@@ -19,6 +22,9 @@ export const previewAdapters: Adapters = {
   datePicker,
   files: previewFileStorage,
   map: leafletMap,
+  battery: previewBattery,
+  database: previewDatabase,
+  location: previewLocation,
   network: createNetworkAdapter(apiUrl),
   // A browser has no keychain.
   secureStorage: AsyncStorage,

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { io } from 'socket.io-client';
 
+import type { BatteryAdapter } from './battery';
+import type { DatabaseAdapter } from './database';
 import type { DatePickerAdapter } from './datePicker';
 import type { FileStorage } from './fileStorage';
 import type { MapAdapter } from './map';
@@ -8,6 +10,7 @@ import type { NetworkAdapter } from './network';
 import type { KeyValueStorage } from './storage';
 import type { FilePicker } from './filePicker';
 import type { FileTransfer } from './fileTransfer';
+import type { LocationAdapter } from './location';
 import type { PdfViewProps } from './pdfView';
 import type { VideoSurfaceProps } from './videoSurface';
 
@@ -20,6 +23,9 @@ export interface Adapters {
   datePicker: DatePickerAdapter;
   files: FileStorage;
   map: MapAdapter;
+  battery: BatteryAdapter;
+  database: DatabaseAdapter;
+  location: LocationAdapter;
   network: NetworkAdapter;
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;

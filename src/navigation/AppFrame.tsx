@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { RaceStatusOverlay } from '../components/sharing/RaceStatusOverlay';
 import { toastConfig } from '../components/ui';
 import { createStyles, spacing } from '../theme';
 
@@ -13,7 +14,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
 
   return (
     <View style={styles.frame}>
-      {children}
+      <RaceStatusOverlay>{children}</RaceStatusOverlay>
       <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />
     </View>
   );

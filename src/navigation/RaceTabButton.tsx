@@ -1,17 +1,23 @@
 import { View } from 'react-native';
 
 import { Icon } from '../components/ui';
+import { useSharing } from '../hooks/useSharing';
 import { createStyles, radius, shadows, spacing } from '../theme';
 
 const BUTTON_SIZE = 58;
 
-/** The raised disc of the centre tab. */
+/** The raised disc of the centre tab. It turns amber while the position is shared. */
 export function RaceTabButton() {
   const styles = useStyles();
+  const isSharing = useSharing((state) => state.active !== null);
 
   return (
-    <View style={styles.button}>
-      <Icon name="navigate" size={24} color="onAction" />
+    <View style={[styles.button, isSharing && styles.sharing]}>
+      <Icon
+        name={isSharing ? 'radio' : 'navigate'}
+        size={24}
+        color={isSharing ? 'onWarning' : 'onAction'}
+      />
     </View>
   );
 }
@@ -29,4 +35,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.action,
     ...shadows.floating,
   },
+  sharing: { backgroundColor: colors.warning },
 }));

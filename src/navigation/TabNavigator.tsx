@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useSpectatorEventId } from '../screens/race/useSpectatorEventId';
 import { ScreenGuard } from './ScreenGuard';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -7,6 +8,8 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  const spectatorEventId = useSpectatorEventId();
+
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -28,6 +31,17 @@ export function TabNavigator() {
       <Tab.Screen
         name="Console"
         getComponent={() => require('../screens/console/home/ConsoleHomeScreen').ConsoleHomeScreen}
+      />
+      <Tab.Screen
+        name="Race"
+        getComponent={() => require('../screens/race/RaceScreen').RaceScreen}
+        listeners={({ navigation }) => ({
+          tabPress: (event) => {
+            if (!spectatorEventId) return;
+            event.preventDefault();
+            navigation.getParent()?.navigate('EventHub', { eventId: spectatorEventId });
+          },
+        })}
       />
       <Tab.Screen
         name="Account"

@@ -6,6 +6,7 @@ import { createConnection } from './realtime/createConnection';
 import { createRealtime } from './realtime/createRealtime';
 import { createSession } from './session/createSession';
 import { createCredentialStore } from './session/credentials';
+import { createRaceServices } from './sharing/createRaceServices';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -15,8 +16,9 @@ function createServices(adapters: Adapters) {
   const http = createHttpClient(transport, session);
   const realtime = createRealtime(createConnection(adapters, session));
   const responseCache = createResponseCache(adapters.storage);
+  const raceServices = createRaceServices(adapters, { session, http, realtime });
 
-  return { session, http, realtime, responseCache };
+  return { session, http, realtime, responseCache, ...raceServices };
 }
 
 const servicesByAdapters = new WeakMap<Adapters, Services>();

@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { io } from 'socket.io-client';
 
 import type { Adapters } from '../types';
+import { nativeBattery } from './battery';
 import { createNetworkAdapter } from './createNetworkAdapter';
+import { nativeDatabase } from './database';
 import { datePicker } from './datePicker';
 import { nativeFileStorage } from './fileStorage';
 import { getApiUrl } from './getApiUrl';
@@ -10,6 +12,7 @@ import { createMapAdapter } from './map/createMapAdapter';
 import { secureStorage } from './secureStorage';
 import { nativeFilePicker } from './filePicker';
 import { nativeFileTransfer } from './fileTransfer';
+import { nativeLocation } from './location';
 import { NativePdfView } from './NativePdfView';
 import { NativeVideoSurface } from './NativeVideoSurface';
 
@@ -22,6 +25,9 @@ export const nativeAdapters: Adapters = {
   datePicker,
   files: nativeFileStorage,
   map: createMapAdapter(),
+  battery: nativeBattery,
+  database: nativeDatabase,
+  location: nativeLocation,
   network: createNetworkAdapter(apiUrl),
   secureStorage,
   storage: AsyncStorage,

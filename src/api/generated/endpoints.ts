@@ -2273,6 +2273,8 @@ export type NearbyVehicle = {
   raceNumber: number;
   name: string;
   categoryColour: string;
+  lat: number;
+  lng: number;
   distanceM: number;
   recordedAt: string;
 };

@@ -2,6 +2,7 @@ import type { Adapters } from '../../adapters/types';
 import { getServices } from '../../services/getServices';
 import type { AppStore } from '../createStore';
 import { syncConnectivity } from './syncConnectivity';
+import { syncRace } from './syncRace';
 import { syncRealtime } from './syncRealtime';
 import { syncSession } from './syncSession';
 
@@ -12,6 +13,7 @@ export function syncStore({ dispatch }: AppStore, adapters: Adapters): () => voi
     syncSession(dispatch, services),
     syncRealtime(dispatch, services.realtime),
     syncConnectivity(dispatch, adapters.network, services.realtime),
+    syncRace(services, adapters.network),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -36,6 +36,8 @@ class NearbyVehicle(ApiModel):
     race_number: int
     name: str
     category_colour: str
+    lat: float
+    lng: float
     distance_m: float
     recorded_at: datetime
 

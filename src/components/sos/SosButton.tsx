@@ -1,0 +1,86 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { useAdapters } from '../../hooks/useAdapters';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useMyRaces } from '../../hooks/useMyRaces';
+import { useOwnSos } from '../../hooks/useOwnSos';
+import { useServices } from '../../hooks/useServices';
+import { getSosProgress, isFinal, type OutgoingSos } from '../../services/sos/outgoingSos';
+import { Button, HoldButton, Sheet } from '../ui';
+import { SosKindChoice } from './SosKindChoice';
+import { SosProgress } from './SosProgress';
+
+/** Supplies the SOS with a position whether or not sharing is on. */
+function useSosPosition(isNeeded: boolean) {
+  const { location } = useAdapters();
+  const { sos } = useServices();
+
+  useEffect(() => {
+    if (!isNeeded) return undefined;
+    // Without permission the SOS goes out with no position, and the sheet says so.
+    const watcher = location.watchPosition(sos.updatePosition).catch(() => undefined);
+    return () => void watcher.then((stopWatcher) => stopWatcher?.());
+  }, [isNeeded, location, sos]);
+}
+
+/** Hold it to raise an SOS. While one is in progress it shows the status and opens the details. */
+export function SosButton({ eventId, style }: { eventId: string; style?: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation('sos');
+  const { sos } = useServices();
+  const user = useCurrentUser();
+  const race = useMyRaces().currentData?.find((candidate) => candidate.eventId === eventId);
+  const ownSos = useOwnSos();
+  const [sheet, setSheet] = useState<'choice' | 'progress' | null>(null);
+  const isInProgress = ownSos !== undefined && !isFinal(ownSos);
+  useSosPosition(isInProgress || sheet === 'choice');
+  if (!user) return null;
+
+  const raiseSos = (kind: OutgoingSos['kind']) => {
+    void sos.raise({ userId: user.id, eventId, kind });
+    setSheet('progress');
+  };
+
+  const closeSheet = () => {
+    if (ownSos && isFinal(ownSos)) void sos.dismiss(ownSos.clientId);
+    setSheet(null);
+  };
+
+  // A refusal stays on the button until it has been read: the crew must not wait for help in vain.
+  const isStatusShown =
+    ownSos && (ownSos.status === 'refused' || (isInProgress && !ownSos.isCancelled));
+  const shownSos = sheet === 'progress' ? ownSos : undefined;
+
+  return (
+    <>
+      {isStatusShown ? (
+        <Button
+          label={t('statusLabel', { status: t(`progress.${getSosProgress(ownSos)}.title`) })}
+          variant="danger"
+          size="large"
+          onPress={() => setSheet('progress')}
+          style={style}
+        />
+      ) : (
+        <HoldButton
+          label={t('hold')}
+          confirmLabel={t('raise')}
+          onConfirm={() => setSheet('choice')}
+          style={style}
+        />
+      )}
+      <Sheet
+        visible={sheet !== null}
+        title={shownSos ? t(`kind.${shownSos.kind}`) : t('choice.title')}
+        onClose={closeSheet}
+      >
+        {shownSos ? (
+          <SosProgress sos={shownSos} race={race} onDone={closeSheet} />
+        ) : (
+          <SosKindChoice onChoose={raiseSos} />
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryView } from '../../components/feedback/QueryView';
+import { Header, Screen } from '../../components/layout';
+import { Chip, EventStatusBadge } from '../../components/ui';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useEventRoom } from '../../hooks/useEventRoom';
+import { useMyRaces } from '../../hooks/useMyRaces';
+import { useOwnSos } from '../../hooks/useOwnSos';
+import { useSharing } from '../../hooks/useSharing';
+import { spacing } from '../../theme';
+import { CrewContent } from './CrewContent';
+import { RaceSkeleton } from './RaceSkeleton';
+import { selectRace } from './selectRace';
+import { SharingNotices } from './SharingNotices';
+import { SharingPanel } from './SharingPanel';
+import { SpectatorContent } from './SpectatorContent';
+
+export function RaceScreen() {
+  const { t } = useTranslation('race');
+  const user = useCurrentUser();
+  const racesQuery = useMyRaces();
+  const { currentData: races = [], refetch, isUninitialized } = racesQuery;
+  const sharingEventId = useSharing((state) => state.active?.eventId);
+  const stopReason = useSharing((state) => state.stopReason);
+  const sosEventId = useOwnSos()?.eventId;
+  const [chosenEventId, setChosenEventId] = useState<string>();
+  const race = selectRace(races, sharingEventId ?? sosEventId ?? chosenEventId);
+  const liveRaces = races.filter(({ eventStatus }) => eventStatus === 'live');
+
+  // Only until the start: a live room would spend the crew's signal on everyone's positions.
+  useEventRoom(race?.eventStatus === 'upcoming' ? race.eventId : undefined);
+
+  useEffect(() => {
+    if (stopReason && !isUninitialized) void refetch();
+  }, [stopReason, isUninitialized, refetch]);
+
+  function renderContent() {
+    // Sharing can outlast the sign-in and the saved list, and must remain stoppable.
+    if (sharingEventId && race?.eventId !== sharingEventId) {
+      return (
+        <>
+          <SharingPanel />
+          <SharingNotices />
+        </>
+      );
+    }
+    if (!user) return <SpectatorContent />;
+    return (
+      <QueryView query={racesQuery} skeleton={<RaceSkeleton />}>
+        {() => (race ? <CrewContent race={race} /> : <SpectatorContent />)}
+      </QueryView>
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable
+      onRefresh={user ? refetch : undefined}
+      header={
+        <Header
+          size="large"
+          title={t('title')}
+          subtitle={race?.eventName}
+          trailing={race && <EventStatusBadge status={race.eventStatus} />}
+        />
+      }
+    >
+      {liveRaces.length > 1 && !sharingEventId && !sosEventId && (
+        <View style={styles.chips}>
+          {liveRaces.map(({ eventId, eventName }) => (
+            <Chip
+              key={eventId}
+              label={eventName}
+              selected={eventId === race?.eventId}
+              onPress={() => setChosenEventId(eventId)}
+            />
+          ))}
+        </View>
+      )}
+      {renderContent()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,21 @@
+import { useListEventsQuery } from '../../api/generated/endpoints';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useMyRaces } from '../../hooks/useMyRaces';
+import { useOwnSos } from '../../hooks/useOwnSos';
+import { useSharing } from '../../hooks/useSharing';
+import { selectRace, selectSpectatorEvent } from './selectRace';
+
+/** Returns the event that the Race button opens for a user who has nothing to do on the tab. */
+export function useSpectatorEventId(): string | undefined {
+  const user = useCurrentUser();
+  const races = useMyRaces().currentData;
+  const events = useListEventsQuery().currentData;
+  const ownSos = useOwnSos();
+  const hasSharingState = useSharing(
+    (state) => state.active !== null || state.stopReason !== null || state.queuedFixCount > 0,
+  );
+
+  const mayBeRacing = user !== null && (races === undefined || selectRace(races) !== undefined);
+  if (mayBeRacing || hasSharingState || ownSos) return undefined;
+  return selectSpectatorEvent(events ?? [])?.id;
+}

@@ -1,0 +1,37 @@
+import type { Adapters } from '../../adapters/types';
+import { withSchema } from '../database/schema';
+import type { HttpClient } from '../http/createHttpClient';
+import { createLocationAccessService } from '../location/locationAccessService';
+import type { Realtime } from '../realtime/createRealtime';
+import type { Session } from '../session/createSession';
+import { createSosService } from '../sos/sosService';
+import { createFixTransport } from './fixTransport';
+import { createSharingService } from './sharingService';
+
+interface CoreServices {
+  session: Session;
+  http: HttpClient;
+  realtime: Realtime;
+}
+
+/** Builds position sharing and the SOS outbox, which share a database and an upload order. */
+export function createRaceServices(adapters: Adapters, { session, http, realtime }: CoreServices) {
+  const database = withSchema(adapters.database);
+
+  async function getUserId(): Promise<string | null> {
+    await session.restore();
+    return session.getState().user?.id ?? null;
+  }
+
+  const sos = createSosService({ database, http, getUserId });
+  const sharing = createSharingService({
+    battery: adapters.battery,
+    location: adapters.location,
+    database,
+    session,
+    sos,
+    sendFixes: createFixTransport(http, realtime),
+    getUserId,
+  });
+  return { sharing, sos, locationAccess: createLocationAccessService(adapters) };
+}

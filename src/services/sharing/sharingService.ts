@@ -1,0 +1,147 @@
+import type { LocationReading } from '../../adapters/location';
+import type { Adapters } from '../../adapters/types';
+import { createTaskQueue } from '../../utils/createTaskQueue';
+import type { Session } from '../session/createSession';
+import type { SosService } from '../sos/sosService';
+import { isAccurate, isFixDue } from './fixCadence';
+import { createFixQueue } from './fixQueue';
+import type { SendFixes } from './fixTransport';
+import { createLocationSource } from './locationSource';
+import type { ActiveSharing, StopReason } from './sharingState';
+import { createSharingStore } from './sharingStore';
+import { createUploader } from './uploader';
+
+interface SharingDependencies extends Pick<Adapters, 'battery' | 'database' | 'location'> {
+  session: Pick<Session, 'subscribe'>;
+  sos: Pick<SosService, 'deliver' | 'updatePosition'>;
+  sendFixes: SendFixes;
+  getUserId: () => Promise<string | null>;
+}
+
+export type SharingService = ReturnType<typeof createSharingService>;
+
+/**
+ * Records fixes and hands them to the uploader. Recording needs only SQLite: it goes on without
+ * the network, the keychain or a valid sign-in.
+ */
+export function createSharingService(dependencies: SharingDependencies) {
+  const { battery, database, location, session, sos, sendFixes, getUserId } = dependencies;
+  const store = createSharingStore(database);
+  const queue = createFixQueue(database);
+  const source = createLocationSource(location, (reading) => void handleReadings([reading]));
+  const uploader = createUploader({
+    store,
+    queue,
+    battery,
+    sendFixes,
+    getUserId,
+    deliverSos: sos.deliver,
+    stopSharing: stop,
+  });
+  // Background deliveries overlap each other and the toggle. Uploads run outside this queue.
+  const runInOrder = createTaskQueue();
+
+  /** Resolves to undefined, and raises the storage warning, when `task` fails. */
+  function runWithStore<Result>(task: () => Promise<Result>): Promise<Result | undefined> {
+    return runInOrder(() => store.load().then(task)).catch((error: unknown) => {
+      console.warn('Accessing the sharing database failed', error);
+      store.updateState({ isStorageFailing: true });
+      return undefined;
+    });
+  }
+
+  async function synchronizeSource(): Promise<void> {
+    const { active } = store.getState();
+    try {
+      await (active ? source.start(active.notification) : source.stop());
+      store.updateState({ isLocationFailing: false });
+    } catch (error) {
+      console.warn('Changing the location updates failed', error);
+      store.updateState({ isLocationFailing: true });
+    }
+  }
+
+  async function saveAndSynchronize(changedFields: Parameters<typeof store.save>[0]) {
+    try {
+      await store.save(changedFields);
+    } finally {
+      await synchronizeSource();
+    }
+  }
+
+  /** Resolves to true when `reading` became a fix. */
+  async function recordReading(active: ActiveSharing, reading: LocationReading): Promise<boolean> {
+    store.updateState({ lastReading: reading, lastReadingReceivedAtMs: Date.now() });
+    sos.updatePosition(reading);
+    if (!isAccurate(reading) || !isFixDue(reading, store.getState().lastFixAtMs)) return false;
+
+    const droppedFixCount = await queue.enqueueFix(active, reading);
+    await store.save({
+      lastFixAtMs: reading.timestampMs,
+      droppedFixCount: store.getState().droppedFixCount + droppedFixCount,
+    });
+    const queuedFixCount = await queue.countFixes(active.userId);
+    store.updateState({ queuedFixCount, isStorageFailing: false });
+    return true;
+  }
+
+  /** The body of the location task. It never rejects, and resolves once the upload has ended. */
+  async function handleReadings(readings: LocationReading[]): Promise<void> {
+    const hasNewFix = await runWithStore(async () => {
+      const { active } = store.getState();
+      if (!active) {
+        await synchronizeSource();
+        return false;
+      }
+      let isRecorded = false;
+      for (const reading of [...readings].sort((a, b) => a.timestampMs - b.timestampMs)) {
+        isRecorded = (await recordReading(active, reading)) || isRecorded;
+      }
+      return isRecorded;
+    });
+    await (hasNewFix ? uploader.upload() : uploader.uploadIfDue());
+  }
+
+  async function stop(stopReason: StopReason | null = null): Promise<void> {
+    await runWithStore(() => saveAndSynchronize({ active: null, stopReason }));
+  }
+
+  /** Restarts location updates to match the stored state and the permissions. Foreground only. */
+  async function resume(): Promise<void> {
+    const signedInUserId = await getUserId();
+    await runWithStore(async () => {
+      const sharingUserId = store.getState().active?.userId;
+      const userId = signedInUserId ?? sharingUserId;
+      if (sharingUserId && sharingUserId !== userId) await store.save({ active: null });
+      await synchronizeSource();
+      store.updateState({ queuedFixCount: userId ? await queue.countFixes(userId) : 0 });
+    });
+    await uploader.upload();
+  }
+
+  // An expired sign-in stops nothing: the fixes wait until the same account signs in again.
+  session.subscribe((event) => {
+    if (event === 'signedOut') void stop();
+  });
+
+  return {
+    getState: store.getState,
+    subscribe: store.subscribe,
+    handleReadings,
+    upload: uploader.upload,
+    resume,
+    stop,
+
+    async start(active: ActiveSharing): Promise<void> {
+      await runWithStore(() =>
+        saveAndSynchronize({ active, lastFixAtMs: null, lastUploadAtMs: null, stopReason: null }),
+      );
+    },
+
+    async dismissNotice(notice: 'droppedFixes' | 'stopReason'): Promise<void> {
+      await runWithStore(() =>
+        store.save(notice === 'droppedFixes' ? { droppedFixCount: 0 } : { stopReason: null }),
+      );
+    },
+  };
+}

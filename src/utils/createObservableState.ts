@@ -1,0 +1,17 @@
+import { createEmitter } from './createEmitter';
+
+export type ObservableState<State> = ReturnType<typeof createObservableState<State>>;
+
+/** Immutable state of a service, in the shape that `useSyncExternalStore` takes. */
+export function createObservableState<State>(initialState: State) {
+  const changes = createEmitter<[]>();
+  let state = initialState;
+  return {
+    getState: () => state,
+    subscribe: changes.subscribe,
+    updateState(changedFields: Partial<State>): void {
+      state = { ...state, ...changedFields };
+      changes.emit();
+    },
+  };
+}
