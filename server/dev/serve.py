@@ -32,6 +32,7 @@ from dev.terrain.tile_server import get_tile_source_environment
 from dustline.app import create_app
 from dustline.auth.service import grant_organizer_role
 from dustline.core.context import AppContext, create_context
+from dustline.core.logs import configure_logging
 from dustline.core.settings import Settings
 from dustline.serving import create_server
 
@@ -124,6 +125,7 @@ def serve_development(
         os.environ["MEDIA_DIRECTORY"] = str(data_directory / "media")
         os.environ.setdefault("SECRET_KEY", DEVELOPMENT_SECRET_KEY)
         os.environ.setdefault("PUBLIC_URL", f"http://127.0.0.1:{listener.getsockname()[1]}")
+        configure_logging(os.environ.setdefault("LOG_LEVEL", "WARNING"))
         asyncio.run(run_services(stack, listener, data_directory, demo=demo, simulate=simulate))
 
 

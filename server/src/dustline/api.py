@@ -11,6 +11,7 @@ from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 from dustline.core.body_limit import BodyLimitMiddleware
 from dustline.core.error_handling import add_error_handlers
 from dustline.core.etags import ETagMiddleware
+from dustline.core.logs import RequestLogMiddleware
 from dustline.core.schemas import ErrorResponse
 from dustline.features import ROUTERS, SOCKET_SCHEMAS
 
@@ -35,6 +36,7 @@ def create_api() -> FastAPI:
         exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf", "image/heic"),
     )
     api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(RequestLogMiddleware)
     api.add_middleware(
         CORSMiddleware,
         allow_origins=["*"],

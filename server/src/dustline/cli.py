@@ -17,6 +17,7 @@ from dustline.basemap.archives import InvalidArchiveError
 from dustline.basemap.importer import import_basemap, list_basemaps, remove_basemap
 from dustline.core.context import create_context
 from dustline.core.database import create_engine
+from dustline.core.logs import configure_logging
 from dustline.core.settings import DatabaseSettings, Settings
 from dustline.schema_upgrade import upgrade_schema
 from dustline.serving import create_server
@@ -47,7 +48,10 @@ def migrate_database() -> None:
 @cli.command("serve")
 def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP and Socket.IO API."""
-    app = create_app(create_context(load_settings(Settings)))
+    settings = load_settings(Settings)
+    configure_logging(settings.log_level)
+    typer.echo(f"Serving on {host}:{port}")
+    app = create_app(create_context(settings))
     create_server(app, host=host, port=port).run()
 
 

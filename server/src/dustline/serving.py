@@ -9,7 +9,8 @@ def create_server(app: ASGIApp, *, host: str, port: int) -> uvicorn.Server:
         app,
         host=host,
         port=port,
-        # Query strings carry tracker keys.
+        # `configure_logging` and `RequestLogMiddleware` replace uvicorn's logs.
+        log_config=None,
         access_log=False,
         # Compression doubles the CPU and the memory that a connection costs.
         ws_per_message_deflate=False,

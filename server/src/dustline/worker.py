@@ -5,9 +5,12 @@ from collections.abc import Callable
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+from celery.signals import setup_logging
+
 from dustline.core.context import create_context
 from dustline.core.job_queue import create_celery
 from dustline.core.jobs import Job
+from dustline.core.logs import configure_logging
 from dustline.core.settings import Settings
 from dustline.features import JOBS
 
@@ -29,6 +32,8 @@ def _create_task_function(settings: Settings, job: Job) -> Callable[..., None]:
 
 
 def run_worker(settings: Settings, *, concurrency: int = 2) -> None:
+    # A receiver of this signal keeps Celery from installing its own log format.
+    setup_logging.connect(lambda **_: configure_logging(settings.log_level), weak=False)
     celery = create_celery(settings)
     for job in JOBS:
         celery.task(name=job.name)(_create_task_function(settings, job))
@@ -52,6 +57,5 @@ def run_worker(settings: Settings, *, concurrency: int = 2) -> None:
                 "--beat",
                 f"--schedule={Path(schedule_directory) / 'schedule'}",
                 f"--concurrency={concurrency}",
-                "--loglevel=WARNING",
             ]
         )

@@ -1,7 +1,7 @@
 """Settings, read from environment variables."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import AnyUrl, Field, SecretStr, UrlConstraints, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -33,6 +33,7 @@ class Settings(DatabaseSettings):
     mail_from: str = "Dustline <dustline@localhost>"
     media_directory: Path = Path("media")
     public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://")
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     redis_url: str | None = Field(default=None, pattern=r"^rediss?://", repr=False)
     tile_source_url: str | None = Field(
         default=None, pattern=r"^https?://.*(\{[zxy]\}.*){3}$", repr=False
