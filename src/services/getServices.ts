@@ -2,6 +2,7 @@ import type { Adapters } from '../adapters/types';
 import { createResponseCache } from './createResponseCache';
 import { createHttpClient } from './http/createHttpClient';
 import { createTransport } from './http/createTransport';
+import { createOfflinePacks } from './packs/createOfflinePacks';
 import { createConnection } from './realtime/createConnection';
 import { createRealtime } from './realtime/createRealtime';
 import { createSession } from './session/createSession';
@@ -16,9 +17,10 @@ function createServices(adapters: Adapters) {
   const http = createHttpClient(transport, session);
   const realtime = createRealtime(createConnection(adapters, session));
   const responseCache = createResponseCache(adapters.storage);
+  const offlinePacks = createOfflinePacks(adapters, http);
   const raceServices = createRaceServices(adapters, { session, http, realtime });
 
-  return { session, http, realtime, responseCache, ...raceServices };
+  return { session, http, realtime, responseCache, offlinePacks, ...raceServices };
 }
 
 const servicesByAdapters = new WeakMap<Adapters, Services>();

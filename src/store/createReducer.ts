@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../adapters/storage';
 import { apiReducer } from './apiCache';
 import { connectivitySlice } from './connectivitySlice';
 import { favouritesSchema, favouritesSlice } from './favouritesSlice';
+import { guidanceSchema, guidanceSlice } from './guidanceSlice';
 import { persistSlice } from './persistSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSchema, settingsSlice } from './settingsSlice';
@@ -13,6 +14,7 @@ export function createReducer(storage: KeyValueStorage) {
     api: apiReducer,
     connectivity: connectivitySlice.reducer,
     favourites: persistSlice(favouritesSlice, favouritesSchema, storage),
+    guidance: persistSlice(guidanceSlice, guidanceSchema, storage),
     session: sessionSlice.reducer,
     settings: persistSlice(settingsSlice, settingsSchema, storage),
   });

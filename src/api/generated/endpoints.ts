@@ -1281,13 +1281,12 @@ export type DeleteNewsItemApiArg = {
   newsId: string;
 };
 export type RequestPackApiResponse =
-  | /** status 200 Successful Response */ PackReadRead
-  | /** status 202 Accepted */ PackReadRead;
+  | /** status 200 Successful Response */ PackRead
+  | /** status 202 Accepted */ PackRead;
 export type RequestPackApiArg = {
   routeId: string;
 };
-export type GetPackApiResponse =
-  /** status 200 Successful Response */ PackReadRead;
+export type GetPackApiResponse = /** status 200 Successful Response */ PackRead;
 export type GetPackApiArg = {
   packId: string;
 };
@@ -2017,27 +2016,14 @@ export type PackRead = {
   routeRevision: number;
   state: PackState;
   progress: number;
-  sizeBytes: number | null;
-  sha256: string | null;
-  tileCount: number | null;
-  tileSize: number | null;
-  maxZoom: number | null;
-  attribution: string | null;
-};
-export type PackReadRead = {
-  id: string;
-  routeId: string;
-  routeRevision: number;
-  state: PackState;
-  progress: number;
-  sizeBytes: number | null;
-  sha256: string | null;
-  tileCount: number | null;
-  tileSize: number | null;
-  maxZoom: number | null;
-  attribution: string | null;
   /** The archive's URL, relative to the API. */
   url: string;
+  sizeBytes: number | null;
+  sha256: string | null;
+  tileCount: number | null;
+  tileSize: number | null;
+  maxZoom: number | null;
+  attribution: string | null;
 };
 export type ResultStatus = "finished" | "pending" | "dnf" | "dns" | "dsq";
 export type ResultRow = {

@@ -5,5 +5,5 @@ export { Refresher } from './Refresher';
 export { Screen } from './Screen';
 export { ScrollableTabs } from './ScrollableTabs';
 export { ScrollContent } from './ScrollContent';
-export { useLeaveAfterSave } from './UnsavedChangesGuard';
+export { UnsavedChangesGuard, useLeaveAfterSave } from './UnsavedChangesGuard';
 export { useBottomInset } from './useBottomInset';

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Header, Screen } from '../../components/layout';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { OfflinePacksGroup } from './OfflinePacksGroup';
 import { PreferencesGroup } from './PreferencesGroup';
 import { ProfileCard } from './ProfileCard';
 import { SignInCard } from './SignInCard';
@@ -14,6 +15,7 @@ export function AccountScreen() {
   return (
     <Screen header={<Header title={t('title')} size="large" />} isScrollable>
       {user ? <ProfileCard user={user} /> : <SignInCard />}
+      <OfflinePacksGroup />
       <PreferencesGroup />
       {user && <SignOutGroup />}
     </Screen>

@@ -36,3 +36,7 @@ class Pack(Entity):
     tile_size: Mapped[int | None]
     max_zoom: Mapped[int | None]
     attribution: Mapped[str | None]
+
+    @property
+    def url(self) -> str:
+        return f"/packs/{self.id}/archive"

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from pydantic import computed_field
+from pydantic import Field
 
 from dustline.core.schemas import ApiModel
 from dustline.packs.models import PackState
@@ -14,14 +14,10 @@ class PackRead(ApiModel):
     route_revision: int
     state: PackState
     progress: float
+    url: str = Field(description="The archive's URL, relative to the API.")
     size_bytes: int | None
     sha256: str | None
     tile_count: int | None
     tile_size: int | None
     max_zoom: int | None
     attribution: str | None
-
-    @computed_field(description="The archive's URL, relative to the API.")  # type: ignore[prop-decorator]
-    @property
-    def url(self) -> str:
-        return f"/packs/{self.id}/archive"

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow } from '../../components/ui';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useOfflinePacks } from '../../hooks/useOfflinePacks';
+import { sumPackBytes } from '../../services/packs/types';
+
+export function OfflinePacksGroup() {
+  const { t } = useTranslation('guidance');
+  const format = useFormatters();
+  const navigation = useNavigation();
+  const totalBytes = sumPackBytes(useOfflinePacks().packs);
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="map-outline"
+        title={t('packs.title')}
+        value={totalBytes > 0 ? format.fileSize(totalBytes) : undefined}
+        onPress={() => navigation.navigate('OfflinePacks')}
+      />
+    </ListGroup>
+  );
+}

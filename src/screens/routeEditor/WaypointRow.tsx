@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { WaypointRead } from '../../api/generated/endpoints';
+import { ListRow, Text } from '../../components/ui';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createStyles, radius, spacing } from '../../theme';
+import { joinDetails } from '../../utils/format';
+
+export function WaypointRow({
+  waypoint,
+  onPress,
+}: {
+  waypoint: WaypointRead;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation('guidance');
+  const styles = useStyles();
+  const format = useFormatters();
+  const { number, name, type, alongM, radiusM } = waypoint;
+
+  return (
+    <View style={styles.row}>
+      <ListRow
+        leading={
+          <View style={styles.number}>
+            <Text variant="captionStrong" color="info">
+              {number}
+            </Text>
+          </View>
+        }
+        title={name}
+        subtitle={joinDetails(
+          format.distance(alongM / 1000),
+          t('editor.waypoint.radiusValue', { radius: format.number(radiusM) }),
+          type !== 'standard' && t(`waypointTypes.${type}`),
+        )}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
+  number: {
+    minWidth: 32,
+    minHeight: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.infoTint,
+  },
+}));

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+
+import type { LocationReading } from '../../adapters/location';
+import type { KeyValueStorage } from '../../adapters/storage';
+import { createObservableState } from '../../utils/createObservableState';
+import { parseStoredJson } from '../../utils/parseStoredJson';
+import type { Course } from './course';
+import { type Instruments, readInstruments } from './instruments';
+import { advanceProgress, INITIAL_PROGRESS, type Progress, selectTarget } from './progress';
+
+const MAX_ACCURACY_M = 100;
+// A receiver's heading is noise below walking speed.
+const MIN_HEADING_SPEED_KMH = 3;
+const CHECKPOINT_DISTANCE_M = 200;
+
+const checkpointSchema = z.object({
+  courseSignature: z.string(),
+  targetIndex: z.number().int().nonnegative(),
+  alongM: z.number(),
+  isTargetPinned: z.boolean(),
+  isPreviousValidated: z.boolean(),
+});
+
+export interface GuidanceState extends Instruments {
+  targetIndex: number;
+  alongM: number;
+  /** The newest reading that was accurate enough to use. */
+  reading: LocationReading | null;
+  /** The direction of travel, kept while the vehicle stands still. */
+  heading: number | null;
+}
+
+export type Guidance = Awaited<ReturnType<typeof createGuidance>>;
+
+/** Starts guidance on a stage, from the progress that was saved for it. */
+export async function createGuidance(course: Course, stageId: string, storage: KeyValueStorage) {
+  const storageKey = `guidance:${stageId}`;
+  // A renamed waypoint or a new radius keeps the progress; another line discards it.
+  const courseSignature = `${course.lengthM}:${course.targets.length}`;
+  const checkpoint = parseStoredJson(
+    await storage.getItem(storageKey).catch(() => null),
+    checkpointSchema,
+  );
+
+  let progress: Progress = {
+    ...INITIAL_PROGRESS,
+    ...(checkpoint?.courseSignature === courseSignature && checkpoint),
+  };
+  let savedProgress = progress;
+  let reading: LocationReading | null = null;
+  let heading: number | null = null;
+  const { getState, subscribe, updateState } = createObservableState(buildState());
+
+  function buildState(): GuidanceState {
+    const { targetIndex, alongM } = progress;
+    return { ...readInstruments(course, progress), targetIndex, alongM, reading, heading };
+  }
+
+  function saveCheckpoint() {
+    savedProgress = progress;
+    // Parsing drops the position, which does not belong in storage.
+    const text = JSON.stringify(checkpointSchema.parse({ ...progress, courseSignature }));
+    storage
+      .setItem(storageKey, text)
+      .catch((error: unknown) => console.warn('Failed to save guidance progress', error));
+  }
+
+  function setProgress(nextProgress: Progress) {
+    progress = nextProgress;
+    const hasMoved = Math.abs(progress.alongM - savedProgress.alongM) >= CHECKPOINT_DISTANCE_M;
+    if (hasMoved || progress.targetIndex !== savedProgress.targetIndex) saveCheckpoint();
+    updateState(buildState());
+  }
+
+  /** Returns false for a reading that is too inaccurate to use. */
+  function handleReading(nextReading: LocationReading): boolean {
+    const { lat, lng, accuracyM, speedKmh } = nextReading;
+    if (accuracyM === null || accuracyM > MAX_ACCURACY_M) return false;
+    reading = nextReading;
+    if ((speedKmh ?? 0) >= MIN_HEADING_SPEED_KMH) heading = nextReading.heading ?? heading;
+    setProgress(advanceProgress(course, progress, { lat, lng }));
+    return true;
+  }
+
+  return {
+    course,
+    getState,
+    subscribe,
+    handleReading,
+    selectPreviousTarget: () =>
+      setProgress(selectTarget(course, progress, progress.targetIndex - 1)),
+    selectNextTarget: () => setProgress(selectTarget(course, progress, progress.targetIndex + 1)),
+    restart: () => setProgress({ ...INITIAL_PROGRESS, position: progress.position }),
+  };
+}

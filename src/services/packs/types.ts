@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+/** What names a pack on screen, so that it can be listed and opened with no network. */
+const packStageSchema = z.object({
+  eventId: z.string(),
+  eventName: z.string(),
+  stageId: z.string(),
+  stageNumber: z.number(),
+  stageName: z.string(),
+  stageDate: z.string(),
+  routeId: z.string(),
+});
+
+const storedPackSchema = packStageSchema.extend({
+  routeRevision: z.number(),
+  directory: z.string(),
+  downloadedAt: z.number(),
+  sizeBytes: z.number(),
+  /** Null when the server had no map for the route. */
+  tiles: z
+    .object({ maxZoom: z.number(), tileSize: z.number(), attribution: z.string() })
+    .nullable(),
+});
+
+/** Both records are keyed by stage id. */
+export const manifestSchema = z.object({
+  packs: z.record(z.string(), storedPackSchema),
+  /** Downloads that have started and not finished. After a restart they count as failed. */
+  unfinished: z.record(z.string(), packStageSchema),
+});
+
+export type PackStage = z.infer<typeof packStageSchema>;
+export type StoredPack = z.infer<typeof storedPackSchema>;
+export type Manifest = z.infer<typeof manifestSchema>;
+
+export type PackFailure =
+  'network' | 'server' | 'notReleased' | 'noSpace' | 'storage' | 'corrupt' | 'interrupted';
+
+export type DownloadStatus =
+  | { phase: 'preparing'; progress: number }
+  | { phase: 'downloading'; receivedBytes: number; totalBytes: number }
+  | { phase: 'installing' }
+  | { phase: 'failed'; failure: PackFailure };
+
+export type PackDownload = DownloadStatus & { stage: PackStage };
+
+export class PackError extends Error {
+  constructor(readonly failure: PackFailure) {
+    super(`Offline pack failed with failure=${failure}`);
+  }
+}
+
+/** Every step that is not a file operation throws `PackError`, so any other error is storage's. */
+export function getPackFailure(error: unknown): PackFailure {
+  return error instanceof PackError ? error.failure : 'storage';
+}
+
+export function isPackOutdated(pack: StoredPack, route: { id: string; revision: number }): boolean {
+  return pack.routeId !== route.id || pack.routeRevision < route.revision;
+}
+
+export function sumPackBytes(packs: Record<string, StoredPack>): number {
+  return Object.values(packs).reduce((sum, pack) => sum + pack.sizeBytes, 0);
+}
