@@ -1,16 +1,18 @@
 import type { ComponentType } from 'react';
 
+import { ActiveSosCards } from '../../../components/sos/ActiveSosCards';
+import { SosLogRow } from '../../sos/SosLogRow';
 import { DetailsRow, EntrySettingsRow, InfoRow } from './setupRows';
 import type { ConsoleEntryProps } from './types';
 
 type ConsoleEntry = ComponentType<ConsoleEntryProps>;
 
 /** Shown above the groups. A card renders null while it has nothing to say. */
-export const consoleCards: ConsoleEntry[] = [];
+export const consoleCards: ConsoleEntry[] = [ActiveSosCards];
 
 /** Each entry renders one `ListRow`. */
 export const consoleRows: Record<'raceDay' | 'event' | 'setup', ConsoleEntry[]> = {
-  raceDay: [],
+  raceDay: [SosLogRow],
   event: [],
   setup: [DetailsRow, EntrySettingsRow, InfoRow],
 };
