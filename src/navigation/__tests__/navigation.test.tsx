@@ -1,0 +1,72 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildUser } from '../../../test/buildUser';
+import { renderRoute, renderWithProviders } from '../../../test/render';
+import { Text } from '../../components/ui';
+import { linking } from '../linking';
+import { ScreenGuard } from '../ScreenGuard';
+import { stackScreens } from '../stackScreens';
+
+describe('tab bar', () => {
+  it.each([
+    ['participant', 'Entries'],
+    ['organizer', 'Console'],
+  ] as const)('gives the %s the %s tab', async (role, fourthTab) => {
+    await renderRoute('Tabs', { screen: 'Account' }, { user: buildUser({ role }) });
+
+    const labels = screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
+
+    expect(labels.filter((label) => ['Entries', 'Console'].includes(label))).toEqual([fourthTab]);
+  });
+});
+
+describe('links', () => {
+  it('opens a linked screen over the tabs', () => {
+    const state = getStateFromPath('/sign-in', linking.config);
+
+    expect(state?.routes.map((route) => route.name)).toEqual(['Tabs', 'SignIn']);
+  });
+
+  it('restricts every console path to organizers', () => {
+    const unrestrictedScreens = stackScreens.filter(
+      ([, { path, access }]) => path?.startsWith('console') && access !== 'organizer',
+    );
+
+    expect(unrestrictedScreens).toEqual([]);
+  });
+});
+
+describe('ScreenGuard', () => {
+  it.each([
+    ['a visitor', undefined, 'Sign in to continue'],
+    ['a participant', buildUser({ role: 'participant' }), 'For organizers only'],
+    ['an organizer', buildUser({ role: 'organizer' }), 'Content'],
+  ])('handles %s on an organizer screen', async (_description, user, expectedText) => {
+    await renderWithProviders(
+      <ScreenGuard access="organizer">
+        <Text>Content</Text>
+      </ScreenGuard>,
+      { user },
+    );
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('renders a crashed screen again on Retry', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const Content = jest.fn((): React.ReactNode => {
+      throw new Error('Render failed');
+    });
+    await renderWithProviders(
+      <ScreenGuard>
+        <Content />
+      </ScreenGuard>,
+    );
+    Content.mockImplementation(() => <Text>Content</Text>);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(screen.getByText('Content')).toBeOnTheScreen();
+  });
+});

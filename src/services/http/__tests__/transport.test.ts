@@ -1,0 +1,23 @@
+import { createTransport } from '../createTransport';
+import { serializeParams } from '../serializeParams';
+
+it('omits empty parameters and repeats the key of a list', () => {
+  const params = { categoryId: null, cursor: undefined, dryRun: false, status: ['a b', 'c&d'] };
+
+  expect(serializeParams(params)).toBe('dryRun=false&status=a+b&status=c%26d');
+});
+
+it('aborts a request that gets no response', async () => {
+  jest.useFakeTimers();
+  const transport = createTransport({
+    apiUrl: 'http://localhost',
+    fetch: ({ signal }) =>
+      new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason))),
+  });
+
+  const result = transport({ url: '/events' });
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect((await result).error?.status).toBe('TIMEOUT_ERROR');
+  jest.useRealTimers();
+});
