@@ -5,9 +5,10 @@ import { StyleSheet } from 'react-native';
 import { isNetworkError } from '../../api/errors';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../api/generated/endpoints';
 import { showSuccessToast } from '../../components/feedback/toast';
-import { Button, playHaptic } from '../../components/ui';
+import { Button, playHaptic, Text } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { spacing } from '../../theme';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { SignInLayout } from './SignInLayout';
 import { useCountdown } from './useCountdown';
@@ -75,20 +76,24 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps) {
       }
     >
       <CodeInput value={code} error={errorMessage} onChange={updateCode} />
-      <Button
-        label={
-          remainingSeconds > 0
-            ? t('signIn.resendIn', { seconds: remainingSeconds })
-            : t('signIn.resend')
-        }
-        variant="ghost"
-        size="small"
-        disabled={remainingSeconds > 0}
-        isLoading={resend.isLoading}
-        onPress={resendCode}
-      />
+      {remainingSeconds > 0 ? (
+        <Text color="textSecondary" align="center" style={styles.countdown}>
+          {t('signIn.resendIn', { seconds: remainingSeconds })}
+        </Text>
+      ) : (
+        <Button
+          label={t('signIn.resend')}
+          variant="ghost"
+          size="small"
+          isLoading={resend.isLoading}
+          onPress={resendCode}
+        />
+      )}
     </SignInLayout>
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+  countdown: { paddingVertical: spacing.md },
+});

@@ -28,7 +28,7 @@ export function ProfileCard({ user }: { user: User }) {
         </View>
       </View>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('displayName.edit')}
         onPress={() => setIsEditing(true)}
       />
