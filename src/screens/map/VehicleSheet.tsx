@@ -114,7 +114,6 @@ export const VehicleSheet = memo(function VehicleSheet(props: VehicleSheetProps)
             variant="secondary"
             onPress={() =>
               navigation.navigate('CompetitorProfile', {
-                eventId: event.id,
                 competitorId: competitor.id,
               })
             }
