@@ -1,0 +1,167 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { createRef } from 'react';
+import { Platform } from 'react-native';
+
+import type { MapSurfaceHandle, MapSurfaceProps } from '../../map';
+import { createMapAdapter } from '../map/createMapAdapter';
+import { convertToCamera, convertToRegion } from '../map/regions';
+
+const mockAnimateToRegion = jest.fn();
+const mockWriteFile = jest.fn();
+
+jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
+
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  Directory: jest.fn((parent, name) => ({ uri: `${parent}/${name}/` })),
+  File: jest.fn((_directory, path) => ({
+    create: jest.fn(),
+    write: (_content: string, options: object) => mockWriteFile(path, options),
+  })),
+}));
+
+jest.mock('react-native-maps', () => {
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  const createMock = (testID: string) =>
+    function MockView({ ref, ...props }: { ref: unknown }) {
+      useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+      return createElement('View', { ...props, testID });
+    };
+  return {
+    __esModule: true,
+    default: createMock('map'),
+    UrlTile: createMock('tiles'),
+    Marker: createMock('marker'),
+  };
+});
+
+const { Surface, Marker } = createMapAdapter();
+const size = { width: 390, height: 600 };
+const camera = { center: { lat: 36, lng: -117 }, zoom: 10 };
+const pyramid = { minZoom: 6, maxZoom: 13, tileSize: 512 };
+
+function renderSurface(props: Partial<MapSurfaceProps>) {
+  const defaults = { ref: null, size, initialCamera: camera, onCameraChange: jest.fn() };
+  render(<Surface {...defaults} tiles={{ kind: 'worldOnly' }} {...props} />);
+  return screen.queryAllByTestId('tiles').map((layer) => layer.props);
+}
+
+afterEach(() => {
+  jest.clearAllMocks();
+  jest.useRealTimers();
+});
+
+it.each([true, false])('needs a Google Maps key on Android only (key: %s)', (hasGoogleMapsKey) => {
+  Object.assign(Constants, { expoConfig: { extra: { hasGoogleMapsKey } } });
+
+  expect(createMapAdapter().isAvailable).toBe(hasGoogleMapsKey || Platform.OS === 'ios');
+});
+
+it('reads a pack from a plain decoded path and never fetches', () => {
+  const directoryUri = 'file:///data/My%20Packs/1/';
+
+  const [, pack] = renderSurface({ tiles: { kind: 'pack', directoryUri, ...pyramid } });
+
+  expect(pack).toMatchObject({
+    tileCachePath: '/data/My Packs/1',
+    offlineMode: true,
+    maximumNativeZ: 13,
+    tileSize: 512,
+    urlTemplate: expect.any(String),
+  });
+  expect(pack.maximumZ).toBeUndefined();
+});
+
+it('gives online tiles no cache path', () => {
+  const urlTemplate = 'https://example.com/{z}/{x}/{y}';
+
+  const [, online] = renderSurface({ tiles: { kind: 'online', urlTemplate, ...pyramid } });
+
+  expect(online.urlTemplate).toBe(urlTemplate);
+  expect(online.tileCachePath).toBeUndefined();
+});
+
+it('replaces the system map with the world layer, under the other tiles', () => {
+  const [world, online] = renderSurface({ tiles: { kind: 'online', urlTemplate: '', ...pyramid } });
+
+  expect(world).toMatchObject({
+    tileCachePath: '/cache/world-tiles',
+    shouldReplaceMapContent: true,
+  });
+  expect(world.zIndex).toBeLessThan(online.zIndex);
+  expect(screen.getByTestId('map').props.mapType).toBe(
+    Platform.OS === 'android' ? 'none' : 'standard',
+  );
+});
+
+it('writes the world tiles without a file extension', () => {
+  renderSurface({});
+
+  expect(mockWriteFile).toHaveBeenCalledWith('2/3/3', { encoding: 'base64' });
+});
+
+it('covers the system map with no tile layer', () => {
+  expect(renderSurface({ tiles: { kind: 'system' } })).toEqual([]);
+  expect(screen.getByTestId('map').props.mapType).toBe('standard');
+});
+
+it('repeats a camera command that was given before the map was ready', () => {
+  const ref = createRef<MapSurfaceHandle>();
+  const target = { ...camera, zoom: 12 };
+  renderSurface({ ref });
+  ref.current?.setCamera(target, { isAnimated: true });
+
+  fireEvent(screen.getByTestId('map'), 'mapReady');
+
+  expect(mockAnimateToRegion).toHaveBeenLastCalledWith(convertToRegion(target, size), 0);
+});
+
+it('does not report a marker press as a map press', () => {
+  const onPress = jest.fn();
+  renderSurface({ onPress });
+
+  screen.getByTestId('map').props.onPress({ nativeEvent: { action: 'marker-press' } });
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+it('converts a camera to a region and back', () => {
+  expect(convertToCamera(convertToRegion(camera, size), size)).toEqual({
+    center: { lat: expect.closeTo(36), lng: -117 },
+    zoom: expect.closeTo(10),
+  });
+});
+
+it("reads Android's negative span across longitude 180", () => {
+  const region = convertToRegion({ center: { lat: -17, lng: 180 }, zoom: 10 }, size);
+
+  const { zoom } = convertToCamera(
+    { ...region, longitudeDelta: region.longitudeDelta - 360 },
+    size,
+  );
+
+  expect(zoom).toBeCloseTo(10);
+});
+
+it('tracks view changes only for a moment after the appearance changes', () => {
+  jest.useFakeTimers();
+  const renderMarker = (appearanceKey: string) => (
+    <Marker
+      position={camera.center}
+      {...size}
+      appearanceKey={appearanceKey}
+      accessibilityLabel="204"
+    >
+      {null}
+    </Marker>
+  );
+  const isTracking = () => screen.getByTestId('marker').props.tracksViewChanges;
+  render(renderMarker('current'));
+
+  act(() => jest.runAllTimers());
+  const wasTrackingAtRest = isTracking();
+  screen.rerender(renderMarker('stale'));
+
+  expect([wasTrackingAtRest, isTracking()]).toEqual([false, true]);
+});
