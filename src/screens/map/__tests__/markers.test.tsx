@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { respondWithError } from '../../../../test/FakeApi';
 import { FakeSocket } from '../../../../test/FakeSocket';
-import { buildCompetitor, buildPosition, renderLiveMap, ROUTE_SEGMENTS } from './rally';
+import { buildEntry, buildPosition, renderLiveMap, ROUTE_SEGMENTS } from './rally';
 
 const CAR = '204 Inés Carvallo';
 const BIKE = '12 Jonas Weiss';
@@ -64,7 +64,7 @@ it('re-renders one marker when one of 500 vehicles moves', async () => {
   );
   const { socket, adapters } = await renderLiveMap({
     responses: {
-      'GET /events/event/competitors': raceNumbers.map((number) => buildCompetitor(number)),
+      'GET /events/event/competitors': raceNumbers.map((number) => buildEntry(number)),
       [POSITIONS]: positions,
     },
   });
@@ -83,11 +83,15 @@ it('re-renders one marker when one of 500 vehicles moves', async () => {
 });
 
 it('greys a marker after 2 minutes without a message', async () => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['requestAnimationFrame', 'nextTick', 'setImmediate'],
+  });
   await renderLiveMap();
   await screen.findByLabelText(CAR);
 
-  await act(() => jest.advanceTimersByTimeAsync(180_000));
+  jest.setSystemTime(Date.now() + 180_000);
+  act(() => jest.advanceTimersByTime(5000));
 
   expect(screen.getByLabelText(`${CAR}, last seen 3 min ago`)).toHaveTextContent(
     /last seen 3 min ago/,

@@ -1,33 +1,20 @@
+import {
+  buildCategory,
+  buildCompetitor,
+  buildEvent,
+  buildStage,
+} from '../../../../test/buildEvent';
 import { type RenderOptions, renderRoute } from '../../../../test/render';
 import type { PositionFix } from '../../../api/generated/endpoints';
 
-export const EVENT_ID = 'event';
+const EVENT_ID = 'event';
 
-const stage = { id: 'stage', number: 1, name: 'Salt Pan', routeId: 'route', lengthKm: 100 };
+const stage = buildStage({ routeId: 'route' });
+const event = buildEvent({ id: EVENT_ID, stageCount: 1, currentStage: stage });
+const categories = [buildCategory(), buildCategory({ id: 'bikes', name: 'Bikes' })];
 
-const event = {
-  id: EVENT_ID,
-  name: 'Badwater 500',
-  status: 'live',
-  startDate: '2027-03-09',
-  endDate: '2027-03-13',
-  timeZone: 'UTC',
-  stageCount: 1,
-  currentStage: stage,
-};
-
-const categories = [
-  { id: 'cars', name: 'Cars', colour: '#c2410c' },
-  { id: 'bikes', name: 'Bikes', colour: '#1d4ed8' },
-];
-
-export function buildCompetitor(
-  raceNumber: number,
-  name = `Driver ${raceNumber}`,
-  categoryId = 'cars',
-) {
-  const details = { vehicle: 'Hilux', nationality: 'CL', coDriverName: '' };
-  return { id: `competitor-${raceNumber}`, raceNumber, name, categoryId, ...details };
+export function buildEntry(raceNumber: number, name = `Driver ${raceNumber}`, categoryId = 'cars') {
+  return buildCompetitor({ id: `competitor-${raceNumber}`, raceNumber, name, categoryId });
 }
 
 export function buildPosition(raceNumber: number, fields: Partial<PositionFix> = {}): PositionFix {
@@ -63,8 +50,8 @@ export function renderLiveMap({
     'GET /events/event/stages': [stage],
     'GET /events/event/categories': categories,
     'GET /events/event/competitors': [
-      buildCompetitor(12, 'Jonas Weiss', 'bikes'),
-      buildCompetitor(204, 'Inés Carvallo'),
+      buildEntry(12, 'Jonas Weiss', 'bikes'),
+      buildEntry(204, 'Inés Carvallo'),
     ],
     'GET /events/event/positions': [buildPosition(204), buildPosition(12, { lat: 36.2 })],
     'GET /routes/route/overview': { hasLine: true, segments: ROUTE_SEGMENTS, waypoints: [] },

@@ -23,7 +23,7 @@ it('shows the name, vehicle, speed and last fix time of a pressed marker', async
   });
 
   expect(screen.getByRole('header', { name: /Inés Carvallo/ })).toBeOnTheScreen();
-  expect(screen.getByText('Hilux · Cars')).toBeOnTheScreen();
+  expect(screen.getByText('Toyota Hilux T1+ · Cars')).toBeOnTheScreen();
   expect(screen.getByText('118')).toBeOnTheScreen();
   expect(screen.getByText(new RegExp(recordedAt.slice(13, 19)))).toBeOnTheScreen();
 });

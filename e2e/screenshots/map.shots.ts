@@ -1,0 +1,45 @@
+import { failRequests, setOffline, stallRequests } from '../support/network';
+import { expect, test } from '../support/screenshots';
+
+test('live map', async ({ page, demo, capture }) => {
+  await page.goto(`/events/${demo.live.id}?tab=map`);
+  await expect(page.getByRole('button', { name: /vehicles$/ }).first()).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await capture('overview');
+
+  await page.getByRole('button', { name: 'Find a competitor' }).click();
+  await page.getByPlaceholder('Number or name').fill('20');
+  await capture('search');
+
+  await page.getByPlaceholder('Number or name').fill('204');
+  await page.getByRole('dialog').getByText('204', { exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Follow' })).toBeVisible();
+  // The camera animation and the tiles at the new zoom report no end.
+  await page.waitForTimeout(5000);
+  await capture('selected');
+
+  await setOffline(page, true);
+  await expect(page.getByText('Showing last known positions')).toBeVisible();
+  await capture('offline');
+});
+
+test('before the start', async ({ page, demo, capture }) => {
+  await page.goto(`/events/${demo.upcoming.id}?tab=map`);
+  await expect(page.getByRole('button', { name: 'Show the whole route' })).toBeVisible();
+  await page.waitForTimeout(3000);
+  await capture('upcoming');
+});
+
+test('loading', async ({ page, demo, capture }) => {
+  await stallRequests(page, /\/competitors$/);
+  await page.goto(`/events/${demo.live.id}?tab=map`);
+  await expect(page.getByText(demo.live.name)).toBeVisible();
+  await capture('loading');
+});
+
+test('positions failed, without a basemap', async ({ page, demo, capture }) => {
+  await failRequests(page, /\/(positions|basemap)$/);
+  await page.goto(`/events/${demo.live.id}?tab=map`);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('failed');
+});
