@@ -12,8 +12,6 @@ const transformedPackages = [
   'immer',
   'marked',
   'react-redux',
-  'supercluster',
-  'kdbush',
   'stringify-entities',
   'character-entities',
 ];

@@ -21,6 +21,7 @@ export default defineConfig<object, ServerOptions>({
     screenshot: 'only-on-failure',
   },
   projects: [
+    { name: 'benchmarks', testDir: 'benchmarks', testMatch: '*.bench.ts' },
     { name: 'tests', testDir: 'e2e', testMatch: '*.spec.ts' },
     {
       name: 'screenshots',

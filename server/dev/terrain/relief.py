@@ -11,6 +11,9 @@ from dev.terrain.noise import (
     sample_stripes,
 )
 
+# Shrinks every landform, so that a stage of 60 km crosses several ranges.
+FEATURE_SCALE = 2.2
+
 _PADDING_PX = 2
 _LARGEST_GULLY_KM = 9.0
 _SALT_LEVEL = -0.46
@@ -113,6 +116,7 @@ def _shade(colour: Field, height: Field, pixel_km: float) -> Field:
 def render_relief(
     left_km: float, top_km: float, pixel_km: float, width_px: int, height_px: int
 ) -> Image.Image:
+    left_km, top_km, pixel_km = (value * FEATURE_SCALE for value in (left_km, top_km, pixel_km))
     columns = np.arange(-_PADDING_PX, width_px + _PADDING_PX) + 0.5
     rows = np.arange(-_PADDING_PX, height_px + _PADDING_PX) + 0.5
     x, y = np.meshgrid(

@@ -10,12 +10,12 @@ import numpy as np
 
 from dev.terrain.noise import Field
 from dev.terrain.projection import convert_to_lat_lng
-from dev.terrain.relief import sample_uplift
+from dev.terrain.relief import FEATURE_SCALE, sample_uplift
 
 _STEP_KM = 0.1
 _STEPS_PER_DECISION = 8
 _GRID_RADIUS_KM = 260
-_LOOK_AHEAD_KM = np.array([[2.0], [4.0], [7.0]])
+_LOOK_AHEAD_KM = np.array([[1.0], [2.5], [4.0]])
 _TURN_CHOICES = np.linspace(-1.1, 1.1, 15)
 _WAYPOINT_RADIUS_M = 200
 _WAYPOINT_NAMES = (
@@ -55,7 +55,7 @@ class DemoRoute:
 @cache
 def _get_cost_grid() -> Field:
     """Return the cost of driving through each square kilometre."""
-    axis = np.arange(-_GRID_RADIUS_KM, _GRID_RADIUS_KM + 1, dtype=np.float32)
+    axis = np.arange(-_GRID_RADIUS_KM, _GRID_RADIUS_KM + 1, dtype=np.float32) * FEATURE_SCALE
     return np.abs(sample_uplift(*np.meshgrid(axis, axis)) + np.float32(0.15))
 
 
