@@ -6,7 +6,17 @@ import { Button, ConfirmDialog, Notice } from '../../../components/ui';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 
 interface DeleteButtonProps {
-  kind: 'series' | 'event' | 'category' | 'option' | 'scheduleItem' | 'stage' | 'competitor';
+  kind:
+    | 'series'
+    | 'event'
+    | 'category'
+    | 'option'
+    | 'scheduleItem'
+    | 'stage'
+    | 'competitor'
+    | 'newsItem'
+    | 'photo'
+    | 'stream';
   name: string;
   /** Rejects with the request's error, which the dialog shows as the reason. */
   onDelete: () => Promise<unknown>;

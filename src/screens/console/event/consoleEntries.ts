@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { ActiveSosCards } from '../../../components/sos/ActiveSosCards';
 import { SosLogRow } from '../../sos/SosLogRow';
+import { NewsRow, PhotosRow, StreamsRow } from '../content/contentRows';
 import { DetailsRow, EntrySettingsRow, InfoRow } from './setupRows';
 import type { ConsoleEntryProps } from './types';
 
@@ -12,8 +13,8 @@ export const consoleCards: ConsoleEntry[] = [ActiveSosCards];
 
 /** Each entry renders one `ListRow`. */
 export const consoleRows: Record<'raceDay' | 'event' | 'setup', ConsoleEntry[]> = {
-  raceDay: [SosLogRow],
-  event: [],
+  raceDay: [StreamsRow, SosLogRow],
+  event: [NewsRow, PhotosRow],
   setup: [DetailsRow, EntrySettingsRow, InfoRow],
 };
 

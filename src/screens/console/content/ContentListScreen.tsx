@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Header, Screen } from '../../../components/layout';
+import { Button, type Action } from '../../../components/ui';
+
+import { useConsoleEvent } from '../useConsoleEvent';
+
+interface ContentListScreenProps {
+  eventId: string;
+  title: string;
+  addAction: Action;
+  children: ReactNode;
+}
+
+export function ContentListScreen({ eventId, title, addAction, children }: ContentListScreenProps) {
+  const { currentData: event } = useConsoleEvent(eventId);
+  return (
+    <Screen
+      header={<Header title={title} subtitle={event?.name} />}
+      footer={<Button {...addAction} icon="add" style={styles.addButton} />}
+    >
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ addButton: { flex: 1 } });
