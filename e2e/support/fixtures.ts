@@ -12,6 +12,8 @@ const SERVER_START_TIMEOUT_MS = 300_000;
 
 export interface ServerOptions {
   hasDemo: boolean;
+  /** Races the demo's live stage; needs `hasDemo`. */
+  hasSimulator: boolean;
   /** Tests share a database. A file that sets a label of its own starts on an empty one. */
   databaseLabel: string;
 }
@@ -31,12 +33,13 @@ interface TestFixtures {
 }
 
 export const test = base.extend<TestFixtures, ServerOptions & WorkerFixtures>({
+  hasSimulator: [false, { scope: 'worker', option: true }],
   hasDemo: [false, { scope: 'worker', option: true }],
   databaseLabel: ['shared', { scope: 'worker', option: true }],
 
   server: [
-    async ({ hasDemo }, use) => {
-      const server = await startServer({ hasDemo });
+    async ({ hasDemo, hasSimulator }, use) => {
+      const server = await startServer({ hasDemo, hasSimulator });
       await use(server);
       await server.stop();
     },

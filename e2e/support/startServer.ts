@@ -17,10 +17,17 @@ export interface TestServer {
 }
 
 /** Starts the real API and worker on a free port, with a database that `stop` drops. */
-export async function startServer({ hasDemo }: { hasDemo: boolean }): Promise<TestServer> {
+export async function startServer(options: {
+  hasDemo: boolean;
+  hasSimulator: boolean;
+}): Promise<TestServer> {
+  const flags = [
+    ...(options.hasDemo ? ['--demo'] : []),
+    ...(options.hasSimulator ? ['--simulate'] : []),
+  ];
   const child = spawn(
     path.join(SERVER_DIRECTORY, '.venv/bin/python'),
-    ['-m', 'dev.serve', '--temporary', '--port=0', ...(hasDemo ? ['--demo'] : [])],
+    ['-m', 'dev.serve', '--temporary', '--port=0', ...flags],
     { cwd: SERVER_DIRECTORY, stdio: ['ignore', 'pipe', 'pipe'] },
   );
   const exit = once(child, 'exit');
