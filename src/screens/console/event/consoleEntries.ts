@@ -3,19 +3,21 @@ import type { ComponentType } from 'react';
 import { ActiveSosCards } from '../../../components/sos/ActiveSosCards';
 import { SosLogRow } from '../../sos/SosLogRow';
 import { NewsRow, PhotosRow, StreamsRow } from '../content/contentRows';
+import { ChecklistCard } from './ChecklistCard';
+import { CategoriesRow, CompetitorsRow, LogisticsRow, ScheduleRow, StagesRow } from './listRows';
 import { DetailsRow, EntrySettingsRow, InfoRow } from './setupRows';
 import type { ConsoleEntryProps } from './types';
 
 type ConsoleEntry = ComponentType<ConsoleEntryProps>;
 
 /** Shown above the groups. A card renders null while it has nothing to say. */
-export const consoleCards: ConsoleEntry[] = [ActiveSosCards];
+export const consoleCards: ConsoleEntry[] = [ActiveSosCards, ChecklistCard];
 
 /** Each entry renders one `ListRow`. */
 export const consoleRows: Record<'raceDay' | 'event' | 'setup', ConsoleEntry[]> = {
   raceDay: [StreamsRow, SosLogRow],
-  event: [NewsRow, PhotosRow],
-  setup: [DetailsRow, EntrySettingsRow, InfoRow],
+  event: [StagesRow, CompetitorsRow, NewsRow, PhotosRow],
+  setup: [DetailsRow, CategoriesRow, EntrySettingsRow, LogisticsRow, ScheduleRow, InfoRow],
 };
 
 /** The Console tab's rows that belong to no single event. */

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { combineQueries } from '../../../api/combineQueries';
+import { useListLogisticsOptionsQuery } from '../../../api/generated/endpoints';
+import { ListGroup, ListRow } from '../../../components/ui';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { RootScreenProps } from '../../../navigation/types';
+import { ItemListScreen } from '../editing/ItemListScreen';
+import { useConsoleEvent } from '../useConsoleEvent';
+
+export function ConsoleLogisticsScreen({ route, navigation }: RootScreenProps<'ConsoleLogistics'>) {
+  const { t } = useTranslation('console');
+  const format = useFormatters();
+  const { eventId } = route.params;
+  const eventQuery = useConsoleEvent(eventId);
+  const optionsQuery = useListLogisticsOptionsQuery({ eventId });
+  const query = combineQueries({ event: eventQuery, options: optionsQuery });
+
+  return (
+    <ItemListScreen
+      section="logistics"
+      icon="cube-outline"
+      eventName={eventQuery.currentData?.name}
+      query={query}
+      isEmpty={({ options }) => options.length === 0}
+      onAdd={() => navigation.navigate('LogisticsOptionEditor', { eventId })}
+    >
+      {({ event, options }) => (
+        <ListGroup>
+          {options.map(({ id, name, description, price }) => (
+            <ListRow
+              key={id}
+              title={name}
+              subtitle={description}
+              value={Number(price) > 0 ? format.money(price, event.currency) : t('free')}
+              onPress={() =>
+                navigation.navigate('LogisticsOptionEditor', { eventId, optionId: id })
+              }
+            />
+          ))}
+        </ListGroup>
+      )}
+    </ItemListScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { combineQueries } from '../../../api/combineQueries';
+import {
+  useCreateLogisticsOptionMutation,
+  useDeleteLogisticsOptionMutation,
+  useListLogisticsOptionsQuery,
+  useUpdateLogisticsOptionMutation,
+  type EventRead,
+  type LogisticsOptionRead,
+} from '../../../api/generated/endpoints';
+import { MoneyField, TextField } from '../../../components/form';
+import type { RootScreenProps } from '../../../navigation/types';
+import { DeleteButton } from '../editing/DeleteButton';
+import { EditorLoader } from '../editing/EditorLoader';
+import { EditorScreen } from '../editing/EditorScreen';
+import {
+  MAX_NAME_LENGTH,
+  MAX_TEXT_LENGTH,
+  money,
+  requiredText,
+  toMoneyValue,
+} from '../editing/rules';
+import { selectItem } from '../editing/selectItem';
+import { useEditor } from '../editing/useEditor';
+import { useConsoleEvent } from '../useConsoleEvent';
+
+const schema = z.object({ name: requiredText, description: z.string(), price: money });
+
+export function LogisticsOptionEditorScreen({ route }: RootScreenProps<'LogisticsOptionEditor'>) {
+  const { t } = useTranslation('console');
+  const { eventId, optionId } = route.params;
+  const eventQuery = useConsoleEvent(eventId);
+  const listQuery = useListLogisticsOptionsQuery({ eventId });
+  const query = combineQueries({ event: eventQuery, selection: selectItem(listQuery, optionId) });
+  const title = t(optionId ? 'logistics.edit' : 'logistics.newTitle');
+  return (
+    <EditorLoader title={title} query={query}>
+      {({ event, selection }) => <OptionForm title={title} event={event} option={selection.item} />}
+    </EditorLoader>
+  );
+}
+
+interface OptionFormProps {
+  title: string;
+  event: EventRead;
+  option?: LogisticsOptionRead;
+}
+
+function OptionForm({ title, event, option }: OptionFormProps) {
+  const { t } = useTranslation('console');
+  const [createOption] = useCreateLogisticsOptionMutation();
+  const [updateOption] = useUpdateLogisticsOptionMutation();
+  const [deleteOption] = useDeleteLogisticsOptionMutation();
+  const version = option?.version;
+  const { editor, control } = useEditor({
+    schema,
+    savedValues: {
+      name: option?.name ?? '',
+      description: option?.description ?? '',
+      price: toMoneyValue(option?.price),
+    },
+    version,
+    save: (values) =>
+      option
+        ? updateOption({
+            optionId: option.id,
+            logisticsOptionUpdate: { ...values, version },
+          }).unwrap()
+        : createOption({ eventId: event.id, logisticsOptionCreate: values }).unwrap(),
+  });
+
+  return (
+    <EditorScreen editor={editor} title={title} subtitle={event.name}>
+      <TextField
+        control={control}
+        name="name"
+        label={t('fields.name')}
+        placeholder={t('logistics.namePlaceholder')}
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <MoneyField
+        control={control}
+        name="price"
+        label={t('fields.price')}
+        placeholder={t('free')}
+        currency={event.currency}
+      />
+      <TextField
+        control={control}
+        name="description"
+        label={t('fields.description')}
+        multiline
+        maxLength={MAX_TEXT_LENGTH}
+      />
+      {option && (
+        <DeleteButton
+          kind="option"
+          name={option.name}
+          onDelete={() => deleteOption({ optionId: option.id }).unwrap()}
+        />
+      )}
+    </EditorScreen>
+  );
+}

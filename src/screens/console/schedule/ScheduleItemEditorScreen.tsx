@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { combineQueries } from '../../../api/combineQueries';
+import {
+  useCreateScheduleItemMutation,
+  useDeleteScheduleItemMutation,
+  useListScheduleItemsQuery,
+  useUpdateScheduleItemMutation,
+  type EventRead,
+  type ScheduleItemRead,
+} from '../../../api/generated/endpoints';
+import { DateField, FieldRow, TextField, TimeField } from '../../../components/form';
+import { Text } from '../../../components/ui';
+import type { RootScreenProps } from '../../../navigation/types';
+import { DeleteButton } from '../editing/DeleteButton';
+import { EditorLoader } from '../editing/EditorLoader';
+import { EditorScreen } from '../editing/EditorScreen';
+import { MAX_NAME_LENGTH, requiredText } from '../editing/rules';
+import { selectItem } from '../editing/selectItem';
+import { useEditor } from '../editing/useEditor';
+import { useConsoleEvent } from '../useConsoleEvent';
+
+const schema = z.object({
+  title: requiredText,
+  location: z.string(),
+  day: requiredText,
+  startTime: requiredText,
+});
+
+export function ScheduleItemEditorScreen({ route }: RootScreenProps<'ScheduleItemEditor'>) {
+  const { t } = useTranslation('console');
+  const { eventId, itemId } = route.params;
+  const eventQuery = useConsoleEvent(eventId);
+  const listQuery = useListScheduleItemsQuery({ eventId });
+  const query = combineQueries({ event: eventQuery, selection: selectItem(listQuery, itemId) });
+  const title = t(itemId ? 'schedule.edit' : 'schedule.newTitle');
+  return (
+    <EditorLoader title={title} query={query}>
+      {({ event, selection }) => <ScheduleItemForm title={title} event={event} {...selection} />}
+    </EditorLoader>
+  );
+}
+
+interface ScheduleItemFormProps {
+  title: string;
+  event: EventRead;
+  items: ScheduleItemRead[];
+  item?: ScheduleItemRead;
+}
+
+function ScheduleItemForm({ title, event, items, item }: ScheduleItemFormProps) {
+  const { t } = useTranslation('console');
+  const [createItem] = useCreateScheduleItemMutation();
+  const [updateItem] = useUpdateScheduleItemMutation();
+  const [deleteItem] = useDeleteScheduleItemMutation();
+  const version = item?.version;
+  const { editor, control } = useEditor({
+    schema,
+    savedValues: {
+      title: item?.title ?? '',
+      location: item?.location ?? '',
+      day: (item ?? items.at(-1))?.day ?? event.startDate,
+      startTime: item?.startTime.slice(0, 'HH:mm'.length) ?? '',
+    },
+    version,
+    save: (values) =>
+      item
+        ? updateItem({ itemId: item.id, scheduleItemUpdate: { ...values, version } }).unwrap()
+        : createItem({ eventId: event.id, scheduleItemCreate: values }).unwrap(),
+  });
+
+  return (
+    <EditorScreen editor={editor} title={title} subtitle={event.name}>
+      <TextField
+        control={control}
+        name="title"
+        label={t('fields.title')}
+        placeholder={t('schedule.titlePlaceholder')}
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <TextField
+        control={control}
+        name="location"
+        label={t('fields.location')}
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <FieldRow>
+        <DateField control={control} name="day" label={t('fields.day')} />
+        <TimeField control={control} name="startTime" label={t('fields.startTime')} />
+      </FieldRow>
+      <Text variant="caption" color="textSecondary">
+        {t('schedule.timeZoneNote', {
+          timeZone: event.timeZone.replace(/.*\//, '').replaceAll('_', ' '),
+        })}
+      </Text>
+      {item && (
+        <DeleteButton
+          kind="scheduleItem"
+          name={item.title}
+          onDelete={() => deleteItem({ itemId: item.id }).unwrap()}
+        />
+      )}
+    </EditorScreen>
+  );
+}

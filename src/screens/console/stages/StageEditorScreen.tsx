@@ -1,0 +1,107 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { combineQueries } from '../../../api/combineQueries';
+import {
+  useCreateStageMutation,
+  useDeleteStageMutation,
+  useListStagesQuery,
+  useUpdateStageMutation,
+  type EventRead,
+  type StageRead,
+} from '../../../api/generated/endpoints';
+import { DateField, FieldRow, NumberField, TextField } from '../../../components/form';
+import { Notice } from '../../../components/ui';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { RootScreenProps } from '../../../navigation/types';
+import { DeleteButton } from '../editing/DeleteButton';
+import { EditorLoader } from '../editing/EditorLoader';
+import { EditorScreen } from '../editing/EditorScreen';
+import { MAX_NAME_LENGTH, requiredNumber, requiredText } from '../editing/rules';
+import { selectItem } from '../editing/selectItem';
+import { useEditor } from '../editing/useEditor';
+import { useConsoleEvent } from '../useConsoleEvent';
+import { suggestNextStage } from './suggestNextStage';
+
+const MAX_STAGE_NUMBER_DIGITS = 2;
+
+const schema = z.object({ name: requiredText, number: requiredNumber, date: requiredText });
+
+export function StageEditorScreen({ route }: RootScreenProps<'StageEditor'>) {
+  const { t } = useTranslation('console');
+  const { eventId, stageId } = route.params;
+  const eventQuery = useConsoleEvent(eventId);
+  const listQuery = useListStagesQuery({ eventId });
+  const query = combineQueries({ event: eventQuery, selection: selectItem(listQuery, stageId) });
+  const title = t(stageId ? 'stages.edit' : 'stages.newTitle');
+  return (
+    <EditorLoader title={title} query={query}>
+      {({ event, selection }) => (
+        <StageForm title={title} event={event} stages={selection.items} stage={selection.item} />
+      )}
+    </EditorLoader>
+  );
+}
+
+interface StageFormProps {
+  title: string;
+  event: EventRead;
+  stages: StageRead[];
+  stage?: StageRead;
+}
+
+function StageForm({ title, event, stages, stage }: StageFormProps) {
+  const { t } = useTranslation('console');
+  const format = useFormatters();
+  const [createStage] = useCreateStageMutation();
+  const [updateStage] = useUpdateStageMutation();
+  const [deleteStage] = useDeleteStageMutation();
+  const version = stage?.version;
+  const { number, date } = stage ?? suggestNextStage(event, stages);
+  const { editor, control } = useEditor({
+    schema,
+    savedValues: { name: stage?.name ?? '', number, date },
+    version,
+    save: (values) =>
+      stage
+        ? updateStage({ stageId: stage.id, stageUpdate: { ...values, version } }).unwrap()
+        : createStage({ eventId: event.id, stageCreate: values }).unwrap(),
+  });
+  const chosenDate = useWatch({ control, name: 'date' });
+  const { startDate, endDate } = event;
+
+  return (
+    <EditorScreen editor={editor} title={title} subtitle={event.name}>
+      <TextField
+        control={control}
+        name="name"
+        label={t('fields.name')}
+        autoCapitalize="words"
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <FieldRow>
+        <NumberField
+          control={control}
+          name="number"
+          label={t('fields.number')}
+          hint={t('stages.numberHint')}
+          maxLength={MAX_STAGE_NUMBER_DIGITS}
+        />
+        <DateField control={control} name="date" label={t('fields.date')} />
+      </FieldRow>
+      {(chosenDate < startDate || chosenDate > endDate) && (
+        <Notice
+          message={t('stages.outsideDates', { dates: format.dateRange(startDate, endDate) })}
+        />
+      )}
+      {stage && (
+        <DeleteButton
+          kind="stage"
+          name={stage.name}
+          onDelete={() => deleteStage({ stageId: stage.id }).unwrap()}
+        />
+      )}
+    </EditorScreen>
+  );
+}
