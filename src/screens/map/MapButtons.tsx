@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type StageRead, useListStagesQuery } from '../../api/generated/endpoints';
-import { useStageLabel } from '../../components/event/useStageLabel';
+import { useStageTitle } from '../../components/event/useStageTitle';
 import { OptionSheet } from '../../components/form';
 import { IconButton } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -23,7 +23,7 @@ interface MapButtonsProps {
 export const MapButtons = memo(function MapButtons(props: MapButtonsProps) {
   const { eventId, entrants, stageId, onStageSelect, onCompetitorSelect, onFit } = props;
   const { t } = useTranslation('map');
-  const getStageLabel = useStageLabel();
+  const getStageTitle = useStageTitle();
   const format = useFormatters();
   const [openSheet, setOpenSheet] = useState<'search' | 'stages' | null>(null);
   const { currentData: stages = [] } = useListStagesQuery({ eventId });
@@ -31,7 +31,7 @@ export const MapButtons = memo(function MapButtons(props: MapButtonsProps) {
     .filter(({ routeId }) => routeId !== null)
     .map(({ id, number, name, lengthKm }) => ({
       value: id,
-      label: `${getStageLabel(number)} · ${name}`,
+      label: getStageTitle({ number, name }),
       description: lengthKm === null ? undefined : format.distance(lengthKm),
     }));
 

@@ -1,4 +1,5 @@
 import type { CategoryRead, CompetitorRead, PositionFix } from '../../api/generated/endpoints';
+import { joinDetails } from '../../utils/format';
 
 export interface Entrant {
   competitor: CompetitorRead;
@@ -50,5 +51,5 @@ export function listVehicles(
 }
 
 export function describeVehicle({ competitor, category }: Entrant): string {
-  return [competitor.vehicle, category?.name].filter(Boolean).join(' · ');
+  return joinDetails(competitor.vehicle, category?.name);
 }

@@ -68,18 +68,23 @@ it('re-renders one marker when one of 500 vehicles moves', async () => {
       [POSITIONS]: positions,
     },
   });
-  await waitFor(() => expect(screen.getAllByLabelText(/^\d+ Driver/)).toHaveLength(500), {
-    timeout: 30_000,
-  });
+  const getRenderedLabels = () =>
+    adapters.map.markerRenders.map((marker) => marker.accessibilityLabel);
+  await waitFor(
+    () =>
+      expect(getRenderedLabels()).toEqual(
+        expect.arrayContaining(['1 Driver 1', '500 Driver 500', 'Start']),
+      ),
+    { timeout: 30_000 },
+  );
+  await act(async () => {});
   adapters.map.markerRenders.length = 0;
 
   act(() =>
     socket.receive('position', [{ ...positions[0], lat: 35.899, recordedAt: getTimeAgo(0) }]),
   );
 
-  expect(adapters.map.markerRenders.map((marker) => marker.accessibilityLabel)).toEqual([
-    '1 Driver 1',
-  ]);
+  expect(getRenderedLabels()).toEqual(['1 Driver 1']);
 });
 
 it('greys a marker after 2 minutes without a message', async () => {
