@@ -5,6 +5,8 @@ const BRAND_BACKGROUND = '#0a1a14';
 const BACKGROUND_LOCATION_PURPOSE =
   'While you share your position in a rally, Dustline keeps sending it with the screen off.';
 
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY || undefined;
+
 const config: ExpoConfig = {
   name: 'Dustline',
   slug: 'dustline',
@@ -45,7 +47,10 @@ const config: ExpoConfig = {
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
     ],
   },
+  // Without a key, Google's map crashes on mount, so the app must know not to show it.
+  extra: { hasGoogleMapsKey: androidGoogleMapsApiKey !== undefined },
   plugins: [
+    ['react-native-maps', { androidGoogleMapsApiKey }],
     [
       'expo-build-properties',
       {
