@@ -8,6 +8,7 @@ import { guidanceSchema, guidanceSlice } from './guidanceSlice';
 import { persistSlice } from './persistSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSchema, settingsSlice } from './settingsSlice';
+import { timeOutboxSchema, timeOutboxSlice } from './timeOutboxSlice';
 
 export function createReducer(storage: KeyValueStorage) {
   return combineReducers({
@@ -17,6 +18,7 @@ export function createReducer(storage: KeyValueStorage) {
     guidance: persistSlice(guidanceSlice, guidanceSchema, storage),
     session: sessionSlice.reducer,
     settings: persistSlice(settingsSlice, settingsSchema, storage),
+    timeOutbox: persistSlice(timeOutboxSlice, timeOutboxSchema, storage),
   });
 }
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PenaltyRead } from '../../api/generated/endpoints';
-import { formatGap, getFractionDigits } from '../../utils/format';
 import { ListRow, Text } from '../ui';
+import { formatPenalty } from './formatPenalty';
 
 interface PenaltyItemProps {
   penalty: PenaltyRead;
@@ -21,7 +21,7 @@ export function PenaltyItem({ penalty, subtitle, action }: PenaltyItemProps) {
       trailing={
         <>
           <Text variant="subheading" color={durationMs < 0 ? 'accent' : 'error'}>
-            {formatGap(durationMs, getFractionDigits([durationMs]))}
+            {formatPenalty(durationMs)}
           </Text>
           {action}
         </>

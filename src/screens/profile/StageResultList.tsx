@@ -9,11 +9,12 @@ import type {
   StageRead,
 } from '../../api/generated/endpoints';
 import { useStageLabel } from '../../components/event/useStageLabel';
+import { formatPenalty } from '../../components/results/formatPenalty';
 import { StageStatusBadge } from '../../components/results/StageStatusBadge';
 import { getMedalColor, ValueCell } from '../../components/results/table';
 import { EventStatusBadge, ListGroup, ListRow, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatDuration, formatGap, getFractionDigits, joinDetails } from '../../utils/format';
+import { formatDuration, formatGap, joinDetails } from '../../utils/format';
 import { PenaltySheet } from '../results/PenaltySheet';
 
 interface StageResultListProps {
@@ -35,7 +36,7 @@ export function StageResultList({ event, competitor, results, stages }: StageRes
 
   function describeStage({ stageId, name, penaltyMs }: CompetitorStageResult): string {
     const lengthKm = stages.find(({ id }) => id === stageId)?.lengthKm;
-    const penalty = formatGap(penaltyMs, getFractionDigits([penaltyMs]));
+    const penalty = formatPenalty(penaltyMs);
     return [
       joinDetails(name, lengthKm ? format.distance(lengthKm) : undefined),
       penaltyMs && t(penaltyMs > 0 ? 'profile.penalty' : 'profile.credit', { penalty }),

@@ -5,7 +5,7 @@ import {
   type ResultRow,
   type StageRead,
 } from '../../api/generated/endpoints';
-import { useStageLabel } from '../../components/event/useStageLabel';
+import { useStageTitle } from '../../components/event/useStageTitle';
 import { QueryView } from '../../components/feedback/QueryView';
 import { PenaltyItem } from '../../components/results/PenaltyItem';
 import { ListGroup, Sheet, SkeletonList, Text } from '../../components/ui';
@@ -19,7 +19,7 @@ interface PenaltySheetProps {
 
 export function PenaltySheet({ competitor, stages, onClose }: PenaltySheetProps) {
   const { t } = useTranslation('results');
-  const getStageLabel = useStageLabel();
+  const getStageTitle = useStageTitle();
   const { competitorId, raceNumber, name } = competitor;
   const query = useListPenaltiesQuery({ competitorId });
 
@@ -32,11 +32,7 @@ export function PenaltySheet({ competitor, stages, onClose }: PenaltySheetProps)
               penalties
                 .filter(({ stageId }) => stageId === stage.id)
                 .map((penalty) => (
-                  <PenaltyItem
-                    key={penalty.id}
-                    penalty={penalty}
-                    subtitle={joinDetails(getStageLabel(stage.number), stage.name)}
-                  />
+                  <PenaltyItem key={penalty.id} penalty={penalty} subtitle={getStageTitle(stage)} />
                 )),
             )}
           </ListGroup>

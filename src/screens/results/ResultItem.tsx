@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ResultRow } from '../../api/generated/endpoints';
+import { formatPenalty } from '../../components/results/formatPenalty';
 import {
   CompetitorCells,
   RankCell,
@@ -12,7 +13,7 @@ import {
 import { Text, Touchable } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { MAX_INSTRUMENT_FONT_SCALE, MIN_TOUCH_SIZE } from '../../theme';
-import { formatDuration, formatGap, getFractionDigits, joinDetails } from '../../utils/format';
+import { formatDuration, formatGap, joinDetails } from '../../utils/format';
 
 interface ResultItemProps {
   row: ResultRow;
@@ -46,7 +47,7 @@ export const ResultItem = memo(function ResultItem({
     totalMs === null ? t(`statusCode.${status}`) : formatDuration(totalMs, fractionDigits);
   const leaderCaption = rank === 1 ? t(isFinal ? 'winner' : 'leader') : undefined;
   const gap = gapMs ? formatGap(gapMs, fractionDigits) : leaderCaption;
-  const penalty = formatGap(penaltyMs, getFractionDigits([penaltyMs]));
+  const penalty = formatPenalty(penaltyMs);
   const label = [
     rank && format.ordinal(rank),
     t('competitorLabel', { raceNumber, name }),

@@ -5,15 +5,18 @@ import { syncConnectivity } from './syncConnectivity';
 import { syncRace } from './syncRace';
 import { syncRealtime } from './syncRealtime';
 import { syncSession } from './syncSession';
+import { syncTimeOutbox } from './syncTimeOutbox';
 
 /** Connects `store` to the services. Returns the function that disconnects it. */
-export function syncStore({ dispatch }: AppStore, adapters: Adapters): () => void {
+export function syncStore(store: AppStore, adapters: Adapters): () => void {
+  const { dispatch } = store;
   const services = getServices(adapters);
   const subscriptions = [
     syncSession(dispatch, services),
     syncRealtime(dispatch, services.realtime),
     syncConnectivity(dispatch, adapters.network, services.realtime),
     syncRace(services, adapters.network),
+    syncTimeOutbox(store),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { ActiveSosCards } from '../../../components/sos/ActiveSosCards';
 import { SosLogRow } from '../../sos/SosLogRow';
+import { PointsConsoleRow, TimingConsoleRow } from '../../timing/consoleRows';
 import { NewsRow, PhotosRow, StreamsRow } from '../content/contentRows';
 import { ChecklistCard } from './ChecklistCard';
 import { CategoriesRow, CompetitorsRow, LogisticsRow, ScheduleRow, StagesRow } from './listRows';
@@ -15,9 +16,17 @@ export const consoleCards: ConsoleEntry[] = [ActiveSosCards, ChecklistCard];
 
 /** Each entry renders one `ListRow`. */
 export const consoleRows: Record<'raceDay' | 'event' | 'setup', ConsoleEntry[]> = {
-  raceDay: [StreamsRow, SosLogRow],
+  raceDay: [TimingConsoleRow, StreamsRow, SosLogRow],
   event: [StagesRow, CompetitorsRow, NewsRow, PhotosRow],
-  setup: [DetailsRow, CategoriesRow, EntrySettingsRow, LogisticsRow, ScheduleRow, InfoRow],
+  setup: [
+    DetailsRow,
+    CategoriesRow,
+    EntrySettingsRow,
+    LogisticsRow,
+    ScheduleRow,
+    InfoRow,
+    PointsConsoleRow,
+  ],
 };
 
 /** The Console tab's rows that belong to no single event. */

@@ -1,0 +1,125 @@
+import type { TFunction } from 'i18next';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import {
+  useGetPointsTableQuery,
+  useSavePointsTableMutation,
+  type PointsTableRead,
+} from '../../api/generated/endpoints';
+import { QueryView } from '../../components/feedback/QueryView';
+import { FieldFrame, NumberField } from '../../components/form';
+import { Header, Screen } from '../../components/layout';
+import { Button, Chip, SkeletonList, Text } from '../../components/ui';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+import { EditorScreen } from '../console/editing/EditorScreen';
+import { useEditor } from '../console/editing/useEditor';
+
+const MAX_SCORING_RANKS = 100;
+
+function createPointsSchema(t: TFunction<'timing'>) {
+  const rankPoints = z
+    .number()
+    .nullable()
+    .pipe(z.number(t('points.required')));
+  return z.object({
+    points: z.array(rankPoints).superRefine((points, context) =>
+      points.forEach((value, index) => {
+        if (value <= (points[index - 1] ?? value)) return;
+        context.addIssue({ code: 'custom', path: [index], message: t('points.tooHigh') });
+      }),
+    ),
+  });
+}
+
+export function PointsTableScreen({ route }: RootScreenProps<'PointsTable'>) {
+  const { t } = useTranslation('timing');
+  const { eventId } = route.params;
+  const query = useGetPointsTableQuery({ eventId });
+  if (query.currentData) return <PointsTableForm eventId={eventId} table={query.currentData} />;
+  return (
+    <Screen header={<Header title={t('points.title')} leading="close" />}>
+      <QueryView query={query} skeleton={<SkeletonList />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function PointsTableForm({ eventId, table }: { eventId: string; table: PointsTableRead }) {
+  const { t } = useTranslation('timing');
+  const format = useFormatters();
+  const [savePointsTable] = useSavePointsTableMutation();
+  const { version } = table;
+  const { editor, form, control } = useEditor({
+    schema: createPointsSchema(t),
+    savedValues: { points: table.points },
+    version,
+    save: ({ points }) =>
+      savePointsTable({ eventId, pointsTableWrite: { points, version } }).unwrap(),
+  });
+  const points = useWatch({ control, name: 'points' });
+  const presets = [...table.presets, { key: 'none' as const, points: [] }];
+
+  function replacePoints(nextPoints: typeof points) {
+    form.reset({ points: nextPoints }, { keepDefaultValues: true });
+  }
+
+  return (
+    <EditorScreen editor={editor} title={t('points.title')}>
+      <Text color="textSecondary">{t('points.explanation')}</Text>
+      <FieldFrame label={t('points.preset')}>
+        <View style={styles.presets}>
+          {presets.map((preset) => (
+            <Chip
+              key={preset.key}
+              label={t(`points.presets.${preset.key}`)}
+              selected={preset.points.join() === points.join()}
+              onPress={() => replacePoints(preset.points)}
+            />
+          ))}
+        </View>
+      </FieldFrame>
+      <View style={styles.grid}>
+        {points.map((_, index) => (
+          <View key={index} style={styles.cell}>
+            <NumberField
+              control={control}
+              name={`points.${index}`}
+              label={format.ordinal(index + 1)}
+              maxLength={4}
+            />
+          </View>
+        ))}
+      </View>
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          label={t('points.removeRank')}
+          disabled={points.length === 0}
+          onPress={() => replacePoints(points.slice(0, -1))}
+          style={styles.action}
+        />
+        <Button
+          variant="secondary"
+          label={t('points.addRank')}
+          disabled={points.length >= MAX_SCORING_RANKS}
+          onPress={() => replacePoints([...points, null])}
+          style={styles.action}
+        />
+      </View>
+    </EditorScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '25%', padding: spacing.xs },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
+});

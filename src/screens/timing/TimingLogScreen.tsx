@@ -1,0 +1,126 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { TimingChangeRead, TimingSheet } from '../../api/generated/endpoints';
+import { usePageTimingChangesInfiniteQuery } from '../../api/timingChanges';
+import { QueryView } from '../../components/feedback/QueryView';
+import { Refresher, Screen, useBottomInset } from '../../components/layout';
+import { formatPenalty } from '../../components/results/formatPenalty';
+import {
+  Divider,
+  EmptyState,
+  IconTile,
+  NumberPlate,
+  SkeletonList,
+  Text,
+} from '../../components/ui';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+import { joinDetails } from '../../utils/format';
+import { TimingSheetLoader } from './TimingSheetLoader';
+import { useTimeText } from './useTimeText';
+import { ValueChange } from './ValueChange';
+
+export function TimingLogScreen({ route }: RootScreenProps<'TimingLog'>) {
+  const { t } = useTranslation('timing');
+  return (
+    <TimingSheetLoader stageId={route.params.stageId} title={t('log.title')}>
+      {(sheet, header) => (
+        <Screen header={header}>
+          <ChangeList sheet={sheet} />
+        </Screen>
+      )}
+    </TimingSheetLoader>
+  );
+}
+
+function ChangeList({ sheet: { stageId, timeZone } }: { sheet: TimingSheet }) {
+  const { t } = useTranslation('timing');
+  const bottomInset = useBottomInset();
+  const query = usePageTimingChangesInfiniteQuery({ stageId });
+  return (
+    <QueryView
+      query={query}
+      skeleton={<SkeletonList />}
+      isEmpty={({ pages }) => !pages[0]?.items.length}
+      empty={
+        <EmptyState
+          icon="time-outline"
+          title={t('log.empty.title')}
+          message={t('log.empty.message')}
+        />
+      }
+    >
+      {({ pages }) => (
+        <FlashList
+          data={pages.flatMap(({ items }) => items)}
+          keyExtractor={({ id }) => String(id)}
+          renderItem={({ item }) => <ChangeItem change={item} timeZone={timeZone} />}
+          ItemSeparatorComponent={Divider}
+          ListFooterComponent={query.isFetchingNextPage ? <SkeletonList rowCount={2} /> : null}
+          onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
+          maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0.1 }}
+          refreshControl={<Refresher onRefresh={query.refetch} />}
+          contentContainerStyle={{ paddingBottom: bottomInset }}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+function ChangeItem({ change, timeZone }: { change: TimingChangeRead; timeZone: string }) {
+  const { t } = useTranslation(['timing', 'results']);
+  const format = useFormatters();
+  const getTimeText = useTimeText();
+  const { kind, raceNumber } = change;
+
+  function describeValue(side: 'old' | 'new'): string | null {
+    const stageStatus = change[`${side}StageStatus`];
+    const status = change[`${side}Status`];
+    const durationMs = change[`${side}Ms`];
+    if (stageStatus) return t(`results:stageStatus.${stageStatus}`);
+    if (status) return getTimeText({ status, timeMs: durationMs });
+    return durationMs === null ? null : formatPenalty(durationMs);
+  }
+
+  const oldValue = describeValue('old');
+  const newValue = describeValue('new');
+  const action = oldValue === null ? 'added' : newValue === null ? 'removed' : 'changed';
+
+  return (
+    <View accessible style={styles.item}>
+      {raceNumber === null ? (
+        <IconTile icon="flag-outline" tone="neutral" />
+      ) : (
+        <NumberPlate raceNumber={raceNumber} color={change.colour ?? undefined} />
+      )}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{change.competitorName ?? t('status.title')}</Text>
+        {kind !== 'stage_status' && (
+          <Text variant="caption">{joinDetails(t(`log.${kind}.${action}`), change.reason)}</Text>
+        )}
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(
+            change.authorName ?? t('log.deletedAuthor'),
+            format.dateTime(change.createdAt, { timeZone }),
+            change.isImported ? t('log.imported') : undefined,
+          )}
+        </Text>
+      </View>
+      <ValueChange oldValue={oldValue} newValue={newValue} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, gap: 1 },
+});

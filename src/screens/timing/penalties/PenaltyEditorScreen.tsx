@@ -1,0 +1,116 @@
+import { randomUUID } from 'expo-crypto';
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { useCreatePenaltyMutation, useGetCompetitorQuery } from '../../../api/generated/endpoints';
+import { ChoiceField, FieldRow, NumberField, TextField } from '../../../components/form';
+import { Chip, ChipRow } from '../../../components/ui';
+import type { RootScreenProps } from '../../../navigation/types';
+import { spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/format';
+import { EditorScreen } from '../../console/editing/EditorScreen';
+import { useEditor } from '../../console/editing/useEditor';
+
+const MAX_REASON_LENGTH = 120;
+const COMMON_REASONS = ['waypoint', 'speeding', 'lateness', 'assistance'] as const;
+
+function createPenaltySchema(t: TFunction<'timing'>) {
+  const part = z.number().nullable();
+  return z
+    .object({
+      kind: z.enum(['penalty', 'credit']),
+      hours: part,
+      minutes: part,
+      seconds: part,
+      reason: z.string().trim().min(1, t('penalty.reasonRequired')),
+    })
+    .refine(({ hours, minutes, seconds }) => hours || minutes || seconds, {
+      path: ['minutes'],
+      message: t('penalty.durationRequired'),
+    });
+}
+
+type PenaltyValues = z.input<ReturnType<typeof createPenaltySchema>>;
+
+const emptyValues: PenaltyValues = {
+  kind: 'penalty',
+  hours: null,
+  minutes: null,
+  seconds: null,
+  reason: '',
+};
+
+function computeDurationMs({ kind, hours, minutes, seconds }: PenaltyValues): number {
+  const totalSeconds = (hours ?? 0) * 3600 + (minutes ?? 0) * 60 + (seconds ?? 0);
+  return Math.round(totalSeconds * 1000) * (kind === 'credit' ? -1 : 1);
+}
+
+export function PenaltyEditorScreen({ route }: RootScreenProps<'PenaltyEditor'>) {
+  const { t } = useTranslation('timing');
+  const { stageId, competitorId } = route.params;
+  const competitor = useGetCompetitorQuery({ competitorId }).currentData;
+  const [createPenalty] = useCreatePenaltyMutation();
+  // One id for every attempt, so that saving again after a lost response adds nothing.
+  const [id] = useState(randomUUID);
+  const { editor, form, control } = useEditor({
+    schema: createPenaltySchema(t),
+    savedValues: emptyValues,
+    version: undefined,
+    save: (values) => {
+      const durationMs = computeDurationMs(values);
+      const penaltyCreate = { id, competitorId, durationMs, reason: values.reason };
+      return createPenalty({ stageId, penaltyCreate }).unwrap();
+    },
+  });
+  const partProps = { control, placeholder: '0' };
+
+  return (
+    <EditorScreen
+      editor={editor}
+      title={t('penalty.add')}
+      subtitle={competitor && joinDetails(`#${competitor.raceNumber}`, competitor.name)}
+    >
+      <ChoiceField
+        control={control}
+        name="kind"
+        label={t('penalty.kind')}
+        options={(['penalty', 'credit'] as const).map((value) => ({
+          value,
+          label: t(`penalty.kinds.${value}`),
+        }))}
+      />
+      <FieldRow>
+        <NumberField {...partProps} name="hours" label={t('penalty.hours')} maxLength={2} />
+        <NumberField {...partProps} name="minutes" label={t('penalty.minutes')} maxLength={3} />
+        <NumberField {...partProps} name="seconds" label={t('seconds')} maxLength={5} isDecimal />
+      </FieldRow>
+      <TextField
+        control={control}
+        name="reason"
+        label={t('penalty.reason')}
+        hint={t('penalty.reasonHint')}
+        maxLength={MAX_REASON_LENGTH}
+      />
+      <ChipRow style={styles.reasons}>
+        {COMMON_REASONS.map((key) => {
+          const reason = t(`penalty.reasons.${key}`);
+          const options = { shouldDirty: true, shouldValidate: true };
+          return (
+            <Chip
+              key={key}
+              label={reason}
+              onPress={() => form.setValue('reason', reason, options)}
+            />
+          );
+        })}
+      </ChipRow>
+    </EditorScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  reasons: { marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
+});
