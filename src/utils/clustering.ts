@@ -2,7 +2,7 @@ import type { GeoPoint } from './geo';
 import { getWorldSize, type MapViewport, projectLatitude, wrapLongitude } from './mapCamera';
 
 /** Markers closer than this on screen would cover each other's number. */
-export const CLUSTER_CELL = { width: 44, height: 32 };
+export const CLUSTER_CELL = { width: 48, height: 36 };
 
 const ROW_STRIDE = 1024;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, lightColors, radius, spacing } from '../../theme';
+import { lightColors, radius, spacing } from '../../theme';
 import { Text } from '../ui';
 
 /** The marker box that holds a plate or cluster in its centre and this label below it. */
@@ -25,6 +25,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
     borderRadius: radius.pill,
-    backgroundColor: applyOpacity(lightColors.text, 0.82),
+    backgroundColor: lightColors.text,
   },
 });

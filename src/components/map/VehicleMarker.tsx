@@ -10,7 +10,6 @@ import { LABELLED_MARKER_SIZE, LastSeenLabel } from './LastSeenLabel';
 
 const MARKER_SIZE = { width: 60, height: 44 };
 const SELECTED_MARKER_SIZE = { width: 92, height: 60 };
-const SELECTED_LABELLED_MARKER_SIZE = { ...LABELLED_MARKER_SIZE, height: 100 };
 
 /** Every prop is a primitive or a stable callback, so that an unchanged vehicle skips its render. */
 interface VehicleMarkerProps {
@@ -26,11 +25,6 @@ interface VehicleMarkerProps {
   onPress: (competitorId: string) => void;
 }
 
-function getMarkerSize(isSelected: boolean, isStale: boolean) {
-  if (isSelected) return isStale ? SELECTED_LABELLED_MARKER_SIZE : SELECTED_MARKER_SIZE;
-  return isStale ? LABELLED_MARKER_SIZE : MARKER_SIZE;
-}
-
 export const VehicleMarker = memo(function VehicleMarker(props: VehicleMarkerProps) {
   const { competitorId, raceNumber, name, lat, lng, staleMinutes, isSelected, onPress } = props;
   const { t } = useTranslation('map');
@@ -40,12 +34,13 @@ export const VehicleMarker = memo(function VehicleMarker(props: VehicleMarkerPro
   const age = isStale ? format.age(staleMinutes * 60_000) : '';
   const colour = isStale ? undefined : props.colour;
   const label = t(isStale ? 'marker.staleLabel' : 'marker.label', { raceNumber, name, age });
+  const unlabelledSize = isSelected ? SELECTED_MARKER_SIZE : MARKER_SIZE;
   const unselectedZIndex = isStale ? 1 : 3;
 
   return (
     <map.Marker
       position={{ lat, lng }}
-      {...getMarkerSize(isSelected, isStale)}
+      {...(isStale ? LABELLED_MARKER_SIZE : unlabelledSize)}
       appearanceKey={`${label} ${colour} ${isSelected}`}
       accessibilityLabel={label}
       zIndex={isSelected ? 4 : unselectedZIndex}

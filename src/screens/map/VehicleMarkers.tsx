@@ -56,6 +56,8 @@ export function VehicleMarkers(props: VehicleMarkersProps) {
       <ClusterMarker
         key={competitor.id}
         anchorId={competitor.id}
+        anchorRaceNumber={competitor.raceNumber}
+        anchorColour={category?.colour}
         vehicleCount={members.length}
         lat={position.lat}
         lng={position.lng}

@@ -26,16 +26,18 @@ export function listEntrants(competitors: CompetitorRead[], categories: Category
   }));
 }
 
+/** Favourites come first, which makes theirs the plate that a cluster shows. */
 export function filterEntrants(
   entrants: Entrant[],
   { categoryId, isFavouritesOnly }: VehicleFilter,
   favouriteIds: ReadonlySet<string>,
 ): Entrant[] {
-  return entrants.filter(
-    ({ competitor }) =>
-      (categoryId === null || competitor.categoryId === categoryId) &&
-      (!isFavouritesOnly || favouriteIds.has(competitor.id)),
+  const inCategory = entrants.filter(
+    ({ competitor }) => categoryId === null || competitor.categoryId === categoryId,
   );
+  const isFavourite = ({ competitor }: Entrant) => favouriteIds.has(competitor.id);
+  const others = isFavouritesOnly ? [] : inCategory.filter((entrant) => !isFavourite(entrant));
+  return [...inCategory.filter(isFavourite), ...others];
 }
 
 export function listVehicles(

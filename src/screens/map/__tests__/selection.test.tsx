@@ -95,3 +95,14 @@ it('says so when the selected competitor has no position', async () => {
 
   expect(await screen.findByText('No position yet')).toBeOnTheScreen();
 });
+
+it('keeps only a starred competitor under the Favourites filter', async () => {
+  await selectCar();
+
+  fireEvent.press(screen.getByRole('button', { name: /Inés Carvallo to favourites/i }));
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Favourites' }));
+
+  expect(screen.getByLabelText(CAR)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('12 Jonas Weiss')).toBeNull();
+});
