@@ -53,8 +53,8 @@ test("a participant's fix moves the marker on a spectator's map", async ({ page,
   // The map centres the marker between its side paddings, at 185 of 390 points.
   await expect.poll(getMarkerCenter).toBeCloseTo(185, -1);
 
-  await sendFix(crew, race, -116.13);
+  await sendFix(crew, race, -116.15);
 
-  // 0.07° of longitude is 102 points at zoom 11.
-  await expect.poll(getMarkerCenter).toBeCloseTo(185 + 102, -1);
+  // 0.05° of longitude is 103 points at zoom 11.5.
+  await expect.poll(getMarkerCenter).toBeCloseTo(185 + 103, -1);
 });

@@ -4,7 +4,7 @@ import type { RallyMapHandle } from '../../components/map/RallyMap';
 import type { PositionsById } from '../../hooks/useLivePositions';
 
 /** Close enough to tell a vehicle from its neighbours on the stage. */
-const MIN_FOCUS_ZOOM = 11;
+const MIN_FOCUS_ZOOM = 11.5;
 
 interface Selection {
   competitorId: string;
