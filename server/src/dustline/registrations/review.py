@@ -1,0 +1,89 @@
+"""The organizer's side. Each function takes a locked registration."""
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dustline.auth.models import User
+from dustline.competitors.schemas import CompetitorCreate
+from dustline.competitors.service import create_competitor
+from dustline.core.context import AppContext
+from dustline.core.database import check_version, get_entity
+from dustline.events.editing import lock_event
+from dustline.events.models import Event
+from dustline.outbox.service import queue_mail
+from dustline.realtime.publishing import get_user_room, publish_change
+from dustline.registrations.models import Registration, RegistrationStatus
+from dustline.registrations.race_numbers import suggest_race_number
+from dustline.registrations.schemas import Approval, Rejection
+from dustline.registrations.status import announce_registration, require_status
+
+
+async def approve_registration(
+    context: AppContext, session: AsyncSession, *, registration: Registration, body: Approval
+) -> None:
+    require_status(registration, RegistrationStatus.PAID)
+    check_version(registration, body.version)
+    await lock_event(session, registration.event_id)
+    race_number = body.race_number
+    if race_number is None:
+        race_number = await suggest_race_number(session, registration)
+    competitor = await create_competitor(
+        session,
+        event_id=registration.event_id,
+        user_id=registration.user_id,
+        body=CompetitorCreate(
+            race_number=race_number,
+            name=registration.name,
+            category_id=registration.category_id,
+            co_driver_name=registration.co_driver_name,
+            team=registration.team,
+            vehicle=registration.vehicle,
+            nationality=registration.nationality,
+            photo_media_id=registration.photo_media_id,
+        ),
+    )
+    registration.competitor_id = competitor.id
+    registration.status = RegistrationStatus.APPROVED
+    registration.decided_at = context.get_time()
+    user = await get_entity(session, User, registration.user_id, for_update=True)
+    user.grant_participant_role()
+
+    event = await get_entity(session, Event, registration.event_id)
+    queue_mail(
+        context,
+        session,
+        user_id=user.id,
+        subject=f"You're in: {event.name}",
+        text=(
+            f"Hello {registration.name},\n\n"
+            f"Your entry for {event.name} is approved. Your race number is {race_number}.\n\n"
+            "Open the event in Dustline to download the stage maps before you travel.\n"
+        ),
+    )
+    await announce_registration(session, registration)
+    for topic in ("me", "competitors"):
+        await publish_change(session, event.id, topic, room=get_user_room(user.id))
+
+
+async def reject_registration(
+    context: AppContext, session: AsyncSession, *, registration: Registration, body: Rejection
+) -> None:
+    require_status(registration, RegistrationStatus.SUBMITTED, RegistrationStatus.PAID)
+    check_version(registration, body.version)
+    registration.status = RegistrationStatus.REJECTED
+    registration.reject_reason = body.reason
+    registration.decided_at = context.get_time()
+
+    event = await get_entity(session, Event, registration.event_id)
+    queue_mail(
+        context,
+        session,
+        user_id=registration.user_id,
+        subject=f"Your entry for {event.name} was not accepted",
+        text=(
+            f"Hello {registration.name},\n\n"
+            f"The organizers could not accept your entry for {event.name}:\n\n{body.reason}\n\n"
+            "While entries are open, you can correct it under Entries in Dustline. "
+            "Anything you have paid still counts.\n"
+        ),
+    )
+    await announce_registration(session, registration)

@@ -1,0 +1,127 @@
+"""The applicant's side: submitting an entry and correcting it."""
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dustline.auth.models import User
+from dustline.core.context import AppContext
+from dustline.core.database import get_entity
+from dustline.core.errors import ConflictError, InvalidInputError
+from dustline.events.editing import check_capacity
+from dustline.events.models import Category, Event
+from dustline.logistics.service import list_logistics_options
+from dustline.media.models import MediaKind
+from dustline.media.service import delete_unused_media, get_media_of_kind
+from dustline.registrations.age import MIN_DRIVER_AGE, compute_age
+from dustline.registrations.models import Registration, RegistrationStatus
+from dustline.registrations.schemas import LogisticsItem, RegistrationCreate
+from dustline.registrations.status import (
+    announce_registration,
+    mark_paid_if_settled,
+    require_status,
+)
+
+MAX_REGISTRATION_COUNT = 5_000
+
+
+def _create_field_error(field: str, code: str, message: str) -> InvalidInputError:
+    return InvalidInputError("validation_failed", message, fields={field: code})
+
+
+async def _check_entry(
+    session: AsyncSession, event: Event, user: User, body: RegistrationCreate
+) -> None:
+    if not event.registration_open:
+        raise ConflictError("registration_closed", f"event_id={event.id} takes no registrations")
+    if user.deletion_requested_at:
+        raise ConflictError("deletion_pending", f"user_id={user.id} is about to be deleted")
+    if compute_age(body.birth_date, event.start_date) < MIN_DRIVER_AGE:
+        message = f"birth_date gives an age below {MIN_DRIVER_AGE} on {event.start_date}"
+        raise _create_field_error("birthDate", "under_age", message)
+    category = await session.get(Category, body.category_id)
+    if category is None or category.event_id != event.id:
+        message = f"category_id={body.category_id} is not a category of event_id={event.id}"
+        raise _create_field_error("categoryId", "unknown_category", message)
+    if body.photo_media_id:
+        await get_media_of_kind(
+            session, body.photo_media_id, MediaKind.IMAGE, field="photoMediaId", uploader=user
+        )
+
+
+async def _price_logistics(
+    session: AsyncSession, event: Event, body: RegistrationCreate
+) -> list[dict[str, str]]:
+    options = await list_logistics_options(session, event_id=event.id)
+    chosen_options = [option for option in options if option.id in body.logistics_options]
+    if len(chosen_options) != len(set(body.logistics_options)):
+        message = f"logistics_options has an id that is not an option of event_id={event.id}"
+        raise _create_field_error("logisticsOptions", "unknown_option", message)
+    return [LogisticsItem.model_validate(item).model_dump(mode="json") for item in chosen_options]
+
+
+async def _submit(
+    context: AppContext,
+    session: AsyncSession,
+    registration: Registration,
+    event: Event,
+    body: RegistrationCreate,
+) -> None:
+    registration.logistics_items = await _price_logistics(session, event, body)
+    for name, value in body.model_dump(exclude={"logistics_options"}).items():
+        setattr(registration, name, value)
+    registration.currency = event.currency
+    registration.entry_fee = event.entry_fee
+    registration.status = RegistrationStatus.SUBMITTED
+    registration.submitted_at = context.get_time()
+    registration.paid_at = registration.decided_at = registration.reject_reason = None
+    mark_paid_if_settled(registration, context.get_time())
+    session.add(registration)
+    await announce_registration(session, registration)
+
+
+async def create_registration(
+    context: AppContext,
+    session: AsyncSession,
+    *,
+    event: Event,
+    user: User,
+    body: RegistrationCreate,
+) -> Registration:
+    await check_capacity(session, Registration, event.id, max_count=MAX_REGISTRATION_COUNT)
+    existing_id = await session.scalar(
+        select(Registration.id).filter_by(event_id=event.id, user_id=user.id)
+    )
+    if existing_id:
+        raise ConflictError(
+            "already_registered",
+            f"user_id={user.id} has a registration for event_id={event.id}",
+            details={"registrationId": existing_id},
+        )
+    await _check_entry(session, event, user, body)
+    registration = Registration(event_id=event.id, user_id=user.id, amount_paid=0)
+    await _submit(context, session, registration, event, body)
+    user.display_name = user.display_name or body.name
+    await session.refresh(registration)
+    return registration
+
+
+async def correct_registration(
+    context: AppContext,
+    session: AsyncSession,
+    *,
+    registration: Registration,
+    user: User,
+    body: RegistrationCreate,
+) -> None:
+    """Resubmit at the current prices. What was paid counts towards the new total."""
+    require_status(registration, RegistrationStatus.SUBMITTED, RegistrationStatus.REJECTED)
+    event = await get_entity(session, Event, registration.event_id)
+    await _check_entry(session, event, user, body)
+    if registration.amount_paid and registration.currency != event.currency:
+        raise ConflictError(
+            "currency_changed",
+            f"the payment is in {registration.currency} and the event is in {event.currency}",
+        )
+    previous_photo_id = registration.photo_media_id
+    await _submit(context, session, registration, event, body)
+    await delete_unused_media(context, session, [previous_photo_id])
