@@ -26,6 +26,7 @@ from dev.demo.api import ApiClient
 from dev.demo.seed import seed_demo
 from dev.logins import ORGANIZER_EMAIL
 from dev.mail_sink import start_mail_sink
+from dev.payment_gateway import FakePaymentGateway
 from dev.processes import SERVER_DIRECTORY, find_free_port, run_module
 from dev.simulator.race import simulate_race
 from dev.terrain.tile_server import get_tile_source_environment
@@ -85,7 +86,8 @@ async def run_services(
     context = create_context(Settings())
     async with context.open_transaction() as session:
         await grant_organizer_role(session, email=ORGANIZER_EMAIL)
-    server = create_server(create_app(context), host=host, port=port)
+    app = create_app(context, payment_gateway=FakePaymentGateway())
+    server = create_server(app, host=host, port=port)
     # After its shutdown uvicorn raises the signal again, which must not skip the cleanup.
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, signal.SIG_IGN)

@@ -117,6 +117,47 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
     op.create_table(
+        "press_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "revoked",
+                name="pressstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("outlet", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_press_requests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_press_requests")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_press_requests_user_id")),
+    )
+    op.create_table(
+        "queued_mails",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_queued_mails_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_mails")),
+    )
+    op.create_index(op.f("ix_queued_mails_user_id"), "queued_mails", ["user_id"], unique=False)
+    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("series_id", sa.Uuid(), nullable=True),
@@ -540,6 +581,22 @@ def upgrade() -> None:
         sa.Column("plate", sa.Text(), nullable=False),
         sa.Column("requested_number", sa.Integer(), nullable=True),
         sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("co_driver_name", sa.Text(), nullable=False),
+        sa.Column("team", sa.Text(), nullable=False),
+        sa.Column("photo_media_id", sa.Uuid(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("entry_fee", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("logistics_items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("amount_paid", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "submitted_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), server_default="1", nullable=False),
         sa.ForeignKeyConstraint(
@@ -555,6 +612,9 @@ def upgrade() -> None:
             ["event_id"], ["events.id"], name=op.f("fk_registrations_event_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
+            ["photo_media_id"], ["media.id"], name=op.f("fk_registrations_photo_media_id")
+        ),
+        sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_registrations_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_registrations")),
@@ -565,6 +625,9 @@ def upgrade() -> None:
         op.f("ix_registrations_category_id"), "registrations", ["category_id"], unique=False
     )
     op.create_index(op.f("ix_registrations_event_id"), "registrations", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_registrations_photo_media_id"), "registrations", ["photo_media_id"], unique=False
+    )
     op.create_table(
         "sos_alerts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -753,6 +816,37 @@ def upgrade() -> None:
         op.f("ix_timing_changes_stage_id_id"), "timing_changes", ["stage_id", "id"], unique=False
     )
     op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("registration_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("gateway", "external", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "succeeded", "failed", name="paymentstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["registration_id"],
+            ["registrations.id"],
+            name=op.f("fk_payments_registration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(
+        op.f("ix_payments_registration_id"), "payments", ["registration_id"], unique=False
+    )
+    op.create_table(
         "pending_sos_mails",
         sa.Column("alert_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -771,6 +865,8 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("pending_sos_mails")
+    op.drop_index(op.f("ix_payments_registration_id"), table_name="payments")
+    op.drop_table("payments")
     op.drop_index(op.f("ix_timing_changes_stage_id_id"), table_name="timing_changes")
     op.drop_index(op.f("ix_timing_changes_competitor_id"), table_name="timing_changes")
     op.drop_table("timing_changes")
@@ -781,6 +877,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sos_alerts_status"), table_name="sos_alerts")
     op.drop_index(op.f("ix_sos_alerts_event_id"), table_name="sos_alerts")
     op.drop_table("sos_alerts")
+    op.drop_index(op.f("ix_registrations_photo_media_id"), table_name="registrations")
     op.drop_index(op.f("ix_registrations_event_id"), table_name="registrations")
     op.drop_index(op.f("ix_registrations_category_id"), table_name="registrations")
     op.drop_table("registrations")
@@ -819,6 +916,9 @@ def downgrade() -> None:
     op.drop_table("categories")
     op.drop_index(op.f("ix_events_series_id"), table_name="events")
     op.drop_table("events")
+    op.drop_index(op.f("ix_queued_mails_user_id"), table_name="queued_mails")
+    op.drop_table("queued_mails")
+    op.drop_table("press_requests")
     op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
     op.drop_table("media")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")

@@ -14,9 +14,10 @@ from dustline.core.etags import ETagMiddleware
 from dustline.core.logs import RequestLogMiddleware
 from dustline.core.schemas import ErrorResponse
 from dustline.features import ROUTERS, SOCKET_SCHEMAS
+from dustline.payments.gateway import PaymentGateway
 
 
-def create_api() -> FastAPI:
+def create_api(*, payment_gateway: PaymentGateway | None = None) -> FastAPI:
     api = FastAPI(
         title="Dustline",
         version="1.0.0",
@@ -25,6 +26,7 @@ def create_api() -> FastAPI:
         # The interactive page would load its scripts from a third party.
         docs=None,
     )
+    api.state.payment_gateway = payment_gateway
     for router in ROUTERS:
         api.include_router(router)
     add_error_handlers(api)

@@ -11,12 +11,14 @@ from starlette.types import ASGIApp
 from dustline.api import create_api
 from dustline.core.context import AppContext
 from dustline.features import SOCKET_HANDLERS
+from dustline.payments.gateway import PaymentGateway
 from dustline.realtime.broadcaster import Broadcaster
 from dustline.realtime.listener import listen_for_messages
 from dustline.realtime.socket import create_socket_server
 
 
-def create_app(context: AppContext) -> ASGIApp:
+def create_app(context: AppContext, *, payment_gateway: PaymentGateway | None = None) -> ASGIApp:
+    """Without `payment_gateway`, entry fees are paid outside the app."""
     socket_server = create_socket_server(context, SOCKET_HANDLERS)
 
     @asynccontextmanager
@@ -36,7 +38,7 @@ def create_app(context: AppContext) -> ASGIApp:
         await socket_server.shutdown()
         await context.engine.dispose()
 
-    api = create_api()
+    api = create_api(payment_gateway=payment_gateway)
     api.state.context = context
     api.router.lifespan_context = run_realtime
     app: ASGIApp = socketio.ASGIApp(socket_server, other_asgi_app=api)

@@ -3,6 +3,8 @@
 from fastapi import APIRouter
 from pydantic import BaseModel
 
+import dustline.accounts.router
+import dustline.accounts.tasks
 import dustline.auth.router
 import dustline.auth.tasks
 import dustline.basemap.router
@@ -17,10 +19,12 @@ import dustline.logistics.router
 import dustline.media.router
 import dustline.media.tasks
 import dustline.news.router
+import dustline.outbox.tasks
 import dustline.packs.router
 import dustline.packs.tasks
+import dustline.payments.router
 import dustline.realtime.schemas
-import dustline.registrations.models
+import dustline.registrations.router
 import dustline.results.router
 import dustline.routes.router
 import dustline.routes.tasks
@@ -41,6 +45,7 @@ from dustline.core.jobs import Job
 from dustline.realtime.handlers import SocketHandler
 
 ROUTERS: list[APIRouter] = [
+    dustline.accounts.router.router,
     dustline.auth.router.router,
     dustline.basemap.router.router,
     dustline.categories.router.router,
@@ -54,6 +59,8 @@ ROUTERS: list[APIRouter] = [
     dustline.media.router.router,
     dustline.news.router.router,
     dustline.packs.router.router,
+    dustline.payments.router.router,
+    dustline.registrations.router.router,
     dustline.results.router.router,
     dustline.routes.router.router,
     dustline.schedule.router.router,
@@ -67,8 +74,10 @@ ROUTERS: list[APIRouter] = [
 ]
 
 JOBS: list[Job] = [
+    *dustline.accounts.tasks.JOBS,
     *dustline.auth.tasks.JOBS,
     *dustline.media.tasks.JOBS,
+    *dustline.outbox.tasks.JOBS,
     *dustline.packs.tasks.JOBS,
     *dustline.routes.tasks.JOBS,
     *dustline.sos.tasks.JOBS,

@@ -1,7 +1,8 @@
 import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
-  "auth",
   "me",
+  "press",
+  "auth",
   "basemap",
   "categories",
   "championship",
@@ -18,6 +19,7 @@ export const addTagTypes = [
   "media",
   "news",
   "packs",
+  "payments",
   "results",
   "console",
   "route-previews",
@@ -33,6 +35,85 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      requestDeletion: build.mutation<
+        RequestDeletionApiResponse,
+        RequestDeletionApiArg
+      >({
+        query: () => ({ url: `/me/deletion`, method: "POST" }),
+        invalidatesTags: ["me"],
+      }),
+      cancelDeletion: build.mutation<
+        CancelDeletionApiResponse,
+        CancelDeletionApiArg
+      >({
+        query: () => ({ url: `/me/deletion`, method: "DELETE" }),
+        invalidatesTags: ["me"],
+      }),
+      getMyPressRequest: build.query<
+        GetMyPressRequestApiResponse,
+        GetMyPressRequestApiArg
+      >({
+        query: () => ({ url: `/me/press-request` }),
+        providesTags: ["press"],
+      }),
+      requestPressAccess: build.mutation<
+        RequestPressAccessApiResponse,
+        RequestPressAccessApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/press-request`,
+          method: "POST",
+          body: queryArg.pressRequestCreate,
+        }),
+        invalidatesTags: ["press"],
+      }),
+      listPressRequests: build.query<
+        ListPressRequestsApiResponse,
+        ListPressRequestsApiArg
+      >({
+        query: () => ({ url: `/press-requests` }),
+        providesTags: ["press"],
+      }),
+      getPressCounts: build.query<
+        GetPressCountsApiResponse,
+        GetPressCountsApiArg
+      >({
+        query: () => ({ url: `/press-request-counts` }),
+        providesTags: ["press"],
+      }),
+      approvePressRequest: build.mutation<
+        ApprovePressRequestApiResponse,
+        ApprovePressRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/press-requests/${encodeURIComponent(String(queryArg.requestId))}/approve`,
+          method: "POST",
+          body: queryArg.pressDecision,
+        }),
+        invalidatesTags: ["press"],
+      }),
+      rejectPressRequest: build.mutation<
+        RejectPressRequestApiResponse,
+        RejectPressRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/press-requests/${encodeURIComponent(String(queryArg.requestId))}/reject`,
+          method: "POST",
+          body: queryArg.pressDecision,
+        }),
+        invalidatesTags: ["press"],
+      }),
+      revokePressAccess: build.mutation<
+        RevokePressAccessApiResponse,
+        RevokePressAccessApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/press-requests/${encodeURIComponent(String(queryArg.requestId))}/revoke`,
+          method: "POST",
+          body: queryArg.pressDecision,
+        }),
+        invalidatesTags: ["press"],
+      }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/request`,
@@ -518,6 +599,127 @@ const injectedRtkApi = api
           url: `/packs/${encodeURIComponent(String(queryArg.packId))}/archive`,
         }),
         providesTags: ["packs"],
+      }),
+      getPaymentOptions: build.query<
+        GetPaymentOptionsApiResponse,
+        GetPaymentOptionsApiArg
+      >({
+        query: () => ({ url: `/payment-options` }),
+        providesTags: ["payments"],
+      }),
+      payRegistration: build.mutation<
+        PayRegistrationApiResponse,
+        PayRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.registrationId))}/pay`,
+          method: "POST",
+        }),
+        invalidatesTags: ["registrations"],
+      }),
+      recordExternalPayment: build.mutation<
+        RecordExternalPaymentApiResponse,
+        RecordExternalPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.registrationId))}/external-payment`,
+          method: "POST",
+          body: queryArg.externalPayment,
+        }),
+        invalidatesTags: ["registrations"],
+      }),
+      listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.registrationId))}/payments`,
+        }),
+        providesTags: ["registrations"],
+      }),
+      createRegistration: build.mutation<
+        CreateRegistrationApiResponse,
+        CreateRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/registrations`,
+          method: "POST",
+          body: queryArg.registrationCreate,
+        }),
+        invalidatesTags: ["registrations"],
+      }),
+      listRegistrations: build.query<
+        ListRegistrationsApiResponse,
+        ListRegistrationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/registrations`,
+        }),
+        providesTags: ["registrations"],
+      }),
+      getRegistrationCounts: build.query<
+        GetRegistrationCountsApiResponse,
+        GetRegistrationCountsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/registration-counts`,
+        }),
+        providesTags: ["registrations"],
+      }),
+      getRaceNumberAvailability: build.query<
+        GetRaceNumberAvailabilityApiResponse,
+        GetRaceNumberAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/race-numbers/${encodeURIComponent(String(queryArg.raceNumber))}`,
+        }),
+        providesTags: ["registrations"],
+      }),
+      listMyRegistrations: build.query<
+        ListMyRegistrationsApiResponse,
+        ListMyRegistrationsApiArg
+      >({
+        query: () => ({ url: `/me/registrations` }),
+        providesTags: ["registrations"],
+      }),
+      getRegistration: build.query<
+        GetRegistrationApiResponse,
+        GetRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.registrationId))}`,
+        }),
+        providesTags: ["registrations"],
+      }),
+      correctRegistration: build.mutation<
+        CorrectRegistrationApiResponse,
+        CorrectRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.registrationId))}`,
+          method: "PUT",
+          body: queryArg.registrationCreate,
+        }),
+        invalidatesTags: ["registrations"],
+      }),
+      approveRegistration: build.mutation<
+        ApproveRegistrationApiResponse,
+        ApproveRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.registrationId))}/approve`,
+          method: "POST",
+          body: queryArg.approval,
+        }),
+        invalidatesTags: ["registrations"],
+      }),
+      rejectRegistration: build.mutation<
+        RejectRegistrationApiResponse,
+        RejectRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.registrationId))}/reject`,
+          method: "POST",
+          body: queryArg.rejection,
+        }),
+        invalidatesTags: ["registrations"],
       }),
       getStageResults: build.query<
         GetStageResultsApiResponse,
@@ -1017,6 +1219,41 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type RequestDeletionApiResponse =
+  /** status 202 Successful Response */ UserRead;
+export type RequestDeletionApiArg = void;
+export type CancelDeletionApiResponse =
+  /** status 200 Successful Response */ UserRead;
+export type CancelDeletionApiArg = void;
+export type GetMyPressRequestApiResponse =
+  /** status 200 Successful Response */ OwnPressRequest;
+export type GetMyPressRequestApiArg = void;
+export type RequestPressAccessApiResponse =
+  /** status 201 Successful Response */ PressRequestRead;
+export type RequestPressAccessApiArg = {
+  pressRequestCreate: PressRequestCreate;
+};
+export type ListPressRequestsApiResponse =
+  /** status 200 Successful Response */ PressApplicant[];
+export type ListPressRequestsApiArg = void;
+export type GetPressCountsApiResponse =
+  /** status 200 Successful Response */ PressCounts;
+export type GetPressCountsApiArg = void;
+export type ApprovePressRequestApiResponse = unknown;
+export type ApprovePressRequestApiArg = {
+  requestId: string;
+  pressDecision: PressDecision;
+};
+export type RejectPressRequestApiResponse = unknown;
+export type RejectPressRequestApiArg = {
+  requestId: string;
+  pressDecision: PressDecision;
+};
+export type RevokePressAccessApiResponse = unknown;
+export type RevokePressAccessApiArg = {
+  requestId: string;
+  pressDecision: PressDecision;
+};
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
   codeRequest: CodeRequest;
@@ -1293,6 +1530,73 @@ export type GetPackApiArg = {
 export type DownloadPackApiResponse = unknown;
 export type DownloadPackApiArg = {
   packId: string;
+};
+export type GetPaymentOptionsApiResponse =
+  /** status 200 Successful Response */ PaymentOptions;
+export type GetPaymentOptionsApiArg = void;
+export type PayRegistrationApiResponse =
+  /** status 200 Successful Response */ PaymentResult;
+export type PayRegistrationApiArg = {
+  registrationId: string;
+};
+export type RecordExternalPaymentApiResponse =
+  /** status 200 Successful Response */ PaymentResult;
+export type RecordExternalPaymentApiArg = {
+  registrationId: string;
+  externalPayment: ExternalPayment;
+};
+export type ListPaymentsApiResponse =
+  /** status 200 Successful Response */ PaymentRead[];
+export type ListPaymentsApiArg = {
+  registrationId: string;
+};
+export type CreateRegistrationApiResponse =
+  /** status 201 Successful Response */ RegistrationRead;
+export type CreateRegistrationApiArg = {
+  eventId: string;
+  registrationCreate: RegistrationCreate;
+};
+export type ListRegistrationsApiResponse =
+  /** status 200 Successful Response */ RegistrationSummary[];
+export type ListRegistrationsApiArg = {
+  eventId: string;
+};
+export type GetRegistrationCountsApiResponse =
+  /** status 200 Successful Response */ RegistrationCounts;
+export type GetRegistrationCountsApiArg = {
+  eventId: string;
+};
+export type GetRaceNumberAvailabilityApiResponse =
+  /** status 200 Successful Response */ RaceNumberAvailability;
+export type GetRaceNumberAvailabilityApiArg = {
+  raceNumber: number;
+  eventId: string;
+};
+export type ListMyRegistrationsApiResponse =
+  /** status 200 Successful Response */ RegistrationProgress[];
+export type ListMyRegistrationsApiArg = void;
+export type GetRegistrationApiResponse =
+  /** status 200 Successful Response */ RegistrationRead;
+export type GetRegistrationApiArg = {
+  registrationId: string;
+};
+export type CorrectRegistrationApiResponse =
+  /** status 200 Successful Response */ RegistrationRead;
+export type CorrectRegistrationApiArg = {
+  registrationId: string;
+  registrationCreate: RegistrationCreate;
+};
+export type ApproveRegistrationApiResponse =
+  /** status 200 Successful Response */ RegistrationRead;
+export type ApproveRegistrationApiArg = {
+  registrationId: string;
+  approval: Approval;
+};
+export type RejectRegistrationApiResponse =
+  /** status 200 Successful Response */ RegistrationRead;
+export type RejectRegistrationApiArg = {
+  registrationId: string;
+  rejection: Rejection;
 };
 export type GetStageResultsApiResponse =
   /** status 200 Successful Response */ ResultTable;
@@ -1586,6 +1890,15 @@ export type GetTrailApiArg = {
 export type ListMyRacesApiResponse =
   /** status 200 Successful Response */ Race[];
 export type ListMyRacesApiArg = void;
+export type Role = "spectator" | "participant" | "press" | "organizer";
+export type UserRead = {
+  id: string;
+  email: string;
+  displayName: string;
+  role: Role;
+  pressApproved: boolean;
+  deletionRequestedAt: string | null;
+};
 export type ErrorResponse = {
   code: string;
   message: string;
@@ -1596,17 +1909,44 @@ export type ErrorResponse = {
     [key: string]: unknown;
   } | null;
 };
-export type CodeRequest = {
-  email: string;
-};
-export type Role = "spectator" | "participant" | "press" | "organizer";
-export type UserRead = {
+export type PressStatus = "pending" | "approved" | "rejected" | "revoked";
+export type PressRequestRead = {
   id: string;
+  status: PressStatus;
+  outlet: string;
+  note: string;
+  reason: string;
+  requestedAt: string;
+  version: number;
+};
+export type OwnPressRequest = {
+  request: PressRequestRead | null;
+};
+export type PressRequestCreate = {
+  outlet: string;
+  note?: string;
+};
+export type PressApplicant = {
+  id: string;
+  status: PressStatus;
+  outlet: string;
+  note: string;
+  reason: string;
+  requestedAt: string;
+  version: number;
   email: string;
   displayName: string;
-  role: Role;
-  pressApproved: boolean;
-  deletionRequestedAt: string | null;
+};
+export type PressCounts = {
+  pending?: number;
+  approved?: number;
+};
+export type PressDecision = {
+  version?: number | null;
+  reason?: string;
+};
+export type CodeRequest = {
+  email: string;
 };
 export type SessionRead = {
   accessToken: string;
@@ -2024,6 +2364,160 @@ export type PackRead = {
   tileSize: number | null;
   maxZoom: number | null;
   attribution: string | null;
+};
+export type PaymentOptions = {
+  canPayInApp: boolean;
+};
+export type RegistrationStatus =
+  "draft" | "submitted" | "paid" | "approved" | "rejected";
+export type PaymentResult = {
+  paymentId: string | null;
+  status: RegistrationStatus;
+};
+export type ExternalPayment = {
+  version?: number | null;
+  reference?: string;
+};
+export type PaymentMethod = "gateway" | "external";
+export type PaymentStatus = "pending" | "succeeded" | "failed";
+export type PaymentRead = {
+  id: string;
+  method: PaymentMethod;
+  status: PaymentStatus;
+  amount: string;
+  currency: string;
+  reference: string;
+  attemptedAt: string;
+};
+export type LogisticsItem = {
+  id: string;
+  name: string;
+  price: string;
+};
+export type RegistrationRead = {
+  id: string;
+  eventId: string;
+  status: RegistrationStatus;
+  name: string;
+  vehicle: string;
+  categoryId: string;
+  categoryName: string;
+  categoryColour: string;
+  requestedNumber: number | null;
+  raceNumber: number | null;
+  submittedAt: string;
+  eventName: string;
+  eventStartDate: string;
+  eventEndDate: string;
+  registrationOpen: boolean;
+  paymentInstructions: string;
+  competitorId: string | null;
+  currency: string;
+  entryFee: string;
+  logisticsItems: LogisticsItem[];
+  total: string;
+  amountPaid: string;
+  amountDue: string;
+  paymentId: string | null;
+  paidAt: string | null;
+  decidedAt: string | null;
+  rejectReason: string | null;
+  version: number;
+  userId: string;
+  email: string;
+  birthDate: string;
+  nationality: string;
+  licenceNo: string;
+  bloodType: string;
+  emergencyName: string;
+  emergencyPhone: string;
+  coDriverName: string;
+  team: string;
+  photoMediaId: string | null;
+  photoUrl: string | null;
+  vehicleMake: string;
+  vehicleModel: string;
+  plate: string;
+  logisticsOptions: string[];
+  suggestedNumber: number;
+};
+export type RegistrationCreate = {
+  categoryId: string;
+  name: string;
+  birthDate: string;
+  nationality: string;
+  licenceNo: string;
+  bloodType: "O+" | "O-" | "A+" | "A-" | "B+" | "B-" | "AB+" | "AB-" | "?";
+  emergencyName: string;
+  emergencyPhone: string;
+  coDriverName?: string;
+  team?: string;
+  photoMediaId?: string | null;
+  vehicleMake: string;
+  vehicleModel: string;
+  plate?: string;
+  requestedNumber?: number | null;
+  logisticsOptions?: string[];
+};
+export type RegistrationSummary = {
+  id: string;
+  eventId: string;
+  status: RegistrationStatus;
+  name: string;
+  vehicle: string;
+  categoryId: string;
+  categoryName: string;
+  categoryColour: string;
+  requestedNumber: number | null;
+  raceNumber: number | null;
+  submittedAt: string;
+};
+export type RegistrationCounts = {
+  submitted?: number;
+  paid?: number;
+  approved?: number;
+  rejected?: number;
+};
+export type RaceNumberAvailability = {
+  isTaken: boolean;
+};
+export type RegistrationProgress = {
+  id: string;
+  eventId: string;
+  status: RegistrationStatus;
+  name: string;
+  vehicle: string;
+  categoryId: string;
+  categoryName: string;
+  categoryColour: string;
+  requestedNumber: number | null;
+  raceNumber: number | null;
+  submittedAt: string;
+  eventName: string;
+  eventStartDate: string;
+  eventEndDate: string;
+  registrationOpen: boolean;
+  paymentInstructions: string;
+  competitorId: string | null;
+  currency: string;
+  entryFee: string;
+  logisticsItems: LogisticsItem[];
+  total: string;
+  amountPaid: string;
+  amountDue: string;
+  paymentId: string | null;
+  paidAt: string | null;
+  decidedAt: string | null;
+  rejectReason: string | null;
+  version: number;
+};
+export type Approval = {
+  version?: number | null;
+  raceNumber?: number | null;
+};
+export type Rejection = {
+  version?: number | null;
+  reason: string;
 };
 export type ResultStatus = "finished" | "pending" | "dnf" | "dns" | "dsq";
 export type ResultRow = {
@@ -2530,6 +3024,18 @@ export type Race = {
   categoryColour: string;
 };
 export const {
+  useRequestDeletionMutation,
+  useCancelDeletionMutation,
+  useGetMyPressRequestQuery,
+  useLazyGetMyPressRequestQuery,
+  useRequestPressAccessMutation,
+  useListPressRequestsQuery,
+  useLazyListPressRequestsQuery,
+  useGetPressCountsQuery,
+  useLazyGetPressCountsQuery,
+  useApprovePressRequestMutation,
+  useRejectPressRequestMutation,
+  useRevokePressAccessMutation,
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useRefreshSessionMutation,
@@ -2613,6 +3119,26 @@ export const {
   useLazyGetPackQuery,
   useDownloadPackQuery,
   useLazyDownloadPackQuery,
+  useGetPaymentOptionsQuery,
+  useLazyGetPaymentOptionsQuery,
+  usePayRegistrationMutation,
+  useRecordExternalPaymentMutation,
+  useListPaymentsQuery,
+  useLazyListPaymentsQuery,
+  useCreateRegistrationMutation,
+  useListRegistrationsQuery,
+  useLazyListRegistrationsQuery,
+  useGetRegistrationCountsQuery,
+  useLazyGetRegistrationCountsQuery,
+  useGetRaceNumberAvailabilityQuery,
+  useLazyGetRaceNumberAvailabilityQuery,
+  useListMyRegistrationsQuery,
+  useLazyListMyRegistrationsQuery,
+  useGetRegistrationQuery,
+  useLazyGetRegistrationQuery,
+  useCorrectRegistrationMutation,
+  useApproveRegistrationMutation,
+  useRejectRegistrationMutation,
   useGetStageResultsQuery,
   useLazyGetStageResultsQuery,
   useGetOverallResultsQuery,

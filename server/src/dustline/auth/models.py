@@ -30,6 +30,15 @@ class User(Entity):
     def is_organizer(self) -> bool:
         return self.role == Role.ORGANIZER
 
+    def grant_participant_role(self) -> None:
+        if not self.is_organizer:
+            self.role = Role.PARTICIPANT
+
+    def set_press_access(self, is_approved: bool) -> None:
+        self.press_approved = is_approved
+        if self.role in (Role.SPECTATOR, Role.PRESS):
+            self.role = Role.PRESS if is_approved else Role.SPECTATOR
+
 
 class SignInCode(Base):
     """The newest code sent to an address, which need not have an account yet."""

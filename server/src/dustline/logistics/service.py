@@ -13,6 +13,7 @@ from dustline.events.editing import (
 )
 from dustline.events.models import LogisticsOption
 from dustline.logistics.schemas import LogisticsOptionCreate, LogisticsOptionUpdate
+from dustline.registrations.models import Registration
 
 MAX_OPTION_COUNT = 50
 
@@ -51,5 +52,7 @@ async def update_logistics_option(
 
 async def delete_logistics_option(session: AsyncSession, *, option_id: UUID) -> None:
     option = await get_entity(session, LogisticsOption, option_id)
-    await delete_unless_referenced(session, option, {})
+    is_chosen = Registration.logistics_items.contains([{"id": str(option.id)}])
+    dependents = {"logistics_option_has_registrations": is_chosen}
+    await delete_unless_referenced(session, option, dependents)
     await announce_change(session, option.event_id, "logistics")

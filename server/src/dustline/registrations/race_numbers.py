@@ -38,7 +38,7 @@ async def suggest_race_number(session: AsyncSession, registration: Registration)
     query = select(Competitor.race_number, Competitor.category_id).where(
         Competitor.event_id == registration.event_id
     )
-    category_ids = {number: category_id for number, category_id in await session.execute(query)}
+    category_ids = dict((await session.execute(query)).all())
     start = registration.requested_number
     if start is None:
         start = max(

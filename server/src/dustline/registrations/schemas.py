@@ -35,7 +35,7 @@ class RegistrationCreate(ApiModel):
     vehicle_model: VehicleName
     plate: ShortText = ""
     requested_number: RaceNumber | None = None
-    logistics_options: Annotated[list[UUID], Field(max_length=MAX_OPTION_COUNT)] = []
+    logistics_options: list[UUID] = Field(default_factory=list, max_length=MAX_OPTION_COUNT)
 
 
 class Approval(VersionedUpdate):
