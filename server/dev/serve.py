@@ -23,6 +23,7 @@ from dev.databases import (
     replace_database_name,
 )
 from dev.demo.api import ApiClient
+from dev.demo.clip.server import add_demo_clip
 from dev.demo.seed import seed_demo
 from dev.logins import ORGANIZER_EMAIL
 from dev.mail_sink import start_mail_sink
@@ -62,7 +63,12 @@ async def run_demo(
         if demo and not has_events:
             print("Seeding the demo series...", flush=True)
             await seed_demo(context, api)
-        addresses = {"apiUrl": api_url, "mailDirectory": str(mail_directory)}
+        addresses = {
+            "apiUrl": api_url,
+            "mailDirectory": str(mail_directory),
+            "mediaDirectory": str(context.settings.media_directory),
+            "databaseName": get_database_name(context.settings.database_url),
+        }
         print("READY", json.dumps(addresses), flush=True)
         if simulate:
             try:
@@ -87,7 +93,7 @@ async def run_services(
     async with context.open_transaction() as session:
         await grant_organizer_role(session, email=ORGANIZER_EMAIL)
     app = create_app(context, payment_gateway=FakePaymentGateway())
-    server = create_server(app, host=host, port=port)
+    server = create_server(add_demo_clip(app), host=host, port=port)
     # After its shutdown uvicorn raises the signal again, which must not skip the cleanup.
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, signal.SIG_IGN)

@@ -5,6 +5,7 @@ from functools import partial
 from sqlalchemy import update
 
 from dev.demo.api import ApiClient
+from dev.demo.content import seed_content
 from dev.demo.events import seed_event
 from dev.demo.model import Demo
 from dev.demo.past_stages import seed_past_stages
@@ -50,3 +51,4 @@ async def seed_demo(context: AppContext, api: ApiClient) -> None:
 
     await seed_past_stages(demo)
     await seed_sos(demo)
+    await seed_content(demo)
