@@ -5,6 +5,8 @@ import { failRequests, setOffline, stallRequests, stubRequests } from '../suppor
 import { expect, test } from '../support/screenshots';
 
 const EMPTY_PAGE = { items: [], totalCount: 0, nextOffset: null };
+// Chromium's viewer does not report when it has drawn the page.
+const PDF_VIEWER_DELAY_MS = 3000;
 const LONG_TITLE = 'Helicopter camera over the dunes south of the second refuelling point';
 
 const TABS = [
@@ -109,6 +111,7 @@ test('info and the rulebook', async ({ page, demo, capture }) => {
   await page.unrouteAll();
   await clickButton(page, 'Retry');
   await expect(page.getByTitle('PDF document')).toBeVisible();
+  await page.waitForTimeout(PDF_VIEWER_DELAY_MS);
   await capture('rulebook');
 });
 
@@ -153,7 +156,9 @@ test('console photos', async ({ page, demo, signIn, capture }) => {
   const fileChooser = page.waitForEvent('filechooser');
   await clickButton(page, 'Choose photos');
   const names = ['DSC_4410.png', 'DSC_4417.png', 'DSC_4432.png'];
-  await (await fileChooser).setFiles(names.map((name) => ({ name, mimeType: 'image/png', buffer })));
+  await (
+    await fileChooser
+  ).setFiles(names.map((name) => ({ name, mimeType: 'image/png', buffer })));
   await expect(page.getByText('DSC_4410.png')).toBeVisible();
   await capture('photo-upload');
 

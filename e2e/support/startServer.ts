@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+export const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 const READY_PREFIX = 'READY ';
 const MAX_LOG_LINE_COUNT = 200;
 
@@ -11,6 +11,8 @@ export interface TestServer {
   apiUrl: string;
   /** Holds one JSON file for each message that the server sent by SMTP. */
   mailDirectory: string;
+  mediaDirectory: string;
+  databaseName: string;
   /** Returns the latest lines of the server's output. */
   getLog(): string;
   stop(): Promise<void>;
@@ -50,7 +52,7 @@ export async function startServer(options: {
   });
 
   return {
-    ...(JSON.parse(readyLine) as Pick<TestServer, 'apiUrl' | 'mailDirectory'>),
+    ...(JSON.parse(readyLine) as Omit<TestServer, 'getLog' | 'stop'>),
     getLog,
     async stop() {
       child.kill();

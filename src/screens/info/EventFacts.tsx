@@ -82,7 +82,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: 145,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
   },
   factTexts: { flex: 1 },
