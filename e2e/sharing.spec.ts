@@ -1,4 +1,4 @@
-import type { TrailFix } from '../src/api/generated/endpoints';
+import type { EventRead, RouteOverview, TrailFix } from '../src/api/generated/endpoints';
 import { expect, test } from './support/fixtures';
 import { setOffline } from './support/network';
 import { getLiveRace, holdButton, setPosition, startSharing } from './support/race';
@@ -8,12 +8,14 @@ test.use({ hasDemo: true });
 const START = { lat: 36.4, lng: -116.2 };
 const MINUTE_MS = 60_000;
 
-test('acceptance 5: Live tracking', async ({ page, signIn, openPage }) => {
+test('acceptance 5: Live tracking', async ({ page, signIn, openPage, organizer }) => {
   const race = await getLiveRace(await signIn(page, 'participant'));
+  const { currentStage } = await organizer.get<EventRead>(`/events/${race.eventId}`);
+  const route = await organizer.get<RouteOverview>(`/routes/${currentStage?.routeId}/overview`);
   const spectator = await openPage();
   await spectator.goto(`/events/${race.eventId}`);
   await expect(spectator.getByRole('tab', { name: 'Map' })).toBeVisible();
-  await setPosition(page, START);
+  await setPosition(page, route.segments[0]?.[0] ?? START);
   await page.goto('/race');
 
   await startSharing(page);

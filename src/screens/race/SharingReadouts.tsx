@@ -72,5 +72,10 @@ export function SharingReadouts() {
 const useStyles = createStyles(({ colors }) => ({
   grid: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
-  tile: { padding: spacing.md, borderRadius: radius.md, backgroundColor: colors.panelRaised },
+  tile: {
+    flexBasis: 0,
+    padding: spacing.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.panelRaised,
+  },
 }));
