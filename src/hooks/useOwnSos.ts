@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import type { OutgoingSos } from '../services/sos/outgoingSos';
+import { isFinal, type OutgoingSos } from '../services/sos/outgoingSos';
 import { useCurrentUser } from './useCurrentUser';
 import { useServices } from './useServices';
 
@@ -10,4 +10,10 @@ export function useOwnSos(): OutgoingSos | undefined {
   const userId = useCurrentUser()?.id;
   const outbox = useSyncExternalStore(sos.subscribe, () => sos.getState().outbox);
   return outbox.filter((item) => item.userId === userId).at(-1);
+}
+
+/** Returns the user's SOS unless it has ended. */
+export function useOngoingSos(): OutgoingSos | undefined {
+  const ownSos = useOwnSos();
+  return ownSos && !isFinal(ownSos) ? ownSos : undefined;
 }

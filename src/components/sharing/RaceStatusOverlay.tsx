@@ -1,15 +1,13 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOrganizer } from '../../hooks/useIsOrganizer';
-import { useOwnSos } from '../../hooks/useOwnSos';
+import { useOngoingSos } from '../../hooks/useOwnSos';
 import { useSharing } from '../../hooks/useSharing';
-import { getSosProgress, isFinal } from '../../services/sos/outgoingSos';
 import { spacing } from '../../theme';
+import { OwnSosIndicator } from '../sos/OwnSosIndicator';
 import { SosAlarm } from '../sos/SosAlarm';
-import { Badge } from '../ui';
 import { SharingIndicator } from './SharingIndicator';
 
 /**
@@ -17,14 +15,12 @@ import { SharingIndicator } from './SharingIndicator';
  * It adds its height to the top inset of `children`, so every screen leaves room for it.
  */
 export function RaceStatusOverlay({ children }: { children: ReactNode }) {
-  const { t } = useTranslation('sos');
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   const contentInsets = useMemo(() => ({ ...insets, top: insets.top + height }), [insets, height]);
   const isOrganizer = useIsOrganizer();
   const isSharing = useSharing((state) => state.active !== null);
-  const ownSos = useOwnSos();
-  const sosProgress = ownSos && !isFinal(ownSos) ? getSosProgress(ownSos) : null;
+  const ongoingSos = useOngoingSos();
 
   return (
     <>
@@ -34,16 +30,10 @@ export function RaceStatusOverlay({ children }: { children: ReactNode }) {
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       >
         {isOrganizer && <SosAlarm />}
-        {(isSharing || sosProgress) && (
+        {(isSharing || ongoingSos) && (
           <View style={styles.badges}>
             {isSharing && <SharingIndicator />}
-            {sosProgress && (
-              <Badge
-                label={t('statusLabel', { status: t(`progress.${sosProgress}.title`) })}
-                tone="live"
-                icon="alert-circle"
-              />
-            )}
+            {ongoingSos && <OwnSosIndicator sos={ongoingSos} />}
           </View>
         )}
       </View>

@@ -8,14 +8,16 @@ import { Chip, EventStatusBadge } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useEventRoom } from '../../hooks/useEventRoom';
 import { useMyRaces } from '../../hooks/useMyRaces';
-import { useOwnSos } from '../../hooks/useOwnSos';
+import { useOngoingSos } from '../../hooks/useOwnSos';
 import { useSharing } from '../../hooks/useSharing';
 import { spacing } from '../../theme';
+import { CrewActions } from './CrewActions';
 import { CrewContent } from './CrewContent';
 import { RaceSkeleton } from './RaceSkeleton';
 import { selectRace } from './selectRace';
 import { SharingNotices } from './SharingNotices';
 import { SharingPanel } from './SharingPanel';
+import { SosOutcomeNotice } from './SosOutcomeNotice';
 import { SpectatorContent } from './SpectatorContent';
 
 export function RaceScreen() {
@@ -25,9 +27,10 @@ export function RaceScreen() {
   const { currentData: races = [], refetch, isUninitialized } = racesQuery;
   const sharingEventId = useSharing((state) => state.active?.eventId);
   const stopReason = useSharing((state) => state.stopReason);
-  const sosEventId = useOwnSos()?.eventId;
+  const sosEventId = useOngoingSos()?.eventId;
   const [chosenEventId, setChosenEventId] = useState<string>();
   const race = selectRace(races, sharingEventId ?? sosEventId ?? chosenEventId);
+  const hasActions = race && user && (race.eventStatus !== 'upcoming' || sosEventId);
   const liveRaces = races.filter(({ eventStatus }) => eventStatus === 'live');
 
   // Only until the start: a live room would spend the crew's signal on everyone's positions.
@@ -39,14 +42,7 @@ export function RaceScreen() {
 
   function renderContent() {
     // Sharing can outlast the sign-in and the saved list, and must remain stoppable.
-    if (sharingEventId && race?.eventId !== sharingEventId) {
-      return (
-        <>
-          <SharingPanel />
-          <SharingNotices />
-        </>
-      );
-    }
+    if (sharingEventId && race?.eventId !== sharingEventId) return <SharingPanel />;
     if (!user) return <SpectatorContent />;
     return (
       <QueryView query={racesQuery} skeleton={<RaceSkeleton />}>
@@ -59,6 +55,7 @@ export function RaceScreen() {
     <Screen
       isScrollable
       onRefresh={user ? refetch : undefined}
+      footer={hasActions && <CrewActions eventId={race.eventId} />}
       header={
         <Header
           size="large"
@@ -80,6 +77,8 @@ export function RaceScreen() {
           ))}
         </View>
       )}
+      <SosOutcomeNotice />
+      <SharingNotices />
       {renderContent()}
     </Screen>
   );

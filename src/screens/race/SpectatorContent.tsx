@@ -11,7 +11,6 @@ import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import { RaceSkeleton } from './RaceSkeleton';
 import { selectSpectatorEvent } from './selectRace';
-import { SharingNotices } from './SharingNotices';
 
 function EventInvitation({ event }: { event: EventSummary }) {
   const { t } = useTranslation('race');
@@ -46,7 +45,6 @@ export function SpectatorContent() {
 
   return (
     <>
-      <SharingNotices />
       <QueryView query={eventsQuery} skeleton={<RaceSkeleton />}>
         {(events) => {
           const event = selectSpectatorEvent(events);

@@ -1,7 +1,7 @@
 import { useListEventsQuery } from '../../api/generated/endpoints';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useMyRaces } from '../../hooks/useMyRaces';
-import { useOwnSos } from '../../hooks/useOwnSos';
+import { useOngoingSos } from '../../hooks/useOwnSos';
 import { useSharing } from '../../hooks/useSharing';
 import { selectRace, selectSpectatorEvent } from './selectRace';
 
@@ -10,12 +10,12 @@ export function useSpectatorEventId(): string | undefined {
   const user = useCurrentUser();
   const races = useMyRaces().currentData;
   const events = useListEventsQuery().currentData;
-  const ownSos = useOwnSos();
+  const ongoingSos = useOngoingSos();
   const hasSharingState = useSharing(
     (state) => state.active !== null || state.stopReason !== null || state.queuedFixCount > 0,
   );
 
   const mayBeRacing = user !== null && (races === undefined || selectRace(races) !== undefined);
-  if (mayBeRacing || hasSharingState || ownSos) return undefined;
+  if (mayBeRacing || hasSharingState || ongoingSos) return undefined;
   return selectSpectatorEvent(events ?? [])?.id;
 }

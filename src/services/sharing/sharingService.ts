@@ -4,10 +4,15 @@ import { createTaskQueue } from '../../utils/createTaskQueue';
 import type { Session } from '../session/createSession';
 import type { SosService } from '../sos/sosService';
 import { isAccurate, isFixDue } from './fixCadence';
-import { createFixQueue } from './fixQueue';
+import { createFixQueue, type FixOwner } from './fixQueue';
 import type { SendFixes } from './fixTransport';
 import { createLocationSource } from './locationSource';
-import type { ActiveSharing, StopReason } from './sharingState';
+import {
+  type ActiveSharing,
+  initialSharingState,
+  type StopReason,
+  type StoredSharing,
+} from './sharingState';
 import { createSharingStore } from './sharingStore';
 import { createUploader } from './uploader';
 
@@ -61,7 +66,7 @@ export function createSharingService(dependencies: SharingDependencies) {
     }
   }
 
-  async function saveAndSynchronize(changedFields: Parameters<typeof store.save>[0]) {
+  async function saveAndSynchronize(changedFields: Partial<StoredSharing>) {
     try {
       await store.save(changedFields);
     } finally {
@@ -69,18 +74,23 @@ export function createSharingService(dependencies: SharingDependencies) {
     }
   }
 
-  /** Resolves to true when `reading` became a fix. */
-  async function recordReading(active: ActiveSharing, reading: LocationReading): Promise<boolean> {
-    store.updateState({ lastReading: reading, lastReadingReceivedAtMs: Date.now() });
-    sos.updatePosition(reading);
-    if (!isAccurate(reading) || !isFixDue(reading, store.getState().lastFixAtMs)) return false;
+  /** Resolves to true when one of `readings`, which are in time order, became a fix. */
+  async function recordReadings(owner: FixOwner, readings: LocationReading[]): Promise<boolean> {
+    const lastReading = readings.at(-1);
+    if (!lastReading) return false;
+    store.updateState({ lastReading, lastReadingReceivedAtMs: Date.now() });
+    sos.updatePosition(lastReading);
 
-    const droppedFixCount = await queue.enqueueFix(active, reading);
-    await store.save({
-      lastFixAtMs: reading.timestampMs,
-      droppedFixCount: store.getState().droppedFixCount + droppedFixCount,
-    });
-    const queuedFixCount = await queue.countFixes(active.userId);
+    let { lastFixAtMs, droppedFixCount } = store.getState();
+    for (const reading of readings) {
+      if (!isAccurate(reading) || !isFixDue(reading, lastFixAtMs)) continue;
+      droppedFixCount += await queue.enqueueFix(owner, reading);
+      lastFixAtMs = reading.timestampMs;
+    }
+    if (lastFixAtMs === store.getState().lastFixAtMs) return false;
+
+    await store.save({ lastFixAtMs, droppedFixCount });
+    const queuedFixCount = await queue.countFixes(owner.userId);
     store.updateState({ queuedFixCount, isStorageFailing: false });
     return true;
   }
@@ -93,11 +103,10 @@ export function createSharingService(dependencies: SharingDependencies) {
         await synchronizeSource();
         return false;
       }
-      let isRecorded = false;
-      for (const reading of [...readings].sort((a, b) => a.timestampMs - b.timestampMs)) {
-        isRecorded = (await recordReading(active, reading)) || isRecorded;
-      }
-      return isRecorded;
+      return recordReadings(
+        active,
+        [...readings].sort((first, second) => first.timestampMs - second.timestampMs),
+      );
     });
     await (hasNewFix ? uploader.upload() : uploader.uploadIfDue());
   }
@@ -121,7 +130,11 @@ export function createSharingService(dependencies: SharingDependencies) {
 
   // An expired sign-in stops nothing: the fixes wait until the same account signs in again.
   session.subscribe((event) => {
-    if (event === 'signedOut') void stop();
+    if (event !== 'signedOut') return;
+    void runWithStore(() => {
+      store.updateState(initialSharingState);
+      return saveAndSynchronize({});
+    });
   });
 
   return {

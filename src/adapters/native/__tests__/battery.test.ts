@@ -5,7 +5,9 @@ import { nativeBattery } from '../battery';
 
 jest.mock('expo-battery', () => ({ getBatteryLevelAsync: jest.fn() }));
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: {
+    IGNORE_BATTERY_OPTIMIZATION_SETTINGS: 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS',
+  },
   startActivityAsync: jest.fn(),
 }));
 

@@ -162,6 +162,16 @@ it('keeps sharing stoppable after the sign-in expires', async () => {
   expect(screen.getByRole('button', { name: 'Hold to stop sharing' })).toBeOnTheScreen();
 });
 
+it('tells the crew that race control has closed their SOS', async () => {
+  const { services, server } = await renderCrew();
+  server.sosStatus = 'closed';
+
+  await act(() => services.sos.raise({ ...activeSharing, kind: 'medical' }));
+
+  expect(await screen.findByText('SOS · Closed by race control')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Hold for SOS' })).toBeOnTheScreen();
+});
+
 it('offers no sharing before the event is live', async () => {
   await renderCrew({}, buildRace({ eventStatus: 'upcoming' }));
 

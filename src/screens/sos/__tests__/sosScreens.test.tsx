@@ -52,6 +52,7 @@ describe('alarm', () => {
   it('is never requested for other users', async () => {
     const { api } = await renderWithProviders(<></>, { user: buildUser() });
 
+    await waitFor(() => expect(api.getRequests('GET /me')).toHaveLength(1));
     expect(api.getRequests('GET /sos')).toEqual([]);
   });
 });
