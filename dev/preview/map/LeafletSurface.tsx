@@ -20,7 +20,7 @@ export const LeafletContext = createContext<L.Map | null>(null);
 /** Leaflet draws an overlay on one copy of the world: the copy around this longitude. */
 export const ReferenceLongitudeContext = createContext(0);
 
-export function LeafletSurface(props: MapSurfaceProps) {
+export function LeafletSurface({ ref, children, ...props }: MapSurfaceProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const mapRef = useRef<L.Map>(null);
   const [map, setMap] = useState<L.Map | null>(null);
@@ -57,7 +57,7 @@ export function LeafletSurface(props: MapSurfaceProps) {
 
   useEffect(() => void map?.invalidateSize(), [map, props.size]);
 
-  useImperativeHandle(props.ref, () => ({
+  useImperativeHandle(ref, () => ({
     setCamera({ center, zoom }, { isAnimated }) {
       const target = { lat: center.lat, lng: wrapLongitude(center.lng, referenceLng) };
       if (isAnimated) mapRef.current?.flyTo(target, zoom, { duration: 0.5 });
@@ -68,7 +68,7 @@ export function LeafletSurface(props: MapSurfaceProps) {
   return (
     <div ref={containerRef} style={{ position: 'absolute', inset: 0, zIndex: 0, outline: 'none' }}>
       <LeafletContext value={map}>
-        <ReferenceLongitudeContext value={referenceLng}>{props.children}</ReferenceLongitudeContext>
+        <ReferenceLongitudeContext value={referenceLng}>{children}</ReferenceLongitudeContext>
       </LeafletContext>
     </div>
   );

@@ -14,6 +14,9 @@ const TRAIL_REFETCH_INTERVAL_MS = 60_000;
 /** Fixes further apart than this belong to different runs and are not joined by a line. */
 const MAX_TRAIL_GAP_MS = 30 * 60_000;
 
+/** Wider than the route, so that the trail of a blue category still shows on it. */
+const TRAIL_WIDTH = 6.5;
+
 function getLatestRun<Fix extends { recordedAt: string }>(fixes: Fix[]): Fix[] {
   const startIndex = fixes.findLastIndex((fix, index) => {
     const previous = fixes[index - 1];
@@ -46,11 +49,16 @@ export const VehicleTrail = memo(function VehicleTrail({ position, colour }: Veh
 
   return (
     <>
-      <MapLine points={fetchedPart} colour={colour} width={4.5} zIndex={ABOVE_ROUTE_Z_INDEX} />
+      <MapLine
+        points={fetchedPart}
+        colour={colour}
+        width={TRAIL_WIDTH}
+        zIndex={ABOVE_ROUTE_Z_INDEX}
+      />
       <MapLine
         points={getLatestRun(tail)}
         colour={colour}
-        width={4.5}
+        width={TRAIL_WIDTH}
         zIndex={ABOVE_ROUTE_Z_INDEX}
       />
     </>

@@ -26,7 +26,10 @@ export function listEntrants(competitors: CompetitorRead[], categories: Category
   }));
 }
 
-/** Favourites come first, which makes theirs the plate that a cluster shows. */
+/**
+ * A cluster shows the plate of its first member. Favourites come first and the rest by id, because
+ * the order of race numbers would give every cluster to the category with the lowest ones.
+ */
 export function filterEntrants(
   entrants: Entrant[],
   { categoryId, isFavouritesOnly }: VehicleFilter,
@@ -37,6 +40,7 @@ export function filterEntrants(
   );
   const isFavourite = ({ competitor }: Entrant) => favouriteIds.has(competitor.id);
   const others = isFavouritesOnly ? [] : inCategory.filter((entrant) => !isFavourite(entrant));
+  others.sort((a, b) => (a.competitor.id < b.competitor.id ? -1 : 1));
   return [...inCategory.filter(isFavourite), ...others];
 }
 
