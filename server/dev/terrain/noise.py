@@ -1,9 +1,12 @@
 """Noise functions of position alone, so that adjacent tiles and zoom levels agree."""
 
+from typing import Any
+
 import numpy as np
 from numpy.typing import NDArray
 
-Field = NDArray[np.float32]
+# Float32 at run time, for speed; the stubs of NumPy widen it after arithmetic with a Python float.
+Field = NDArray[np.floating[Any]]
 
 _TABLE_SIZE = 256
 _TAU = np.float32(2 * np.pi)

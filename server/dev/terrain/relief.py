@@ -42,7 +42,8 @@ def sample_uplift(x: Field, y: Field) -> Field:
     across = warped_x * 0.93 - warped_y * 0.37
     along = (warped_x * 0.37 + warped_y * 0.93) * 0.45
     ranges = sample_fractal_noise(across, along, 36, 3, 2)
-    return 0.08 + ranges * 0.85 + 0.13 * sample_fractal_noise(x, y, 13, 6, 2)
+    uplift: Field = 0.08 + ranges * 0.85 + 0.13 * sample_fractal_noise(x, y, 13, 6, 2)
+    return uplift
 
 
 def _get_detail_weight(wavelength_km: float, pixel_km: float) -> float:

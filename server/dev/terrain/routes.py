@@ -56,7 +56,8 @@ class DemoRoute:
 def _get_cost_grid() -> Field:
     """Return the cost of driving through each square kilometre."""
     axis = np.arange(-_GRID_RADIUS_KM, _GRID_RADIUS_KM + 1, dtype=np.float32) * FEATURE_SCALE
-    return np.abs(sample_uplift(*np.meshgrid(axis, axis)) + np.float32(0.15))
+    costs: Field = np.abs(sample_uplift(*np.meshgrid(axis, axis)) + np.float32(0.15))
+    return costs
 
 
 def _choose_heading(x: float, y: float, heading: float, target_heading: float) -> float:

@@ -70,7 +70,7 @@ it('reads a pack from a plain decoded path and never fetches', () => {
     tileSize: 512,
     urlTemplate: expect.any(String),
   });
-  expect(pack.maximumZ).toBeUndefined();
+  expect(pack?.maximumZ).toBeUndefined();
 });
 
 it('gives online tiles no cache path', () => {
@@ -78,8 +78,8 @@ it('gives online tiles no cache path', () => {
 
   const [, online] = renderSurface({ tiles: { kind: 'online', urlTemplate, ...pyramid } });
 
-  expect(online.urlTemplate).toBe(urlTemplate);
-  expect(online.tileCachePath).toBeUndefined();
+  expect(online?.urlTemplate).toBe(urlTemplate);
+  expect(online?.tileCachePath).toBeUndefined();
 });
 
 it('replaces the system map with the world layer, under the other tiles', () => {
@@ -89,7 +89,7 @@ it('replaces the system map with the world layer, under the other tiles', () => 
     tileCachePath: '/cache/world-tiles',
     shouldReplaceMapContent: true,
   });
-  expect(world.zIndex).toBeLessThan(online.zIndex);
+  expect(world?.zIndex).toBeLessThan(online?.zIndex);
   expect(screen.getByTestId('map').props.mapType).toBe(
     Platform.OS === 'android' ? 'none' : 'standard',
   );
