@@ -35,7 +35,14 @@ export function buildResultRow(raceNumber: number, fields: Partial<ResultRow> = 
 
 export function buildResultTable(fields: Partial<ResultTable> = {}): ResultTable {
   const rows = [1, 2, 3].map((raceNumber) => buildResultRow(raceNumber));
-  return { stageId: 's1', status: 'provisional', fractionDigits: 0, missingCount: 0, rows, ...fields };
+  return {
+    stageId: 's1',
+    status: 'provisional',
+    fractionDigits: 0,
+    missingCount: 0,
+    rows,
+    ...fields,
+  };
 }
 
 export function buildPenalty(fields: Partial<PenaltyRead> = {}): PenaltyRead {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { createStyles, shadows, spacing } from '../../theme';
 import { Refresher, useBottomInset } from '../layout';
 import { Touchable } from '../ui';
+import { useScrollReport } from './CollapsibleFilters';
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 60, minimumViewTime: 0 };
 
@@ -32,6 +33,7 @@ export function DockingList<Row extends { competitorId: string }>({
   const { t } = useTranslation('results');
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const reportScroll = useScrollReport();
   const listRef = useRef<FlashListRef<Row>>(null);
   // Indexes, because FlashList reports nothing when rows change places without scrolling.
   const [viewableIndexes, setViewableIndexes] = useState<(number | null)[]>();
@@ -46,6 +48,7 @@ export function DockingList<Row extends { competitorId: string }>({
         data={rows}
         keyExtractor={({ competitorId }) => competitorId}
         renderItem={({ item }) => renderRow(item)}
+        onScroll={reportScroll}
         viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={({ viewableItems }) =>
           setViewableIndexes(viewableItems.map(({ index }) => index))

@@ -94,7 +94,7 @@ export function CompetitorCells({ raceNumber, colour, name, children }: Competit
     <>
       <NumberPlate raceNumber={raceNumber} color={colour} />
       <View style={styles.name}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {name}
         </Text>
         {typeof children === 'string' ? (

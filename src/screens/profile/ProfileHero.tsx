@@ -12,6 +12,8 @@ import { applyOpacity, createStyles, radius, spacing, useTheme } from '../../the
 import { joinDetails } from '../../utils/format';
 import { EventCover } from '../home/EventCover';
 
+const LONG_NAME_LENGTH = 28;
+
 interface ProfileHeroProps {
   competitor: CompetitorRead;
   category: CategoryRead | undefined;
@@ -61,7 +63,11 @@ export function ProfileHero({
               {joinDetails(category?.name, nationality)}
             </Text>
           </View>
-          <Text variant="display" color="onMedia" accessibilityRole="header">
+          <Text
+            variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'display'}
+            color="onMedia"
+            accessibilityRole="header"
+          >
             {name}
           </Text>
           <Text color="onMedia" numberOfLines={2}>
@@ -74,7 +80,7 @@ export function ProfileHero({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  hero: { gap: 64, padding: spacing.lg },
+  hero: { gap: 80, padding: spacing.lg },
   actions: { flexDirection: 'row', justifyContent: 'space-between' },
   identity: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   avatarRing: { borderWidth: 3, borderColor: colors.onMedia, borderRadius: radius.pill },

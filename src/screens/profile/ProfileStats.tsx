@@ -27,13 +27,18 @@ export function ProfileStats({ event, competitorId, results }: ProfileStatsProps
 
   return (
     <Card style={styles.stats}>
-      <Stat label={t('overall')} value={rank ? format.ordinal(rank) : t(`statusCode.${status}`)} />
       <Stat
-        label={t('profile.totalTime')}
-        value={totalMs ? formatDuration(totalMs, results.fractionDigits) : '–'}
-        style={styles.time}
+        style={styles.stat}
+        label={t('overall')}
+        value={rank ? format.ordinal(rank) : t(`statusCode.${status}`)}
       />
       <Stat
+        style={styles.stat}
+        label={t('profile.totalTime')}
+        value={totalMs ? formatDuration(totalMs, results.fractionDigits) : '–'}
+      />
+      <Stat
+        style={styles.stat}
         label={t(event.series ? 'profile.series' : 'columns.points')}
         value={standing?.points ?? '–'}
         unit={standing && t('standings.pointsUnit')}
@@ -43,6 +48,7 @@ export function ProfileStats({ event, competitorId, results }: ProfileStatsProps
 }
 
 const styles = StyleSheet.create({
-  stats: { flexDirection: 'row', gap: spacing.sm },
-  time: { flex: 1.4 },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  // Sized by content, because a total of many hours needs more than a third of the card.
+  stat: { flexBasis: 'auto' },
 });

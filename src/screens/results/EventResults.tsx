@@ -10,26 +10,32 @@ import type {
 } from '../../api/generated/endpoints';
 import { CategoryChips, FavouritesChip } from '../../components/competitor';
 import { useStageLabel } from '../../components/event/useStageLabel';
+import { CollapsibleFilters } from '../../components/results/CollapsibleFilters';
 import { useTableStyles } from '../../components/results/table';
 import { Chip, ChipRow } from '../../components/ui';
 import { spacing, useTheme } from '../../theme';
 import { OverallPanel } from './OverallPanel';
 import { StagePanel } from './StagePanel';
-import { useRowFilter } from './useRowFilter';
+import type { RowFilter } from './useRowFilter';
 
-interface EventResultsProps {
+export interface EventScopeProps {
   event: EventRead;
+  filter: RowFilter;
+  isCollapsed: boolean;
+}
+
+interface EventResultsProps extends EventScopeProps {
   stages: StageRead[];
   categories: CategoryRead[];
   progress: EventProgress;
 }
 
-export function EventResults({ event, stages, categories, progress }: EventResultsProps) {
+export function EventResults({ stages, categories, progress, ...props }: EventResultsProps) {
   const { t } = useTranslation('results');
   const { colors } = useTheme();
   const tableStyles = useTableStyles();
   const getStageLabel = useStageLabel();
-  const filter = useRowFilter();
+  const { event, filter, isCollapsed } = props;
   const [stageId, setStageId] = useState<string | null>(null);
 
   const selectedStage = stages.find(({ id }) => id === stageId);
@@ -44,29 +50,31 @@ export function EventResults({ event, stages, categories, progress }: EventResul
 
   return (
     <>
-      <ChipRow>
-        <Chip label={t('overall')} selected={!selectedStage} onPress={() => setStageId(null)} />
-        {stages.map(({ id, number }) => (
-          <Chip
-            key={id}
-            label={getStageLabel(number)}
-            dotColor={id === runningStageId ? colors.danger : undefined}
-            selected={id === stageId}
-            onPress={() => setStageId(id)}
+      <CollapsibleFilters isCollapsed={isCollapsed}>
+        <ChipRow>
+          <Chip label={t('overall')} selected={!selectedStage} onPress={() => setStageId(null)} />
+          {stages.map(({ id, number }) => (
+            <Chip
+              key={id}
+              label={getStageLabel(number)}
+              dotColor={id === runningStageId ? colors.danger : undefined}
+              selected={id === stageId}
+              onPress={() => setStageId(id)}
+            />
+          ))}
+        </ChipRow>
+        <ChipRow style={styles.categories}>
+          <FavouritesChip
+            selected={filter.isFavouritesOnly}
+            onPress={() => filter.setIsFavouritesOnly(!filter.isFavouritesOnly)}
           />
-        ))}
-      </ChipRow>
-      <ChipRow style={styles.categories}>
-        <CategoryChips
-          categories={categories}
-          selectedId={filter.categoryId}
-          onSelect={filter.setCategoryId}
-        />
-        <FavouritesChip
-          selected={filter.isFavouritesOnly}
-          onPress={() => filter.setIsFavouritesOnly(!filter.isFavouritesOnly)}
-        />
-      </ChipRow>
+          <CategoryChips
+            categories={categories}
+            selectedId={filter.categoryId}
+            onSelect={filter.setCategoryId}
+          />
+        </ChipRow>
+      </CollapsibleFilters>
       <View style={tableStyles.panel}>
         {selectedStage ? (
           <StagePanel

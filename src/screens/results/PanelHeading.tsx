@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { IconButton, SearchField, Text, Touchable } from '../../components/ui';
+import { Button, IconButton, SearchField, Text, Touchable } from '../../components/ui';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { RowFilter } from './useRowFilter';
 
@@ -18,7 +18,7 @@ interface PanelHeadingProps<Value> {
 }
 
 export function PanelHeading<Value>({ filter, views, ...props }: PanelHeadingProps<Value>) {
-  const { t } = useTranslation('results');
+  const { t } = useTranslation(['results', 'ui']);
   return (
     <>
       <View style={styles.titleRow}>
@@ -70,9 +70,11 @@ export function PanelHeading<Value>({ filter, views, ...props }: PanelHeadingPro
             placeholder={t('search.placeholder')}
             style={styles.search}
           />
-          <IconButton
-            icon="close"
-            label={t('search.close')}
+          <Button
+            variant="ghost"
+            size="small"
+            label={t('ui:cancel')}
+            accessibilityLabel={t('search.close')}
             onPress={() => filter.setSearchText(null)}
           />
         </View>
@@ -93,5 +95,5 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   toolbar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
   view: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.sm },
-  search: { flex: 1, marginLeft: spacing.sm, marginTop: spacing.sm },
+  search: { flex: 1, marginLeft: spacing.sm, marginVertical: spacing.sm },
 });

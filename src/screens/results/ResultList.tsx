@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import type { QueryState } from '../../api/combineQueries';
 import type { ResultRow, ResultTable, StageRead } from '../../api/generated/endpoints';
-import { QueryView } from '../../components/feedback/QueryView';
 import { DockingList } from '../../components/results/DockingList';
+import { ListQueryView } from '../../components/results/ListQueryView';
 import { Podium, type PodiumEntry } from '../../components/results/Podium';
 import { TableHead } from '../../components/results/table';
 import { useChangedRows } from '../../components/results/useChangedRows';
@@ -31,7 +31,7 @@ interface ResultListProps {
 export function ResultList(props: ResultListProps) {
   const { t } = useTranslation('results');
   return (
-    <QueryView
+    <ListQueryView
       query={props.query}
       skeleton={<SkeletonList />}
       isEmpty={({ rows }) => rows.every(({ status }) => status === 'pending')}
@@ -44,7 +44,7 @@ export function ResultList(props: ResultListProps) {
       }
     >
       {(table) => <LoadedResultList {...props} table={table} />}
-    </QueryView>
+    </ListQueryView>
   );
 }
 

@@ -8,37 +8,50 @@ import {
   useGetEventStandingsQuery,
   useListCategoriesQuery,
   useListStagesQuery,
-  type EventRead,
 } from '../../api/generated/endpoints';
 import { QueryView } from '../../components/feedback/QueryView';
+import {
+  CollapsibleFilters,
+  ListScrolledContext,
+} from '../../components/results/CollapsibleFilters';
 import { EmptyState, SegmentedControl, SkeletonList } from '../../components/ui';
 import { spacing } from '../../theme';
 import type { HubTabProps } from '../hub/types';
 import { StandingsView } from '../standings/StandingsView';
-import { EventResults } from './EventResults';
+import { EventResults, type EventScopeProps } from './EventResults';
+import { useRowFilter } from './useRowFilter';
 
 export function ResultsTab({ event }: Pick<HubTabProps, 'event'>) {
   const { t } = useTranslation('results');
   const [scope, setScope] = useState<'event' | 'championship'>('event');
+  const filter = useRowFilter();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const isCollapsed = isScrolled || filter.searchText !== null;
   return (
-    <>
-      <SegmentedControl
-        options={[
-          { value: 'event', label: t('scope.event') },
-          { value: 'championship', label: t('scope.championship') },
-        ]}
-        value={scope}
-        onChange={setScope}
-        style={styles.scope}
-      />
-      {scope === 'event' ? <EventScope event={event} /> : <ChampionshipScope eventId={event.id} />}
-    </>
+    <ListScrolledContext value={setIsScrolled}>
+      <CollapsibleFilters isCollapsed={isCollapsed}>
+        <SegmentedControl
+          options={[
+            { value: 'event', label: t('scope.event') },
+            { value: 'championship', label: t('scope.championship') },
+          ]}
+          value={scope}
+          onChange={setScope}
+          style={styles.scope}
+        />
+      </CollapsibleFilters>
+      {scope === 'event' ? (
+        <EventScope event={event} filter={filter} isCollapsed={isCollapsed} />
+      ) : (
+        <ChampionshipScope eventId={event.id} />
+      )}
+    </ListScrolledContext>
   );
 }
 
-function EventScope({ event }: { event: EventRead }) {
+function EventScope(props: EventScopeProps) {
   const { t } = useTranslation('results');
-  const eventId = event.id;
+  const eventId = props.event.id;
   const stages = useListStagesQuery({ eventId });
   const categories = useListCategoriesQuery({ eventId });
   const progress = useGetEventProgressQuery({ eventId });
@@ -56,7 +69,7 @@ function EventScope({ event }: { event: EventRead }) {
         />
       }
     >
-      {(data) => <EventResults event={event} {...data} />}
+      {(data) => <EventResults {...props} {...data} />}
     </QueryView>
   );
 }

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useGetStartListQuery } from '../../api/generated/endpoints';
-import { QueryView } from '../../components/feedback/QueryView';
 import { DockingList } from '../../components/results/DockingList';
+import { ListQueryView } from '../../components/results/ListQueryView';
 import { StartListHead, StartListItem } from '../../components/results/StartListItem';
 import { EmptyState, SkeletonList } from '../../components/ui';
 import { useOwnCompetitorId } from '../../hooks/useOwnCompetitorId';
@@ -17,7 +17,7 @@ export function StartListView({ stage: { id: stageId, eventId }, filter }: Stage
   const query = useGetStartListQuery({ stageId });
 
   return (
-    <QueryView
+    <ListQueryView
       query={query}
       skeleton={<SkeletonList />}
       isEmpty={({ rows }) => rows.length === 0}
@@ -55,6 +55,6 @@ export function StartListView({ stage: { id: stageId, eventId }, filter }: Stage
           />
         );
       }}
-    </QueryView>
+    </ListQueryView>
   );
 }

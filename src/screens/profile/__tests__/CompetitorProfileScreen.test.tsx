@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCategory, buildCompetitor, buildEvent, buildStage } from '../../../../test/buildEvent';
+import {
+  buildCategory,
+  buildCompetitor,
+  buildEvent,
+  buildStage,
+} from '../../../../test/buildEvent';
 import { buildResultRow, buildStandings } from '../../../../test/buildResults';
 import { renderRoute } from '../../../../test/render';
 

@@ -1,6 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCategory, buildCompetitor, buildEvent, buildStage } from '../../../../test/buildEvent';
+import {
+  buildCategory,
+  buildCompetitor,
+  buildEvent,
+  buildStage,
+} from '../../../../test/buildEvent';
 import {
   buildCompetitorSummary,
   buildPenalty,
