@@ -48,6 +48,7 @@ def test_nationality_is_converted_to_alpha_2(text, expected):
 @pytest.mark.parametrize(
     ("rows", "expected"),
     [
+        (",Ana,CL", Problem("missing_number", 2, "Bib", "")),
         ("7a,Ana,CL", Problem("invalid_number", 2, "Bib", "7a")),
         ("10000,Ana,CL", Problem("invalid_number", 2, "Bib", "10000")),
         ("7,Ana,CL\n007,Ben,CL", Problem("duplicate_number", 3, "Bib", "007")),

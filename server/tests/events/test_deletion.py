@@ -1,10 +1,10 @@
 from dataclasses import dataclass
 
 import pytest
-from dustline.timing.models import StageTime
 
 from dustline.competitors.models import Competitor
 from dustline.stages.models import Stage
+from dustline.timing.models import StageTime
 from dustline.timing.status import TimeStatus
 from dustline.tracking.models import LatestPosition
 

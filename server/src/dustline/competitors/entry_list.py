@@ -55,6 +55,7 @@ _short_text = TypeAdapter(ShortText)
 
 
 class EntryCause(StrEnum):
+    MISSING_NUMBER = "missing_number"
     INVALID_NUMBER = "invalid_number"
     DUPLICATE_NUMBER = "duplicate_number"
     REGISTERED_NUMBER = "registered_number"
@@ -136,6 +137,8 @@ def _parse_row(row: Row, keys_by_field: dict[str, list[str]]) -> Entry:
 
 
 def _parse_race_number(text: str) -> int:
+    if not text:
+        raise _CellError(RACE_NUMBER_COLUMN.key, EntryCause.MISSING_NUMBER)
     match = re.fullmatch(r"#? ?(\d{1,9})(?:[.,]0{1,2})?", text)
     if match is None or int(match[1]) > MAX_RACE_NUMBER:
         raise _CellError(RACE_NUMBER_COLUMN.key, EntryCause.INVALID_NUMBER)

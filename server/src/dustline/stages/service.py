@@ -8,7 +8,6 @@ from dustline.events.editing import (
     apply_update,
     count_rows,
     delete_unless_referenced,
-    lock_event,
 )
 from dustline.stages.models import Stage
 from dustline.stages.schemas import StageCreate, StageUpdate
@@ -16,7 +15,8 @@ from dustline.timing.models import Penalty, StageTime
 
 
 async def _check_number_is_free(session: AsyncSession, event_id: UUID, number: int) -> None:
-    await lock_event(session, event_id)
+    # Timing locks a stage before its event, so locking the event here could deadlock. The unique
+    # constraint refuses the later of two simultaneous requests.
     if await count_rows(session, Stage.event_id == event_id, Stage.number == number):
         raise ConflictError(
             "stage_number_taken",

@@ -29,6 +29,14 @@ export function ChecklistCard({ event }: ConsoleEntryProps) {
   if (event.status !== 'draft') return null;
   if (!currentData) return isFetching ? <GroupsSkeleton rowCounts={[3]} /> : null;
 
+  function openItem(key: ChecklistKey) {
+    const params = { eventId: event.id };
+    navigation.navigate(screenNames[key], params);
+    // The list is empty, so its editor opens on top of it and a save returns to the list.
+    if (key === 'categories') navigation.navigate('CategoryEditor', params);
+    if (key === 'stages') navigation.navigate('StageEditor', params);
+  }
+
   const itemCount = currentData.checklist.length;
   const openItems = currentData.checklist.filter(({ isDone }) => !isDone);
   const doneCount = itemCount - openItems.length;
@@ -55,11 +63,7 @@ export function ChecklistCard({ event }: ConsoleEntryProps) {
       <ProgressBar progress={doneCount / itemCount} label={t('checklist.title')} />
       <View>
         {openItems.map(({ key }) => (
-          <Touchable
-            key={key}
-            onPress={() => navigation.navigate(screenNames[key], { eventId: event.id })}
-            style={styles.item}
-          >
+          <Touchable key={key} onPress={() => openItem(key)} style={styles.item}>
             <Icon name="ellipse-outline" color="textSecondary" />
             <Text style={styles.itemLabel}>{t(`checklist.items.${key}`)}</Text>
             <Icon name="chevron-forward" size={18} color="textSecondary" />
