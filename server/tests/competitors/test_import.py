@@ -75,6 +75,14 @@ async def test_update_keeps_fields_that_the_file_lacks(
     )
 
 
+async def test_preview_names_the_fields_that_change(factory, event, cars, import_file):
+    await factory.create_competitor(event, cars, race_number=7, name="Owen Marsh")
+
+    report = (await import_file(ENTRY_LIST, is_dry_run=True)).json()
+
+    assert report["changes"][1]["changedFields"] == ["nationality", "categoryId"]
+
+
 async def test_number_of_a_registered_driver_is_not_reassigned(factory, event, cars, import_file):
     user = await factory.create_user()
     await factory.create_competitor(event, cars, race_number=7, user_id=user.id)

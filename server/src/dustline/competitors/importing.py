@@ -7,6 +7,7 @@ from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from anyio import to_thread
+from pydantic.alias_generators import to_camel
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.categories.service import MAX_CATEGORY_COUNT, list_categories
@@ -51,31 +52,28 @@ class ImportPlan:
         if category is None:
             self.problems.append(Problem(EntryCause.MISSING_CATEGORY, entry.row_number))
             return
+        values: dict[str, object] = {**entry.fields, "category_id": category.id}
+        if existing:
+            changes = {key: new for key, new in values.items() if getattr(existing, key) != new}
+            action = EntryAction.UPDATE if changes else EntryAction.KEEP
+            self.updates.append((existing, changes))
+        else:
+            changes, action = {}, EntryAction.CREATE
+            self.new_competitors.append(
+                Competitor(event_id=self._event_id, race_number=entry.race_number, **values)
+            )
         self.changes.append(
             EntryChange(
                 row=entry.row_number,
-                action=self._plan_write(entry, category, existing),
+                action=action,
                 race_number=entry.race_number,
                 name=name,
-                previous_name=existing.name if existing and existing.name != name else None,
+                previous_name=existing.name if existing and "name" in changes else None,
+                changed_fields=[to_camel(key) for key in changes],
                 category_name=category.name,
                 category_colour=category.colour,
             )
         )
-
-    def _plan_write(
-        self, entry: Entry, category: Category, existing: Competitor | None
-    ) -> EntryAction:
-        values: dict[str, object] = {**entry.fields, "category_id": category.id}
-        if existing is None:
-            self.new_competitors.append(
-                Competitor(event_id=self._event_id, race_number=entry.race_number, **values)
-            )
-            return EntryAction.CREATE
-        if all(getattr(existing, name) == value for name, value in values.items()):
-            return EntryAction.KEEP
-        self.updates.append((existing, values))
-        return EntryAction.UPDATE
 
     def _resolve_category(self, name: str, existing: Competitor | None) -> Category | None:
         if name:

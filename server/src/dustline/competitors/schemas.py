@@ -57,13 +57,14 @@ class EntryAction(StrEnum):
 
 
 class EntryChange(ApiModel):
-    """`previous_name` is set when the row replaces the name of an existing competitor."""
+    """`changed_fields` names the camelCase fields that an update replaces."""
 
     row: int
     action: EntryAction
     race_number: int
     name: str
     previous_name: str | None
+    changed_fields: list[str]
     category_name: str
     category_colour: str
 

@@ -2,12 +2,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { combineQueries } from '../../../api/combineQueries';
 import {
   useCreateCategoryMutation,
   useDeleteCategoryMutation,
   useListCategoriesQuery,
   useUpdateCategoryMutation,
   type CategoryRead,
+  type EventRead,
 } from '../../../api/generated/endpoints';
 import { ColorField, TextField } from '../../../components/form';
 import { ListGroup, ListRow, NumberPlate } from '../../../components/ui';
@@ -19,6 +21,7 @@ import { EditorScreen } from '../editing/EditorScreen';
 import { MAX_NAME_LENGTH, requiredText } from '../editing/rules';
 import { selectItem } from '../editing/selectItem';
 import { useEditor } from '../editing/useEditor';
+import { useConsoleEvent } from '../useConsoleEvent';
 
 const PREVIEW_RACE_NUMBER = 204;
 
@@ -32,12 +35,14 @@ function findUnusedColor(categories: CategoryRead[]): string {
 export function CategoryEditorScreen({ route }: RootScreenProps<'CategoryEditor'>) {
   const { t } = useTranslation('console');
   const { eventId, categoryId } = route.params;
+  const eventQuery = useConsoleEvent(eventId);
   const listQuery = useListCategoriesQuery({ eventId });
+  const query = combineQueries({ event: eventQuery, selection: selectItem(listQuery, categoryId) });
   const title = t(categoryId ? 'categories.edit' : 'categories.newTitle');
   return (
-    <EditorLoader title={title} query={selectItem(listQuery, categoryId)}>
-      {({ items, item }) => (
-        <CategoryForm title={title} eventId={eventId} categories={items} category={item} />
+    <EditorLoader title={title} query={query}>
+      {({ event, selection }) => (
+        <CategoryForm title={title} event={event} categories={selection.items} category={selection.item} />
       )}
     </EditorLoader>
   );
@@ -45,12 +50,12 @@ export function CategoryEditorScreen({ route }: RootScreenProps<'CategoryEditor'
 
 interface CategoryFormProps {
   title: string;
-  eventId: string;
+  event: EventRead;
   categories: CategoryRead[];
   category?: CategoryRead;
 }
 
-function CategoryForm({ title, eventId, categories, category }: CategoryFormProps) {
+function CategoryForm({ title, event, categories, category }: CategoryFormProps) {
   const { t } = useTranslation('console');
   const [createCategory] = useCreateCategoryMutation();
   const [updateCategory] = useUpdateCategoryMutation();
@@ -69,12 +74,12 @@ function CategoryForm({ title, eventId, categories, category }: CategoryFormProp
             categoryId: category.id,
             categoryUpdate: { ...values, version },
           }).unwrap()
-        : createCategory({ eventId, categoryCreate: values }).unwrap(),
+        : createCategory({ eventId: event.id, categoryCreate: values }).unwrap(),
   });
   const colour = useWatch({ control, name: 'colour' });
 
   return (
-    <EditorScreen editor={editor} title={title}>
+    <EditorScreen editor={editor} title={title} subtitle={event.name}>
       <TextField
         control={control}
         name="name"

@@ -7,14 +7,17 @@ import { EmptyState } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
 import { EditorLoader } from '../editing/EditorLoader';
 import { selectItem } from '../editing/selectItem';
+import { useConsoleEvent } from '../useConsoleEvent';
 import { CompetitorForm } from './CompetitorForm';
 
 export function CompetitorEditorScreen({ route, navigation }: RootScreenProps<'CompetitorEditor'>) {
   const { t } = useTranslation('console');
   const { eventId, competitorId } = route.params;
+  const eventQuery = useConsoleEvent(eventId);
   const categoriesQuery = useListCategoriesQuery({ eventId });
   const listQuery = useListCompetitorsQuery({ eventId });
   const query = combineQueries({
+    event: eventQuery,
     categories: categoriesQuery,
     selection: selectItem(listQuery, competitorId),
   });
@@ -22,11 +25,11 @@ export function CompetitorEditorScreen({ route, navigation }: RootScreenProps<'C
 
   return (
     <EditorLoader title={title} query={query}>
-      {({ categories, selection }) =>
+      {({ event, categories, selection }) =>
         categories.length > 0 ? (
           <CompetitorForm
             title={title}
-            eventId={eventId}
+            event={event}
             categories={categories}
             competitor={selection.item}
           />

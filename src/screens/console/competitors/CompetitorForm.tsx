@@ -7,6 +7,7 @@ import {
   useUpdateCompetitorMutation,
   type CategoryRead,
   type CompetitorRead,
+  type EventRead,
 } from '../../../api/generated/endpoints';
 import {
   ChoiceField,
@@ -32,12 +33,12 @@ const nameInputProps = {
 
 interface CompetitorFormProps {
   title: string;
-  eventId: string;
+  event: EventRead;
   categories: CategoryRead[];
   competitor?: CompetitorRead;
 }
 
-export function CompetitorForm({ title, eventId, categories, competitor }: CompetitorFormProps) {
+export function CompetitorForm({ title, event, categories, competitor }: CompetitorFormProps) {
   const { t } = useTranslation('console');
   const [createCompetitor] = useCreateCompetitorMutation();
   const [updateCompetitor] = useUpdateCompetitorMutation();
@@ -54,11 +55,11 @@ export function CompetitorForm({ title, eventId, categories, competitor }: Compe
             competitorId: competitor.id,
             competitorUpdate: { ...values, version },
           }).unwrap()
-        : createCompetitor({ eventId, competitorCreate: values }).unwrap(),
+        : createCompetitor({ eventId: event.id, competitorCreate: values }).unwrap(),
   });
 
   return (
-    <EditorScreen editor={editor} title={title} isUploading={isUploading}>
+    <EditorScreen editor={editor} title={title} subtitle={event.name} isUploading={isUploading}>
       {competitor?.userId ? <Notice tone="info" message={t('competitors.registered')} /> : null}
       <TextField control={control} name="name" label={t('fields.name')} {...nameInputProps} />
       <FieldRow>

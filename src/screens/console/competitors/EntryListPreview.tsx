@@ -65,6 +65,9 @@ export function EntryListPreview({ report, header }: EntryListPreviewProps) {
 function ChangeRow({ change }: { change: EntryChange }) {
   const { t } = useTranslation('console');
   const { action, previousName } = change;
+  const fields = change.changedFields
+    .map((name) => t(`fields.${name}`, { defaultValue: name }))
+    .join(', ');
   return (
     <View style={useStyles().row}>
       <ListRow
@@ -72,6 +75,7 @@ function ChangeRow({ change }: { change: EntryChange }) {
         title={change.name}
         subtitle={joinDetails(
           change.categoryName,
+          fields && t('entryImport.changedFields', { fields }),
           previousName && t('entryImport.previousName', { name: previousName }),
         )}
         trailing={<Badge label={t(`entryImport.actions.${action}`)} tone={actionTones[action]} />}

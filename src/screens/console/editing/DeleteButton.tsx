@@ -18,7 +18,7 @@ interface DeleteButtonProps {
     | 'photo'
     | 'stream';
   name: string;
-  /** Rejects with the request's error, which the dialog shows as the reason. */
+  /** Rejects with the request's error, which is shown as the reason. */
   onDelete: () => Promise<unknown>;
   /** Replaces the default of going back. */
   navigateAfterDelete?: () => void;
@@ -43,12 +43,13 @@ export function DeleteButton({ kind, name, onDelete, navigateAfterDelete }: Dele
       leave(navigateAfterDelete);
     } catch (error) {
       setRefusal(getErrorMessage(error));
-      setStep('confirming');
+      setStep('closed');
     }
   }
 
   return (
     <>
+      {refusal && <Notice tone="danger" title={t('deletion.refused')} message={refusal} />}
       <Button
         label={t(`deletion.${kind}.button`)}
         icon="trash-outline"
@@ -64,9 +65,7 @@ export function DeleteButton({ kind, name, onDelete, navigateAfterDelete }: Dele
         confirmLabel={t('deletion.confirm')}
         onConfirm={deleteItem}
         onCancel={() => setStep('closed')}
-      >
-        {refusal && <Notice tone="danger" title={t('deletion.refused')} message={refusal} />}
-      </ConfirmDialog>
+      />
     </>
   );
 }
