@@ -6,13 +6,14 @@ import type { ScheduleItemRead } from '../../api/generated/endpoints';
 import { Card, Divider, SectionLabel, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
+import { dropSeconds, getTimeZoneCity } from '../../utils/format';
 
 /** `items` are in time order. Their days and times are local to `timeZone`. */
 export function Schedule({ items, timeZone }: { items: ScheduleItemRead[]; timeZone: string }) {
   const { t } = useTranslation('content');
   const format = useFormatters();
   const days = [...new Set(items.map(({ day }) => day))];
-  const city = timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+  const city = getTimeZoneCity(timeZone);
   return (
     <Card isPadded={false}>
       <SectionLabel
@@ -48,7 +49,7 @@ function ScheduleRow({ item }: { item: ScheduleItemRead }) {
   return (
     <View accessible style={styles.row}>
       <Text variant="bodyBold" color="accent">
-        {item.startTime.slice(0, 'HH:mm'.length)}
+        {dropSeconds(item.startTime)}
       </Text>
       <View style={styles.texts}>
         <Text variant="bodyStrong">{item.title}</Text>

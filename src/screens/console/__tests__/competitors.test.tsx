@@ -69,7 +69,7 @@ describe('the entry list import', () => {
           raceNumber: 7,
           name: 'Owen Marsh',
           previousName: null,
-changedFields: [],
+          changedFields: [],
           categoryName: 'Cars',
           categoryColour: '#c2410c',
         },

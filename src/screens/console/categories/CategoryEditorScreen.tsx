@@ -42,7 +42,12 @@ export function CategoryEditorScreen({ route }: RootScreenProps<'CategoryEditor'
   return (
     <EditorLoader title={title} query={query}>
       {({ event, selection }) => (
-        <CategoryForm title={title} event={event} categories={selection.items} category={selection.item} />
+        <CategoryForm
+          title={title}
+          event={event}
+          categories={selection.items}
+          category={selection.item}
+        />
       )}
     </EditorLoader>
   );

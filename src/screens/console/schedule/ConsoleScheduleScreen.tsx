@@ -4,6 +4,7 @@ import { useListScheduleItemsQuery } from '../../../api/generated/endpoints';
 import { ListGroup, ListRow, Text } from '../../../components/ui';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { RootScreenProps } from '../../../navigation/types';
+import { dropSeconds } from '../../../utils/format';
 import { ItemListScreen } from '../editing/ItemListScreen';
 import { useConsoleEvent } from '../useConsoleEvent';
 
@@ -32,7 +33,7 @@ export function ConsoleScheduleScreen({ route, navigation }: RootScreenProps<'Co
                   key={id}
                   leading={
                     <Text variant="bodyBold" color="accent" style={styles.time}>
-                      {startTime.slice(0, 'HH:mm'.length)}
+                      {dropSeconds(startTime)}
                     </Text>
                   }
                   title={title}

@@ -13,6 +13,7 @@ import {
 import { DateField, FieldRow, TextField, TimeField } from '../../../components/form';
 import { Text } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
+import { dropSeconds, getTimeZoneCity } from '../../../utils/format';
 import { DeleteButton } from '../editing/DeleteButton';
 import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
@@ -61,7 +62,7 @@ function ScheduleItemForm({ title, event, items, item }: ScheduleItemFormProps) 
       title: item?.title ?? '',
       location: item?.location ?? '',
       day: (item ?? items.at(-1))?.day ?? event.startDate,
-      startTime: item?.startTime.slice(0, 'HH:mm'.length) ?? '',
+      startTime: item ? dropSeconds(item.startTime) : '',
     },
     version,
     save: (values) =>
@@ -91,7 +92,7 @@ function ScheduleItemForm({ title, event, items, item }: ScheduleItemFormProps) 
       </FieldRow>
       <Text variant="caption" color="textSecondary">
         {t('schedule.timeZoneNote', {
-          timeZone: event.timeZone.replace(/.*\//, '').replaceAll('_', ' '),
+          timeZone: getTimeZoneCity(event.timeZone),
         })}
       </Text>
       {item && (
