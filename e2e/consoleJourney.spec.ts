@@ -27,6 +27,7 @@ test('an organizer takes an empty server to a published event that a spectator s
   server,
   openPage,
 }) => {
+  test.slow();
   const files = await createFiles(page);
 
   await test.step('sign in', async () => {
@@ -65,6 +66,15 @@ test('an organizer takes an empty server to a published event that a spectator s
     await chooseFile(page, 'Choose a GPX file', files.route);
     await pressButton(page, 'Save route');
     await expect(page.getByRole('button', { name: /^Route 20/ })).toBeVisible();
+    await pressButton(page, 'Back');
+  });
+
+  await test.step('add a competitor', async () => {
+    await pressButton(page, /^Competitors/);
+    await pressButton(page, 'Add competitor');
+    await fillField(page, 'Name', 'Inés Carvallo');
+    await fillField(page, 'Race number', '204');
+    await pressButton(page, 'Save');
     await pressButton(page, 'Back');
   });
 
@@ -127,7 +137,7 @@ test('an organizer takes an empty server to a published event that a spectator s
     await expect(spectator.getByRole('button', { name: 'The start ramp' })).toBeVisible();
     await openTab('Live');
     await expect(spectator.getByRole('button', { name: 'Finish line camera' })).toBeVisible();
-    await openTab('Map');
-    await expect(spectator.getByText('Cars').filter({ visible: true })).toBeVisible();
+    await openTab('Competitors');
+    await expect(spectator.getByRole('button', { name: 'Inés Carvallo Cars' })).toBeVisible();
   });
 });

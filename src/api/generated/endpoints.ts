@@ -2100,6 +2100,7 @@ export type EntryChange = {
   raceNumber: number;
   name: string;
   previousName: string | null;
+  changedFields: string[];
   categoryName: string;
   categoryColour: string;
 };
