@@ -7,12 +7,12 @@ import {
   type EventLeader,
   type EventSummary,
 } from '../../api/generated/endpoints';
+import { EventCover } from '../../components/event/EventCover';
 import { useStageProgress } from '../../components/event/useStageProgress';
 import { Button, Card, EventStatusBadge, NumberPlate, Text, Touchable } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
 import { formatDuration, getFractionDigits, joinDetails } from '../../utils/format';
-import { EventCover } from './EventCover';
 import { RouteOutline } from './RouteOutline';
 
 interface FeaturedEventProps {

@@ -7,10 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CategoryRead, CompetitorRead } from '../../api/generated/endpoints';
 import { FavouriteButton } from '../../components/competitor';
+import { EventCover } from '../../components/event/EventCover';
 import { Avatar, IconButton, NumberPlate, Text } from '../../components/ui';
 import { applyOpacity, createStyles, radius, spacing, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/format';
-import { EventCover } from '../home/EventCover';
 
 const LONG_NAME_LENGTH = 28;
 

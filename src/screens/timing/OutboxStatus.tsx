@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,21 +11,30 @@ import { spacing } from '../../theme';
 import { useTimeText } from './useTimeText';
 import { useTimingRows } from './useTimingRows';
 
+// With signal an entry is sent within this time, and the banner would only shake the screen.
+const WAITING_BANNER_DELAY_MS = 1_000;
+
 /** Says how many entries are unsent, and lets the official decide on the refused ones. */
 export function OutboxStatus({ sheet }: { sheet: TimingSheet }) {
-  const { t } = useTranslation('timing');
   const { waitingCount, refusedEntries } = useTimingRows(sheet);
   return (
     <>
-      {waitingCount > 0 && (
-        <Banner
-          tone="info"
-          icon="cloud-upload-outline"
-          message={t('outbox.waiting', { count: waitingCount })}
-        />
-      )}
+      {waitingCount > 0 && <WaitingBanner count={waitingCount} />}
       {refusedEntries.length > 0 && <RefusedEntries sheet={sheet} entries={refusedEntries} />}
     </>
+  );
+}
+
+function WaitingBanner({ count }: { count: number }) {
+  const { t } = useTranslation('timing');
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), WAITING_BANNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isVisible) return null;
+  return (
+    <Banner tone="info" icon="cloud-upload-outline" message={t('outbox.waiting', { count })} />
   );
 }
 

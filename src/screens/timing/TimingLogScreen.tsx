@@ -87,6 +87,7 @@ function ChangeItem({ change, timeZone }: { change: TimingChangeRead; timeZone: 
 
   const oldValue = describeValue('old');
   const newValue = describeValue('new');
+  const isCredit = (change.newMs ?? change.oldMs ?? 0) < 0;
   const action = oldValue === null ? 'added' : newValue === null ? 'removed' : 'changed';
 
   return (
@@ -99,7 +100,9 @@ function ChangeItem({ change, timeZone }: { change: TimingChangeRead; timeZone: 
       <View style={styles.texts}>
         <Text variant="bodyStrong">{change.competitorName ?? t('status.title')}</Text>
         {kind !== 'stage_status' && (
-          <Text variant="caption">{joinDetails(t(`log.${kind}.${action}`), change.reason)}</Text>
+          <Text variant="caption">
+            {joinDetails(t(`log.${isCredit ? 'credit' : kind}.${action}`), change.reason)}
+          </Text>
         )}
         <Text variant="caption" color="textSecondary">
           {joinDetails(

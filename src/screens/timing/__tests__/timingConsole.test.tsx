@@ -36,6 +36,11 @@ function renderScreen(name: keyof TimingParamList, responses: FakeResponses = {}
   );
 }
 
+/** Keeps a screen from going back after a save, since no screen lies under it here. */
+function neverRespond() {
+  return new Promise(() => {});
+}
+
 async function pressText(text: string) {
   fireEvent.press(await screen.findByText(text));
 }
@@ -94,7 +99,7 @@ it('withdraws a penalty after a confirmation', async () => {
 
 it('saves a credit as a negative duration', async () => {
   const route = 'POST /stages/s1/penalties';
-  const { api } = await renderScreen('PenaltyEditor', { [route]: buildPenalty() });
+  const { api } = await renderScreen('PenaltyEditor', { [route]: neverRespond });
   await pressText('Credit: gives time back');
   fireEvent.changeText(screen.getByLabelText('Minutes'), '3');
   fireEvent.changeText(screen.getByLabelText('Seconds'), '8');
@@ -154,6 +159,8 @@ it('imports exactly the previewed changes', async () => {
     [IMPORT_ROUTE]: { ...emptyReport, changes, checksum: 'abc' },
   });
   await pressText('Choose a file');
+  await screen.findByText('Import 1 time');
+  api.setResponse(IMPORT_ROUTE, neverRespond);
 
   await pressText('Import 1 time');
 
@@ -183,7 +190,7 @@ it('saves a preset points table after an edit', async () => {
   const route = 'PUT /events/e1/points-table';
   const { api } = await renderScreen('PointsTable', {
     'GET /events/e1/points-table': pointsTable,
-    [route]: pointsTable,
+    [route]: neverRespond,
   });
   await pressText('FIA rally and baja');
   fireEvent.changeText(screen.getByLabelText('2nd'), '24');

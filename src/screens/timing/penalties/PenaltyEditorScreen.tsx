@@ -2,11 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { useCreatePenaltyMutation, useGetCompetitorQuery } from '../../../api/generated/endpoints';
-import { ChoiceField, FieldRow, NumberField, TextField } from '../../../components/form';
+import { ChoiceField, NumberField, TextField } from '../../../components/form';
 import { Chip, ChipRow } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
@@ -65,7 +65,7 @@ export function PenaltyEditorScreen({ route }: RootScreenProps<'PenaltyEditor'>)
       return createPenalty({ stageId, penaltyCreate }).unwrap();
     },
   });
-  const partProps = { control, placeholder: '0' };
+  const partProps = { control, placeholder: '0', style: styles.part };
 
   return (
     <EditorScreen
@@ -82,11 +82,11 @@ export function PenaltyEditorScreen({ route }: RootScreenProps<'PenaltyEditor'>)
           label: t(`penalty.kinds.${value}`),
         }))}
       />
-      <FieldRow>
+      <View style={styles.duration}>
         <NumberField {...partProps} name="hours" label={t('penalty.hours')} maxLength={2} />
         <NumberField {...partProps} name="minutes" label={t('penalty.minutes')} maxLength={3} />
         <NumberField {...partProps} name="seconds" label={t('seconds')} maxLength={5} isDecimal />
-      </FieldRow>
+      </View>
       <TextField
         control={control}
         name="reason"
@@ -112,5 +112,7 @@ export function PenaltyEditorScreen({ route }: RootScreenProps<'PenaltyEditor'>)
 }
 
 const styles = StyleSheet.create({
+  duration: { flexDirection: 'row', gap: spacing.sm },
+  part: { flex: 1 },
   reasons: { marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
 });
