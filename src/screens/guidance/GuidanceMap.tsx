@@ -76,5 +76,6 @@ export function GuidanceMap({ course, state, pack }: GuidanceMapProps) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden', borderRadius: radius.lg },
-  button: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+  // Above the attribution.
+  button: { position: 'absolute', right: spacing.sm, bottom: spacing.xxl + spacing.xs },
 });

@@ -9,7 +9,7 @@ import { usePositionFeed } from './usePositionFeed';
 
 export function GuidancePanel({ guidance, mapPack }: { guidance: Guidance; mapPack?: MapPack }) {
   const state = useSyncExternalStore(guidance.subscribe, guidance.getState);
-  const hasSignal = usePositionFeed(guidance);
+  const hasSignal = usePositionFeed(guidance) && state.reading !== null;
 
   return (
     <>

@@ -129,7 +129,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
   },
   dial: {
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAdapters } from '../../hooks/useAdapters';
 import type { Guidance } from '../../services/guidance/createGuidance';
@@ -9,27 +9,25 @@ const SIGNAL_TIMEOUT_MS = 10_000;
 export function usePositionFeed(guidance: Guidance): boolean {
   const { location } = useAdapters();
   const [hasSignal, setHasSignal] = useState(false);
+  // The receiver keeps running when an edited route replaces `guidance`.
+  const handleReading = useEffectEvent(guidance.handleReading);
 
   useEffect(() => {
     let signalTimer: ReturnType<typeof setTimeout> | undefined;
-    const restartSignalTimer = () => {
-      clearTimeout(signalTimer);
-      signalTimer = setTimeout(() => setHasSignal(false), SIGNAL_TIMEOUT_MS);
-    };
-    const watch = location
+    const watcher = location
       .watchPosition((reading) => {
-        if (!guidance.handleReading(reading)) return;
+        if (!handleReading(reading)) return;
         setHasSignal(true);
-        restartSignalTimer();
+        clearTimeout(signalTimer);
+        signalTimer = setTimeout(() => setHasSignal(false), SIGNAL_TIMEOUT_MS);
       })
       .catch((error: unknown) => console.warn('Failed to watch the position', error));
-    restartSignalTimer();
 
     return () => {
       clearTimeout(signalTimer);
-      void watch.then((stop) => stop?.());
+      void watcher.then((stopWatcher) => stopWatcher?.());
     };
-  }, [guidance, location]);
+  }, [location]);
 
   return hasSignal;
 }

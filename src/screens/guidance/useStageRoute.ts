@@ -8,11 +8,12 @@ import { isPackOutdated, type StoredPack } from '../../services/packs/types';
 import type { NavigableStage } from './useNavigableStages';
 
 interface OpenPack {
+  pack: StoredPack;
   route: RouteRead;
   mapPack?: MapPack;
 }
 
-/** Keeps the previous pack while an update is being opened, so that guidance is not interrupted. */
+/** Keeps the previous pack while an update is being opened, so that the map is not reloaded twice. */
 function useOpenPack(pack: StoredPack | undefined): OpenPack | undefined {
   const { offlinePacks } = useServices();
   const [openPack, setOpenPack] = useState<OpenPack>();
@@ -25,7 +26,7 @@ function useOpenPack(pack: StoredPack | undefined): OpenPack | undefined {
       const mapPack = pack.tiles
         ? { ...pack.tiles, minZoom: 0, directoryUri: content.tileDirectoryUri }
         : undefined;
-      setOpenPack({ route: content.route, mapPack });
+      setOpenPack({ pack, route: content.route, mapPack });
     });
     return () => void (isCurrent = false);
   }, [offlinePacks, pack]);
@@ -41,19 +42,22 @@ export function useStageRoute(
   const openPack = useOpenPack(pack);
   const isPackCurrent =
     pack !== undefined && !(stage.summary && isPackOutdated(pack, stage.summary));
-  const query = useGetRouteQuery(
-    { routeId: stage.routeId },
-    { skip: isPackCurrent && openPack !== undefined },
-  );
-  if (!pack) return { query };
+  const query = useGetRouteQuery({ routeId: stage.routeId }, { skip: isPackCurrent });
 
   const serverRoute = query.currentData;
-  const route =
-    serverRoute && isPackOutdated(pack, serverRoute)
-      ? serverRoute
-      : (openPack?.route ?? serverRoute);
+  const packRoute = openPack?.pack === pack ? openPack?.route : undefined;
+  const isServerNewer = serverRoute && (!pack || isPackOutdated(pack, serverRoute));
+  const newestRoute = isServerNewer ? serverRoute : packRoute;
+
+  // The same revision from another source must not restart guidance.
+  const [route, setRoute] = useState(newestRoute);
+  if (newestRoute && (newestRoute.id !== route?.id || newestRoute.revision !== route.revision)) {
+    setRoute(newestRoute);
+  }
+
   return {
-    query: { currentData: route, isFetching: !route, refetch: query.refetch },
+    // With a pack, the route does not depend on the server's answer.
+    query: { ...query, currentData: route, error: pack ? undefined : query.error },
     mapPack: openPack?.mapPack,
   };
 }

@@ -12,7 +12,8 @@ import { Card, Notice, Stat } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing, useTheme } from '../../theme';
 
-const MAX_MARKER_COUNT = 16;
+// More would hide the line.
+const MAX_MARKER_COUNT = 6;
 const MAP_PADDING = { top: 24, right: 24, bottom: 32, left: 24 };
 
 export type EditableRoute = Omit<ImportedRoute, 'distantWaypointCount'> & Partial<ImportedRoute>;
@@ -63,6 +64,6 @@ export function RouteCard({ route }: { route: EditableRoute }) {
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
-  map: { height: 240, pointerEvents: 'none' },
+  map: { height: 280, pointerEvents: 'none' },
   facts: { flexDirection: 'row', gap: spacing.sm, padding: spacing.lg },
 });

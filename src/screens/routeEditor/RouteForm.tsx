@@ -8,7 +8,7 @@ import { Footer, UnsavedChangesGuard } from '../../components/layout';
 import { Button, EmptyState, SectionLabel } from '../../components/ui';
 import { spacing } from '../../theme';
 import { GpxSource } from './GpxSource';
-import { ReleaseCard } from './ReleaseCard';
+import { ReleaseFields } from './ReleaseFields';
 import { RouteCard } from './RouteCard';
 import { type RouteFormOptions, useRouteForm } from './useRouteForm';
 import { WaypointRow } from './WaypointRow';
@@ -31,7 +31,7 @@ export function RouteForm(options: RouteFormOptions) {
       )}
       <GpxSource gpxImport={gpxImport} hasRoute={route !== null} />
       {route && <RouteCard route={route} />}
-      {route && <ReleaseCard control={form.control} timeZone={options.timeZone} />}
+      {route && <ReleaseFields control={form.control} timeZone={options.timeZone} />}
       {waypoints.length > 0 && (
         <SectionLabel style={styles.label}>{t('editor.waypoints')}</SectionLabel>
       )}

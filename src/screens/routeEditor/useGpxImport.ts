@@ -1,12 +1,8 @@
 import { useState } from 'react';
 
 import { getErrorStatus } from '../../api/errors';
-import {
-  type MediaRead,
-  type RoutePreview,
-  type RouteSource,
-  usePreviewRouteMutation,
-} from '../../api/generated/endpoints';
+import { type MediaRead, type RoutePreview, type RouteSource } from '../../api/generated/endpoints';
+import { usePreviewRouteMutation } from '../../api/routeImport';
 import { showErrorToast } from '../../components/feedback/toast';
 import { useFilePicker } from '../../hooks/useFilePicker';
 import { useUpload } from '../../hooks/useUpload';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import {
   type RouteOverview,
   type StageRead,
-  useReplaceRouteMutation,
   useUpdateRouteMutation,
 } from '../../api/generated/endpoints';
+import { useReplaceRouteMutation } from '../../api/routeImport';
 import { showErrorToast, showSuccessToast } from '../../components/feedback/toast';
 import { useLeaveAfterSave } from '../../components/layout';
 import { toReleaseAt, toReleaseValues } from './releaseForm';

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { LocationReading } from '../../adapters/location';
 import type { KeyValueStorage } from '../../adapters/storage';
 import { createObservableState } from '../../utils/createObservableState';
+import { type GeoPoint, measureBearing, measureDistanceM } from '../../utils/geo';
 import { parseStoredJson } from '../../utils/parseStoredJson';
 import type { Course } from './course';
 import { type Instruments, readInstruments } from './instruments';
@@ -11,6 +12,7 @@ import { advanceProgress, INITIAL_PROGRESS, type Progress, selectTarget } from '
 const MAX_ACCURACY_M = 100;
 // A receiver's heading is noise below walking speed.
 const MIN_HEADING_SPEED_KMH = 3;
+const MIN_HEADING_STEP_M = 10;
 const CHECKPOINT_DISTANCE_M = 200;
 
 const checkpointSchema = z.object({
@@ -28,6 +30,10 @@ export interface GuidanceState extends Instruments {
   reading: LocationReading | null;
   /** The direction of travel, kept while the vehicle stands still. */
   heading: number | null;
+}
+
+function deriveHeading(from: GeoPoint | null, to: GeoPoint): number | null {
+  return from && measureDistanceM(from, to) >= MIN_HEADING_STEP_M ? measureBearing(from, to) : null;
 }
 
 export type Guidance = Awaited<ReturnType<typeof createGuidance>>;
@@ -76,8 +82,10 @@ export async function createGuidance(course: Course, stageId: string, storage: K
   function handleReading(nextReading: LocationReading): boolean {
     const { lat, lng, accuracyM, speedKmh } = nextReading;
     if (accuracyM === null || accuracyM > MAX_ACCURACY_M) return false;
+    if ((speedKmh ?? 0) >= MIN_HEADING_SPEED_KMH) {
+      heading = nextReading.heading ?? deriveHeading(reading, nextReading) ?? heading;
+    }
     reading = nextReading;
-    if ((speedKmh ?? 0) >= MIN_HEADING_SPEED_KMH) heading = nextReading.heading ?? heading;
     setProgress(advanceProgress(course, progress, { lat, lng }));
     return true;
   }

@@ -48,6 +48,16 @@ describe('instruments', () => {
     expect(guidance.getState().reading).toBeNull();
   });
 
+  it('derives the heading from the movement when the receiver gives none', async () => {
+    const guidance = await startGuidance();
+
+    [0, -30].forEach((eastM) =>
+      guidance.handleReading(buildReading({ ...buildPoint(eastM), heading: null })),
+    );
+
+    expect(guidance.getState().heading).toBeCloseTo(270);
+  });
+
   it('keeps the heading while the vehicle stands still', async () => {
     const guidance = await startGuidance();
 

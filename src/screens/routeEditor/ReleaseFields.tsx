@@ -1,13 +1,14 @@
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { DateField, FieldRow, SwitchField, TimeField } from '../../components/form';
-import { Card, Text } from '../../components/ui';
-import { spacing } from '../../theme';
-import type { ReleaseValues } from './releaseForm';
+import { Notice, Text } from '../../components/ui';
+import { useServerTime } from '../../hooks/useServerTime';
+import { type ReleaseValues, toReleaseAt } from './releaseForm';
 
-export function ReleaseCard({
+const CLOCK_INTERVAL_MS = 30_000;
+
+export function ReleaseFields({
   control,
   timeZone,
 }: {
@@ -15,17 +16,19 @@ export function ReleaseCard({
   timeZone: string;
 }) {
   const { t } = useTranslation('guidance');
-  const isScheduled = useWatch({ control, name: 'isScheduled' });
+  const nowMs = useServerTime(CLOCK_INTERVAL_MS);
+  const [isScheduled, date, time] = useWatch({ control, name: ['isScheduled', 'date', 'time'] });
+  const releaseAt = toReleaseAt({ isScheduled, date, time }, timeZone);
 
   return (
-    <Card style={styles.card}>
+    <>
       <SwitchField
         control={control}
         name="isScheduled"
         label={t('editor.release.label')}
         hint={t('editor.release.hint')}
       />
-      {isScheduled && (
+      {releaseAt && (
         <>
           <FieldRow>
             <DateField
@@ -39,10 +42,9 @@ export function ReleaseCard({
           <Text variant="caption" color="textSecondary">
             {t('editor.release.timeZone', { timeZone: timeZone.replace(/_/g, ' ') })}
           </Text>
+          {Date.parse(releaseAt) <= nowMs && <Notice message={t('editor.release.passed')} />}
         </>
       )}
-    </Card>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: spacing.md } });
