@@ -5,6 +5,7 @@ from datetime import timedelta
 from zipfile import ZipFile
 
 import pytest
+from sqlalchemy import func, select
 
 from dustline.basemap.importer import import_basemap
 from dustline.basemap.reader import TileReader
@@ -143,6 +144,23 @@ async def test_a_lost_job_is_resumed(client, context, job_queue, route):
     await job_queue.run_pending_jobs(context)
 
     assert (await client.get(f"/packs/{pack_id}")).json()["state"] == "ready"
+
+
+async def test_a_build_waits_while_another_holds_the_lock(build_pack, context):
+    async with context.open_transaction() as session:
+        await session.execute(select(func.pg_advisory_xact_lock(tasks.BUILD_LOCK_KEY)))
+
+        assert (await build_pack())["state"] == "building"
+
+
+async def test_a_finished_build_starts_the_next(build_pack, client, context, factory, job_queue):
+    other = await create_route(context, await factory.create_stage(await factory.create_event()))
+    waiting_pack_id = (await client.post(f"/routes/{other.id}/pack")).json()["id"]
+    job_queue.pending.clear()
+
+    await build_pack()
+
+    assert (await client.get(f"/packs/{waiting_pack_id}")).json()["state"] == "ready"
 
 
 async def test_a_build_that_keeps_crashing_fails(client, context, route, monkeypatch):

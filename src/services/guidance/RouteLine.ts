@@ -131,7 +131,8 @@ export class RouteLine {
     searchTree(
       this.root,
       target,
-      () => maxOffsetM,
+      // The cost of an edge is never below its offset.
+      () => Math.min(maxOffsetM, lowestCost),
       (edge) => {
         const vector = projectOnEdge(target, edge.start, edge.end);
         const offsetM = measureChordM(target, vector);

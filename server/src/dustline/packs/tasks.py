@@ -17,6 +17,7 @@ from dustline.routes.presentation import serialize_route
 from dustline.routes.service import load_route_columns
 
 MAX_ATTEMPT_COUNT = 3
+BUILD_LOCK_KEY = func.hashtext("build_pack")
 # Downloads of a superseded pack get this long to finish.
 SUPERSEDED_RETENTION = timedelta(hours=6)
 
@@ -67,26 +68,34 @@ async def _write_pack(context: AppContext, pack_id: UUID, route: Route) -> None:
     )
 
 
+async def _attempt_build(context: AppContext, pack_id: UUID) -> None:
+    route = await _start_attempt(context, pack_id)
+    if route is None:
+        return
+    try:
+        await _write_pack(context, pack_id, route)
+    except (UnavailableError, OSError):
+        logger.exception("pack_build_failed", pack_id=pack_id)
+        await _update_pack(context, pack_id, state=PackState.FAILED)
+
+
 async def build_pack(context: AppContext, pack_id: str) -> None:
-    # The lock keeps a second worker off the same pack, and ends with a killed worker's connection.
-    lock = func.pg_try_advisory_xact_lock(func.hashtextextended(f"pack:{pack_id}", 0))
+    """One build runs at a time, so that builds never occupy every worker and delay urgent jobs.
+
+    The lock ends with a killed worker's connection. Its holder enqueues the next build.
+    """
     async with context.open_transaction() as lock_session:
-        if not await lock_session.scalar(select(lock)):
+        if not await lock_session.scalar(select(func.pg_try_advisory_xact_lock(BUILD_LOCK_KEY))):
             return
-        route = await _start_attempt(context, UUID(pack_id))
-        if route is None:
-            return
-        try:
-            await _write_pack(context, UUID(pack_id), route)
-        except (UnavailableError, OSError):
-            logger.exception("pack_build_failed", pack_id=pack_id)
-            await _update_pack(context, UUID(pack_id), state=PackState.FAILED)
+        await _attempt_build(context, UUID(pack_id))
+    await resume_pack_builds(context)
 
 
 async def resume_pack_builds(context: AppContext) -> None:
-    """Enqueue the builds whose job was lost. One that is running refuses the duplicate."""
+    """Enqueue the oldest unfinished build, whose job was lost or found the lock taken."""
+    query = select(Pack.id).filter_by(state=PackState.BUILDING).order_by(Pack.created_at).limit(1)
     async with context.open_transaction() as session:
-        for pack_id in await session.scalars(select(Pack.id).filter_by(state=PackState.BUILDING)):
+        if pack_id := await session.scalar(query):
             context.enqueue_job(session, "build_pack", pack_id)
 
 

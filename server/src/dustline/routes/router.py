@@ -1,3 +1,4 @@
+import asyncio
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
@@ -72,7 +73,8 @@ async def replace_route(
     route = await service.save_route(
         session, stage=stage, content=content, now=context.get_time(), changes=body
     )
-    return _respond_with_json(await service.get_route_json(session, route))
+    # Not through the cache, which must hold committed versions only.
+    return _respond_with_json(await asyncio.to_thread(presentation.serialize_route, route))
 
 
 @router.patch("/routes/{routeId}", tags=["routes", "stages"])
