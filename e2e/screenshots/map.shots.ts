@@ -1,12 +1,23 @@
+import type { Page } from '@playwright/test';
+
 import { failRequests, setOffline, stallRequests } from '../support/network';
 import { expect, test } from '../support/screenshots';
 
 test.use({ hasSimulator: true });
 
+/** The demo renders each tile on its first request. */
+async function waitForTiles(page: Page) {
+  // The camera animation reports no end.
+  await page.waitForTimeout(1500);
+  await expect(page.locator('img[src*="/basemap/"]').first()).toBeAttached();
+  const pendingTiles = page.locator('img[src*="/basemap/"]:not(.leaflet-tile-loaded)');
+  await expect(pendingTiles).toHaveCount(0, { timeout: 60_000 });
+}
+
 test('live map', async ({ page, demo, capture }) => {
   await page.goto(`/events/${demo.live.id}?tab=map`);
   await expect(page.getByRole('button', { name: /vehicles$/ }).first()).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await waitForTiles(page);
   await capture('overview');
 
   await page.getByRole('button', { name: 'Find a competitor' }).click();
@@ -16,8 +27,7 @@ test('live map', async ({ page, demo, capture }) => {
   await page.getByPlaceholder('Number or name').fill('204');
   await page.getByRole('dialog').getByText('204', { exact: true }).click();
   await expect(page.getByRole('button', { name: 'Follow' })).toBeVisible();
-  // The camera animation and the tiles at the new zoom report no end.
-  await page.waitForTimeout(5000);
+  await waitForTiles(page);
   await capture('selected');
 
   await setOffline(page, true);
@@ -28,7 +38,7 @@ test('live map', async ({ page, demo, capture }) => {
 test('before the start', async ({ page, demo, capture }) => {
   await page.goto(`/events/${demo.upcoming.id}?tab=map`);
   await expect(page.getByRole('button', { name: 'Show the whole route' })).toBeVisible();
-  await page.waitForTimeout(3000);
+  await waitForTiles(page);
   await capture('upcoming');
 });
 
