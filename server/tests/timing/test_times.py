@@ -54,6 +54,20 @@ async def test_one_of_two_simultaneous_first_entries_conflicts(rally):
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
+async def test_edit_of_a_deleted_time_conflicts_with_its_replacement(rally):
+    version = (await rally.put_time(1, timeMs=1000)).json()["version"]
+    await rally.api.delete(f"{rally.get_stage_path()}/times/{rally.competitors[1].id}")
+    await rally.put_time(1, timeMs=2000)
+
+    assert (await rally.put_time(1, timeMs=3000, version=version)).status_code == 409
+
+
+async def test_edit_from_the_current_version_is_saved(rally):
+    version = (await rally.put_time(1, timeMs=1000)).json()["version"]
+
+    assert (await rally.put_time(1, timeMs=2000, version=version)).json()["timeMs"] == 2000
+
+
 async def test_resent_entry_succeeds_and_is_logged_once(rally):
     await rally.put_time(1, timeMs=1000, version=0)
 

@@ -28,7 +28,7 @@ def list_values(timing_file):
     "content",
     [
         b"No,Time,Penalty\n7,1:02:03.4,2:00\n8,DNF,\n",
-        b"Stage 3\r\n\r\nBIB;Driver;TIME;Pen\r\n007;In\xe9s;1:02:03,4;+2:00\r\n;;;\r\n8;Bo;dnf;-\r\n",
+        b"SS3\r\n\r\nBIB;Driver;TIME;Pen\r\n007;In\xe9s;1:02:03,4;+2:00\r\n;;;\r\n8;Bo;dnf;-\r\n",
         "#\tTime\tPenalty\tStatus\n7\t62:03.4\t2 min\tOK\n8\t\t\tRetired\n".encode("utf-16"),
         b"race_number,Start,Finish,Pen\n7,23:30,00:32:03.4,0:02:00\n8,23:32,DNF,\n",
     ],

@@ -45,7 +45,7 @@ def build_standings(name: str, rounds: Sequence[Round]) -> Standings:
             categories[category_key] = category
             for competitor, score in _score_category(round_, category):
                 name_key = normalize_name(competitor.name)
-                person_key = competitor.user_id or account_ids.get(name_key, name_key)
+                person_key: PersonKey = competitor.user_id or account_ids.get(name_key) or name_key
                 if index in seasons[category_key][person_key].scores:
                     # Two entries of one round are namesakes, never one person.
                     person_key = f"{name_key}#{competitor.race_number}"

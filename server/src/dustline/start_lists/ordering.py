@@ -22,7 +22,7 @@ def order_starters(snapshot: EventSnapshot, stage_number: int, plan: StartListCr
 
 
 def resolve_start_time(start_time: time, *, near: datetime, zone: ZoneInfo) -> datetime:
-    """Return the instant of the local `start_time` closest to `near`, so a list may cross midnight."""
+    """Return the local `start_time` on the day closest to `near`, as lists can cross midnight."""
     day = near.astimezone(zone).date()
     candidates = (
         datetime.combine(day + timedelta(days=offset), start_time, zone).astimezone(UTC)

@@ -10,6 +10,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.core.errors import InvalidInputError
+from dustline.events.models import Event
 from dustline.stages.models import Stage, StageStatus
 from dustline.timing.limits import MAX_DURATION_MS, MAX_PENALTY_COUNT
 from dustline.timing.models import ChangeKind, Penalty, StageTime, TimingChange
@@ -30,10 +31,15 @@ class StageLedger:
         self._session = session
         self._stage = stage
         self._origin = origin
+        self._results_version = 0
         self.times: dict[UUID, StageTime] = {}
         self.penalties: defaultdict[UUID, list[Penalty]] = defaultdict(list)
 
     async def load_competitors(self, competitor_ids: Collection[UUID]) -> None:
+        versions = await self._session.scalars(
+            select(Event.results_version).where(Event.id == self._stage.event_id)
+        )
+        self._results_version = versions.one()
         times = await self._session.scalars(
             select(StageTime).where(
                 StageTime.stage_id == self._stage.id, StageTime.competitor_id.in_(competitor_ids)
@@ -63,6 +69,7 @@ class StageLedger:
         if (time.status, time.time_ms) != (status, time_ms):
             self._log_time(time, status, time_ms)
             time.status, time.time_ms, time.author_id = status, time_ms, self._origin.author_id
+            time.version = self._results_version
         return time
 
     async def remove_time(self, competitor_id: UUID) -> None:

@@ -5,13 +5,17 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from dustline.core.columns import Base, Entity, VersionedEntity
+from dustline.core.columns import Base, Entity
 from dustline.stages.models import StageStatus
 from dustline.timing.status import TimeStatus
 
 
-class StageTime(VersionedEntity):
-    """`time_ms` excludes penalties, and is null unless `status` is FINISHED."""
+class StageTime(Entity):
+    """`time_ms` excludes penalties, and is null unless `status` is FINISHED.
+
+    `version` is the event's results version at the last edit. A counter of its own would restart
+    when a time is deleted and entered again, and a stale edit could then match it.
+    """
 
     __tablename__ = "stage_times"
     __table_args__ = (UniqueConstraint("stage_id", "competitor_id"),)
@@ -22,6 +26,7 @@ class StageTime(VersionedEntity):
     )
     status: Mapped[TimeStatus]
     time_ms: Mapped[int | None]
+    version: Mapped[int]
     author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
 
 

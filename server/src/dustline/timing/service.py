@@ -89,7 +89,7 @@ async def delete_stage_time(
     check_stage_editable(stage)
     ledger = await open_ledger(session, stage, [competitor_id], origin)
     if competitor_id in ledger.times:
-        check_version(ledger.times[competitor_id], version)
+        _check_time_version(ledger.times[competitor_id], version)
         await ledger.remove_time(competitor_id)
         await publish_result(session, event, stage_id=stage.id)
 
@@ -150,11 +150,11 @@ async def set_stage_status(
 
 
 def _check_time_version(time: StageTime | None, expected_version: int | None) -> None:
-    if time:
-        check_version(time, expected_version)
-    elif expected_version:
+    current_version = time.version if time else 0
+    if expected_version not in (None, current_version):
         raise ConflictError(
-            "version_conflict", f"the time of version={expected_version} is deleted"
+            "version_conflict",
+            f"version={expected_version} is stale; the current version is {current_version}",
         )
 
 
