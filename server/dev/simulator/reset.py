@@ -10,6 +10,7 @@ from dev.demo.plan import LIVE_EVENT, TIME_ZONE
 from dustline.competitors.models import Competitor
 from dustline.events.models import Event
 from dustline.events.results_version import mark_results_changed
+from dustline.splits.models import StageRun
 from dustline.stages.models import Stage, StageStatus
 from dustline.start_lists.models import StartTime
 from dustline.timing.models import Penalty, StageTime, TimingChange
@@ -41,7 +42,7 @@ async def reset_stage(session: AsyncSession, *, stage: Stage, first_start_at: da
         delete(Fix).where(Fix.competitor_id.in_(competitor_ids), Fix.recorded_at >= earliest_fix_at)
     )
     await session.execute(delete(LatestPosition).where(LatestPosition.event_id == stage.event_id))
-    for model in (StageTime, Penalty, TimingChange):
+    for model in (StageTime, Penalty, TimingChange, StageRun):
         await session.execute(delete(model).where(model.stage_id == stage.id))
     stage.status = StageStatus.PROVISIONAL
     await _move_remaining_stages(session, stage.event_id, first_start_at)

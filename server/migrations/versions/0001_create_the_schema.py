@@ -291,6 +291,19 @@ def upgrade() -> None:
         op.f("ix_schedule_items_event_id"), "schedule_items", ["event_id"], unique=False
     )
     op.create_table(
+        "splits_versions",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("schedule_digest", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_splits_versions_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("event_id", name=op.f("pk_splits_versions")),
+    )
+    op.create_table(
         "stages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
@@ -679,6 +692,46 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sos_alerts_event_id"), "sos_alerts", ["event_id"], unique=False)
     op.create_index(op.f("ix_sos_alerts_status"), "sos_alerts", ["status"], unique=False)
     op.create_table(
+        "stage_runs",
+        sa.Column("stage_id", sa.Uuid(), nullable=False),
+        sa.Column("competitor_id", sa.Uuid(), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=False),
+        sa.Column("route_revision", sa.Integer(), nullable=False),
+        sa.Column("window_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("window_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fix_count", sa.Integer(), nullable=False),
+        sa.Column("last_fix_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("state", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "phase",
+            sa.Enum(
+                "not_started", "on_stage", "finished", name="runphase", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("distance_km", sa.Double(), nullable=False),
+        sa.Column("route_offset_m", sa.Integer(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("moved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["competitor_id"],
+            ["competitors.id"],
+            name=op.f("fk_stage_runs_competitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["route_id"], ["routes.id"], name=op.f("fk_stage_runs_route_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["stage_id"], ["stages.id"], name=op.f("fk_stage_runs_stage_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("stage_id", "competitor_id", name=op.f("pk_stage_runs")),
+    )
+    op.create_index(
+        op.f("ix_stage_runs_competitor_id"), "stage_runs", ["competitor_id"], unique=False
+    )
+    op.create_index(op.f("ix_stage_runs_route_id"), "stage_runs", ["route_id"], unique=False)
+    op.create_table(
         "stage_times",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("stage_id", sa.Uuid(), nullable=False),
@@ -816,6 +869,30 @@ def upgrade() -> None:
         op.f("ix_timing_changes_stage_id_id"), "timing_changes", ["stage_id", "id"], unique=False
     )
     op.create_table(
+        "trackers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("competitor_id", sa.Uuid(), nullable=False),
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "speed_unit",
+            sa.Enum("knots", "mps", "kmh", "mph", name="speedunit", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reporting_interval_s", sa.Integer(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_contact_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["competitor_id"],
+            ["competitors.id"],
+            name=op.f("fk_trackers_competitor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trackers")),
+        sa.UniqueConstraint("competitor_id", name=op.f("uq_trackers_competitor_id")),
+        sa.UniqueConstraint("key_hash", name=op.f("uq_trackers_key_hash")),
+    )
+    op.create_table(
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("registration_id", sa.Uuid(), nullable=False),
@@ -867,6 +944,7 @@ def downgrade() -> None:
     op.drop_table("pending_sos_mails")
     op.drop_index(op.f("ix_payments_registration_id"), table_name="payments")
     op.drop_table("payments")
+    op.drop_table("trackers")
     op.drop_index(op.f("ix_timing_changes_stage_id_id"), table_name="timing_changes")
     op.drop_index(op.f("ix_timing_changes_competitor_id"), table_name="timing_changes")
     op.drop_table("timing_changes")
@@ -874,6 +952,9 @@ def downgrade() -> None:
     op.drop_table("start_times")
     op.drop_index(op.f("ix_stage_times_competitor_id"), table_name="stage_times")
     op.drop_table("stage_times")
+    op.drop_index(op.f("ix_stage_runs_route_id"), table_name="stage_runs")
+    op.drop_index(op.f("ix_stage_runs_competitor_id"), table_name="stage_runs")
+    op.drop_table("stage_runs")
     op.drop_index(op.f("ix_sos_alerts_status"), table_name="sos_alerts")
     op.drop_index(op.f("ix_sos_alerts_event_id"), table_name="sos_alerts")
     op.drop_table("sos_alerts")
@@ -904,6 +985,7 @@ def downgrade() -> None:
     op.drop_table("competitors")
     op.drop_index(op.f("ix_stages_event_id"), table_name="stages")
     op.drop_table("stages")
+    op.drop_table("splits_versions")
     op.drop_index(op.f("ix_schedule_items_event_id"), table_name="schedule_items")
     op.drop_table("schedule_items")
     op.drop_table("points_tables")

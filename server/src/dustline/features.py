@@ -25,6 +25,7 @@ import dustline.packs.tasks
 import dustline.payments.router
 import dustline.realtime.schemas
 import dustline.registrations.router
+import dustline.replay.router
 import dustline.results.router
 import dustline.routes.router
 import dustline.routes.tasks
@@ -32,12 +33,15 @@ import dustline.schedule.router
 import dustline.series.router
 import dustline.sos.router
 import dustline.sos.tasks
+import dustline.splits.router
+import dustline.splits.tasks
 import dustline.stages.router
 import dustline.start_lists.router
 import dustline.streams.router
 import dustline.streams.schemas
 import dustline.timing.router
 import dustline.timing.schemas
+import dustline.trackers.router
 import dustline.tracking.router
 import dustline.tracking.schemas
 import dustline.tracking.socket
@@ -61,15 +65,18 @@ ROUTERS: list[APIRouter] = [
     dustline.packs.router.router,
     dustline.payments.router.router,
     dustline.registrations.router.router,
+    dustline.replay.router.router,
     dustline.results.router.router,
     dustline.routes.router.router,
     dustline.schedule.router.router,
     dustline.series.router.router,
     dustline.sos.router.router,
+    dustline.splits.router.router,
     dustline.stages.router.router,
     dustline.start_lists.router.router,
     dustline.streams.router.router,
     dustline.timing.router.router,
+    dustline.trackers.router.router,
     dustline.tracking.router.router,
 ]
 
@@ -81,6 +88,7 @@ JOBS: list[Job] = [
     *dustline.packs.tasks.JOBS,
     *dustline.routes.tasks.JOBS,
     *dustline.sos.tasks.JOBS,
+    *dustline.splits.tasks.JOBS,
 ]
 
 SOCKET_HANDLERS: dict[str, SocketHandler] = {"fix": dustline.tracking.socket.receive_fixes}

@@ -190,6 +190,8 @@ async def test_arrivals_report_the_earliest_new_fix_once(context, upload, compet
     await upload(build_fix(-60), build_fix(-30))
 
     async with context.open_transaction() as session:
-        times = [await consume_fix_arrivals(session, competitor_id=competitor.id) for _ in range(2)]
+        times = [
+            await consume_fix_arrivals(session, competitor_ids=[competitor.id]) for _ in range(2)
+        ]
 
-    assert times == [START_TIME - timedelta(seconds=60), None]
+    assert times == [{competitor.id: START_TIME - timedelta(seconds=60)}, {}]

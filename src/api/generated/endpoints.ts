@@ -20,13 +20,16 @@ export const addTagTypes = [
   "news",
   "packs",
   "payments",
+  "replay",
   "results",
   "console",
   "route-previews",
   "sos",
+  "splits",
+  "timing",
   "start_lists",
   "streams",
-  "timing",
+  "trackers",
   "positions",
 ] as const;
 const injectedRtkApi = api
@@ -721,6 +724,32 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["registrations"],
       }),
+      getReplay: build.query<GetReplayApiResponse, GetReplayApiArg>({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/replay`,
+        }),
+        providesTags: ["replay"],
+      }),
+      getReplayWindow: build.query<
+        GetReplayWindowApiResponse,
+        GetReplayWindowApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/replay/window`,
+          params: {
+            fromS: queryArg.fromS,
+            spanS: queryArg.spanS,
+            alignedIds: queryArg.alignedIds,
+          },
+        }),
+        providesTags: ["replay"],
+      }),
+      exportTrail: build.query<ExportTrailApiResponse, ExportTrailApiArg>({
+        query: (queryArg) => ({
+          url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}/trail/export`,
+        }),
+        providesTags: ["replay"],
+      }),
       getStageResults: build.query<
         GetStageResultsApiResponse,
         GetStageResultsApiArg
@@ -981,6 +1010,43 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["sos"],
       }),
+      getSplits: build.query<GetSplitsApiResponse, GetSplitsApiArg>({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/splits`,
+          params: {
+            categoryId: queryArg.categoryId,
+            splitIndex: queryArg.splitIndex,
+          },
+        }),
+        providesTags: ["splits", "routes"],
+      }),
+      getWaypointReport: build.query<
+        GetWaypointReportApiResponse,
+        GetWaypointReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.stageId))}/unvalidated-waypoints`,
+        }),
+        providesTags: ["splits", "timing", "routes"],
+      }),
+      getCompetitorProgress: build.query<
+        GetCompetitorProgressApiResponse,
+        GetCompetitorProgressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}/stage-progress`,
+        }),
+        providesTags: ["splits"],
+      }),
+      getFieldProgress: build.query<
+        GetFieldProgressApiResponse,
+        GetFieldProgressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/stage-progress`,
+        }),
+        providesTags: ["splits"],
+      }),
       listStages: build.query<ListStagesApiResponse, ListStagesApiArg>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.eventId))}/stages`,
@@ -1183,6 +1249,53 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["timing"],
+      }),
+      listVehicleHealth: build.query<
+        ListVehicleHealthApiResponse,
+        ListVehicleHealthApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/trackers`,
+        }),
+        providesTags: ["trackers", "splits", "results", "competitors"],
+      }),
+      getTracker: build.query<GetTrackerApiResponse, GetTrackerApiArg>({
+        query: (queryArg) => ({
+          url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}/tracker`,
+        }),
+        providesTags: ["trackers"],
+      }),
+      updateTracker: build.mutation<
+        UpdateTrackerApiResponse,
+        UpdateTrackerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}/tracker`,
+          method: "PATCH",
+          body: queryArg.trackerUpdate,
+        }),
+        invalidatesTags: ["trackers"],
+      }),
+      issueTrackerKey: build.mutation<
+        IssueTrackerKeyApiResponse,
+        IssueTrackerKeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}/tracker-key`,
+          method: "POST",
+          body: queryArg.settings,
+        }),
+        invalidatesTags: ["trackers"],
+      }),
+      revokeTrackerKey: build.mutation<
+        RevokeTrackerKeyApiResponse,
+        RevokeTrackerKeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}/tracker-key`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["trackers"],
       }),
       uploadFixes: build.mutation<UploadFixesApiResponse, UploadFixesApiArg>({
         query: (queryArg) => ({
@@ -1598,6 +1711,22 @@ export type RejectRegistrationApiArg = {
   registrationId: string;
   rejection: Rejection;
 };
+export type GetReplayApiResponse = /** status 200 Successful Response */ Replay;
+export type GetReplayApiArg = {
+  stageId: string;
+};
+export type GetReplayWindowApiResponse =
+  /** status 200 Successful Response */ ReplayWindow;
+export type GetReplayWindowApiArg = {
+  stageId: string;
+  fromS: number;
+  spanS: number;
+  alignedIds?: string | null;
+};
+export type ExportTrailApiResponse = unknown;
+export type ExportTrailApiArg = {
+  competitorId: string;
+};
 export type GetStageResultsApiResponse =
   /** status 200 Successful Response */ ResultTable;
 export type GetStageResultsApiArg = {
@@ -1745,6 +1874,28 @@ export type CloseSosAlertApiResponse =
 export type CloseSosAlertApiArg = {
   alertId: string;
 };
+export type GetSplitsApiResponse =
+  /** status 200 Successful Response */ SplitTable;
+export type GetSplitsApiArg = {
+  stageId: string;
+  categoryId?: string | null;
+  splitIndex?: number | null;
+};
+export type GetWaypointReportApiResponse =
+  /** status 200 Successful Response */ WaypointReport;
+export type GetWaypointReportApiArg = {
+  stageId: string;
+};
+export type GetCompetitorProgressApiResponse =
+  /** status 200 Successful Response */ CompetitorProgress;
+export type GetCompetitorProgressApiArg = {
+  competitorId: string;
+};
+export type GetFieldProgressApiResponse =
+  /** status 200 Successful Response */ FieldProgress;
+export type GetFieldProgressApiArg = {
+  eventId: string;
+};
 export type ListStagesApiResponse =
   /** status 200 Successful Response */ StageRead[];
 export type ListStagesApiArg = {
@@ -1867,6 +2018,32 @@ export type ListTimingChangesApiResponse =
 export type ListTimingChangesApiArg = {
   stageId: string;
   beforeId?: number | null;
+};
+export type ListVehicleHealthApiResponse =
+  /** status 200 Successful Response */ VehicleHealth[];
+export type ListVehicleHealthApiArg = {
+  eventId: string;
+};
+export type GetTrackerApiResponse =
+  /** status 200 Successful Response */ TrackerState;
+export type GetTrackerApiArg = {
+  competitorId: string;
+};
+export type UpdateTrackerApiResponse =
+  /** status 200 Successful Response */ TrackerRead;
+export type UpdateTrackerApiArg = {
+  competitorId: string;
+  trackerUpdate: TrackerUpdate;
+};
+export type IssueTrackerKeyApiResponse =
+  /** status 201 Successful Response */ TrackerKey;
+export type IssueTrackerKeyApiArg = {
+  competitorId: string;
+  settings: TrackerSettings | null;
+};
+export type RevokeTrackerKeyApiResponse = unknown;
+export type RevokeTrackerKeyApiArg = {
+  competitorId: string;
 };
 export type UploadFixesApiResponse =
   /** status 200 Successful Response */ FixAcknowledgement;
@@ -2520,6 +2697,25 @@ export type Rejection = {
   version?: number | null;
   reason: string;
 };
+export type ReplayRun = {
+  competitorId: string;
+  durationS: number;
+};
+export type Replay = {
+  startAt: string | null;
+  durationS: number;
+  runs: ReplayRun[];
+};
+export type ReplayTrack = {
+  competitorId: string;
+  timesS: number[];
+  lats: number[];
+  lngs: number[];
+};
+export type ReplayWindow = {
+  stepS: number;
+  tracks: ReplayTrack[];
+};
 export type ResultStatus = "finished" | "pending" | "dnf" | "dns" | "dsq";
 export type ResultRow = {
   competitorId: string;
@@ -2784,6 +2980,63 @@ export type SosAlertRead = {
   nearestVehicles: NearbyVehicle[];
   medical: MedicalDetails | null;
 };
+export type SplitPoint = {
+  name: string;
+  distanceKm: number;
+};
+export type SplitRow = {
+  rank: number;
+  competitorId: string;
+  raceNumber: number;
+  name: string;
+  vehicle: string;
+  categoryId: string;
+  colour: string;
+  splitIndex: number;
+  elapsedMs: number;
+  gapMs: number;
+};
+export type SplitTable = {
+  points: SplitPoint[];
+  rows: SplitRow[];
+};
+export type WaypointOutcome = "missed" | "no_data";
+export type UnvalidatedWaypoint = {
+  id: string;
+  outcome: WaypointOutcome;
+  competitorId: string;
+  raceNumber: number;
+  competitorName: string;
+  colour: string;
+  waypointNumber: number;
+  waypointName: string;
+  lat: number;
+  lng: number;
+  radiusM: number;
+  distanceKm: number;
+  nearestM: number | null;
+  nearestAt: string | null;
+  penaltyMs: number | null;
+};
+export type WaypointReport = {
+  missedCount: number;
+  noDataCount: number;
+  rows: UnvalidatedWaypoint[];
+};
+export type RunPhase = "not_started" | "on_stage" | "finished";
+export type StageDistance = {
+  stageNumber: number;
+  phase: RunPhase;
+  distanceKm: number;
+  lengthKm: number;
+};
+export type CompetitorProgress = {
+  progress: StageDistance | null;
+};
+export type FieldProgress = {
+  onStageCount: number;
+  competitorCount: number;
+};
 export type StageCreate = {
   number: number;
   name: string;
@@ -2967,6 +3220,60 @@ export type TimingChangePage = {
   items: TimingChangeRead[];
   nextBeforeId: number | null;
 };
+export type VehicleStatus =
+  | "stopped"
+  | "no_signal"
+  | "off_route"
+  | "moving"
+  | "not_started"
+  | "retired"
+  | "finished";
+export type PositionFix = {
+  lat: number;
+  lng: number;
+  speedKmh: number | null;
+  heading: number | null;
+  recordedAt: string;
+  accuracyM: number;
+  competitorId: string;
+  eventId: string;
+  reportingIntervalS: number | null;
+};
+export type VehicleHealth = {
+  competitorId: string;
+  status: VehicleStatus;
+  position: PositionFix | null;
+  batteryPercent: number | null;
+  distanceKm: number | null;
+  stoppedAt: string | null;
+  routeOffsetM: number | null;
+  hasTrackerKey: boolean;
+};
+export type SpeedUnit = "knots" | "mps" | "kmh" | "mph";
+export type TrackerRead = {
+  speedUnit: SpeedUnit;
+  reportingIntervalS: number;
+  issuedAt: string;
+  lastContactAt: string | null;
+  version: number;
+};
+export type TrackerState = {
+  tracker: TrackerRead | null;
+};
+export type TrackerUpdate = {
+  speedUnit?: SpeedUnit | null;
+  reportingIntervalS?: number | null;
+  version?: number | null;
+};
+export type TrackerKey = {
+  key: string;
+  osmandUrl: string;
+  owntracksUrl: string;
+};
+export type TrackerSettings = {
+  speedUnit?: SpeedUnit;
+  reportingIntervalS?: number;
+};
 export type RefusalReason =
   "malformed" | "inaccurate" | "in_future" | "event_not_live";
 export type RefusedFix = {
@@ -2990,17 +3297,6 @@ export type FixInput = {
 export type FixBatch = {
   fixes: (FixInput | null)[];
   batteryPercent?: number | null;
-};
-export type PositionFix = {
-  lat: number;
-  lng: number;
-  speedKmh: number | null;
-  heading: number | null;
-  recordedAt: string;
-  accuracyM: number;
-  competitorId: string;
-  eventId: string;
-  reportingIntervalS: number | null;
 };
 export type TrailFix = {
   lat: number;
@@ -3140,6 +3436,12 @@ export const {
   useCorrectRegistrationMutation,
   useApproveRegistrationMutation,
   useRejectRegistrationMutation,
+  useGetReplayQuery,
+  useLazyGetReplayQuery,
+  useGetReplayWindowQuery,
+  useLazyGetReplayWindowQuery,
+  useExportTrailQuery,
+  useLazyExportTrailQuery,
   useGetStageResultsQuery,
   useLazyGetStageResultsQuery,
   useGetOverallResultsQuery,
@@ -3183,6 +3485,14 @@ export const {
   useLazyGetSosAlertQuery,
   useAcknowledgeSosAlertMutation,
   useCloseSosAlertMutation,
+  useGetSplitsQuery,
+  useLazyGetSplitsQuery,
+  useGetWaypointReportQuery,
+  useLazyGetWaypointReportQuery,
+  useGetCompetitorProgressQuery,
+  useLazyGetCompetitorProgressQuery,
+  useGetFieldProgressQuery,
+  useLazyGetFieldProgressQuery,
   useListStagesQuery,
   useLazyListStagesQuery,
   useCreateStageMutation,
@@ -3213,6 +3523,13 @@ export const {
   useSetStageStatusMutation,
   useListTimingChangesQuery,
   useLazyListTimingChangesQuery,
+  useListVehicleHealthQuery,
+  useLazyListVehicleHealthQuery,
+  useGetTrackerQuery,
+  useLazyGetTrackerQuery,
+  useUpdateTrackerMutation,
+  useIssueTrackerKeyMutation,
+  useRevokeTrackerKeyMutation,
   useUploadFixesMutation,
   useListPositionsQuery,
   useLazyListPositionsQuery,

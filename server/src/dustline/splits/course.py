@@ -43,7 +43,9 @@ class Course:
             for index, each in enumerate(waypoints)
             if each.guidance == WaypointGuidance.ALWAYS
             and each.type != WaypointType.NOTE
-            and self.start.along_m + START_ZONE_M < each.along_m < self.finish.along_m - START_ZONE_M
+            and self.start.along_m + START_ZONE_M
+            < each.along_m
+            < self.finish.along_m - START_ZONE_M
         ]
         timed_length_m = self.finish.along_m - self.start.along_m
         substitutes = [

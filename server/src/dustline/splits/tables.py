@@ -132,7 +132,9 @@ def _find_unvalidated_waypoints(
             radius_m=waypoint.radius_m,
             distance_km=round(waypoint.along_m / 1000, 1),
             nearest_m=passage.nearest_m if is_missed else None,
-            nearest_at=datetime.fromtimestamp(passage.nearest_s, UTC) if passage.nearest_s else None,
+            nearest_at=datetime.fromtimestamp(passage.nearest_s, UTC)
+            if passage.nearest_s
+            else None,
             penalty_ms=penalties_ms.get(row_id),
         )
 

@@ -42,7 +42,9 @@ def _classify_vehicle(
         return VehicleStatus.NO_SIGNAL
     if run is None:
         # Without a route, only the reported speed is known.
-        is_standing = position.speed_kmh is not None and position.speed_kmh <= MAX_STANDING_SPEED_KMH
+        is_standing = (
+            position.speed_kmh is not None and position.speed_kmh <= MAX_STANDING_SPEED_KMH
+        )
         return VehicleStatus.STOPPED if is_standing else VehicleStatus.MOVING
     if run.phase == RunPhase.NOT_STARTED:
         return VehicleStatus.NOT_STARTED

@@ -72,14 +72,21 @@ async def insert_fixes(
     return PositionFix.model_validate(row) if row else None
 
 
-async def consume_fix_arrivals(session: AsyncSession, *, competitor_id: UUID) -> datetime | None:
-    """Return the time of the earliest fix stored since the last call, or None if there is none.
+async def consume_fix_arrivals(
+    session: AsyncSession, *, competitor_ids: Sequence[UUID]
+) -> dict[UUID, datetime]:
+    """Return, for each competitor with fixes stored since the last call, the earliest one's time.
 
     The arrivals return if the transaction of `session` rolls back.
     """
-    earliest_times = await session.scalars(
+    rows = await session.execute(
         delete(FixArrival)
-        .where(FixArrival.competitor_id == competitor_id)
-        .returning(FixArrival.earliest_recorded_at)
+        .where(FixArrival.competitor_id.in_(competitor_ids))
+        .returning(FixArrival.competitor_id, FixArrival.earliest_recorded_at)
     )
-    return min(earliest_times, default=None)
+    earliest_times: dict[UUID, datetime] = {}
+    for competitor_id, recorded_at in rows:
+        earliest_times[competitor_id] = min(
+            recorded_at, earliest_times.get(competitor_id, recorded_at)
+        )
+    return earliest_times
