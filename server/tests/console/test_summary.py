@@ -13,7 +13,7 @@ async def test_checklist_names_what_the_event_lacks(factory, organizer_client):
 
     open_items = await list_open_items(organizer_client, event)
 
-    assert open_items == {"routes", "cover", "rulebook", "schedule"}
+    assert open_items == {"routes", "cover", "rulebook", "schedule", "registration"}
 
 
 async def test_entry_fee_adds_payment_instructions_to_the_checklist(factory, organizer_client):

@@ -2309,6 +2309,7 @@ export type ChecklistKey =
   | "rulebook"
   | "schedule"
   | "emergency_phone"
+  | "registration"
   | "payment_instructions";
 export type ChecklistItem = {
   key: ChecklistKey;

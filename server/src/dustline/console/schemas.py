@@ -13,6 +13,7 @@ class ChecklistKey(StrEnum):
     RULEBOOK = "rulebook"
     SCHEDULE = "schedule"
     EMERGENCY_PHONE = "emergency_phone"
+    REGISTRATION = "registration"
     PAYMENT_INSTRUCTIONS = "payment_instructions"
 
 

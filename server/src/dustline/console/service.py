@@ -53,6 +53,7 @@ def _build_checklist(event: Event, counts: EventCounts) -> list[ChecklistItem]:
         ChecklistKey.RULEBOOK: event.rulebook_media_id is not None,
         ChecklistKey.SCHEDULE: counts.schedule_item_count > 0,
         ChecklistKey.EMERGENCY_PHONE: event.emergency_phone is not None,
+        ChecklistKey.REGISTRATION: event.registration_open,
     }
     if event.entry_fee > 0:
         completion[ChecklistKey.PAYMENT_INSTRUCTIONS] = event.payment_instructions != ""

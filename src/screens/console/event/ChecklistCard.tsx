@@ -18,6 +18,7 @@ const screenNames = {
   rulebook: 'EventInfoEditor',
   schedule: 'ConsoleSchedule',
   emergency_phone: 'EventEditor',
+  registration: 'EntrySettings',
   payment_instructions: 'EntrySettings',
 } as const satisfies Record<ChecklistKey, keyof ConsoleParamList>;
 
