@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+import orjson
 from sqlalchemy import delete, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -42,6 +43,14 @@ _INSERT_FIXES = text("""
 """)
 
 
+def _format_array(values: Sequence[float | datetime | None]) -> str:
+    """Return a PostgreSQL array literal, which for these types is JSON in braces.
+
+    psycopg would convert each element in Python, which costs more than the rest of the upload.
+    """
+    return "{" + orjson.dumps(values).decode()[1:-1] + "}"
+
+
 async def insert_fixes(
     session: AsyncSession,
     *,
@@ -60,12 +69,12 @@ async def insert_fixes(
             "event_id": competitor.event_id,
             "battery_percent": battery_percent,
             "reporting_interval_s": reporting_interval_s,
-            "recorded_at": [fix.recorded_at for fix in fixes],
-            "lat": [fix.lat for fix in fixes],
-            "lng": [fix.lng for fix in fixes],
-            "speed_kmh": [fix.speed_kmh for fix in fixes],
-            "heading": [fix.heading for fix in fixes],
-            "accuracy_m": [fix.accuracy_m for fix in fixes],
+            "recorded_at": _format_array([fix.recorded_at for fix in fixes]),
+            "lat": _format_array([fix.lat for fix in fixes]),
+            "lng": _format_array([fix.lng for fix in fixes]),
+            "speed_kmh": _format_array([fix.speed_kmh for fix in fixes]),
+            "heading": _format_array([fix.heading for fix in fixes]),
+            "accuracy_m": _format_array([fix.accuracy_m for fix in fixes]),
         },
     )
     row = result.one_or_none()
