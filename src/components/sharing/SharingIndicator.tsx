@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePhoneTime } from '../../hooks/usePhoneTime';
 import { useSharing } from '../../hooks/useSharing';
-import { getSharingStatus } from '../../services/sharing/sharingStatus';
+import { useSharingStatus } from '../../hooks/useSharingStatus';
 import { Badge } from '../ui';
 
 /** Says whether fixes are being sent, only stored, or not recorded. */
 export function SharingIndicator() {
   const { t } = useTranslation('race');
-  const nowMs = usePhoneTime(5000);
-  const status = useSharing((state) => getSharingStatus(state, nowMs));
+  const status = useSharingStatus();
   const count = useSharing((state) => state.queuedFixCount);
 
   if (status === 'off') return null;

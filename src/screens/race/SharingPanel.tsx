@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Race } from '../../api/generated/endpoints';
 import { Button, HoldButton, type IconName } from '../../components/ui';
-import { usePhoneTime } from '../../hooks/usePhoneTime';
 import { useServices } from '../../hooks/useServices';
-import { useSharing } from '../../hooks/useSharing';
-import { getSharingStatus, type SharingStatus } from '../../services/sharing/sharingStatus';
+import { useSharingStatus } from '../../hooks/useSharingStatus';
+import type { SharingStatus } from '../../services/sharing/sharingStatus';
 import { CrewPanel } from './CrewPanel';
 import { PermissionSheet } from './PermissionSheet';
 import { SharingReadouts } from './SharingReadouts';
@@ -22,8 +21,7 @@ const statusIcons: Record<SharingStatus, IconName> = {
 export function SharingPanel({ race }: { race?: Race }) {
   const { t } = useTranslation('race');
   const { sharing } = useServices();
-  const nowMs = usePhoneTime(5000);
-  const status = useSharing((state) => getSharingStatus(state, nowMs));
+  const status = useSharingStatus();
   const start = useSharingStart(race);
 
   return (

@@ -16,12 +16,16 @@ export function getGpsQuality(state: SharingState, nowMs: number): GpsQuality {
   return lastReading.accuracyM <= GOOD_ACCURACY_M ? 'good' : 'fair';
 }
 
-/** `storing`: fixes are recorded, but the last upload failed. */
+/** `storing`: fixes are recorded, but cannot be uploaded. */
 export type SharingStatus = 'off' | 'searching' | 'storing' | 'on';
 
-export function getSharingStatus(state: SharingState, nowMs: number): SharingStatus {
+export function getSharingStatus(
+  state: SharingState,
+  nowMs: number,
+  isOnline: boolean,
+): SharingStatus {
   if (!state.active) return 'off';
   const quality = getGpsQuality(state, nowMs);
   if (quality === 'searching' || quality === 'poor') return 'searching';
-  return state.isUploadFailing ? 'storing' : 'on';
+  return state.isUploadFailing || !isOnline ? 'storing' : 'on';
 }

@@ -1,8 +1,9 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.auth.models import User
@@ -16,6 +17,15 @@ MAX_RACE_COUNT = 100
 
 _positions_adapter = TypeAdapter(list[PositionFix])
 _trail_adapter = TypeAdapter(list[TrailFix])
+
+
+async def _fetch_dicts(
+    session: AsyncSession, query: Select[*tuple[Any, ...]]
+) -> list[dict[str, Any]]:
+    """Pydantic validates plain dictionaries several times as fast as SQLAlchemy's rows."""
+    result = await (await session.connection()).execute(query)
+    names = tuple(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 async def get_own_entry(
@@ -63,12 +73,13 @@ async def list_own_races(session: AsyncSession, *, user: User) -> list[Race]:
 
 
 async def list_positions(session: AsyncSession, *, event_id: UUID) -> list[PositionFix]:
-    rows = await session.execute(
+    rows = await _fetch_dicts(
+        session,
         select(LatestPosition.__table__)
         .where(LatestPosition.event_id == event_id)
-        .order_by(LatestPosition.competitor_id)
+        .order_by(LatestPosition.competitor_id),
     )
-    return _positions_adapter.validate_python(rows.mappings().all())
+    return _positions_adapter.validate_python(rows)
 
 
 async def list_trail(
@@ -80,10 +91,12 @@ async def list_trail(
     limit: int,
 ) -> list[TrailFix]:
     """Return the newest `limit` fixes from `start` to `end` inclusive, in time order."""
-    query = select(Fix.__table__).where(Fix.competitor_id == competitor_id)
+    query = select(
+        Fix.lat, Fix.lng, Fix.speed_kmh, Fix.heading, Fix.recorded_at, Fix.accuracy_m
+    ).where(Fix.competitor_id == competitor_id)
     if start:
         query = query.where(Fix.recorded_at >= start)
     if end:
         query = query.where(Fix.recorded_at <= end)
-    rows = await session.execute(query.order_by(Fix.recorded_at.desc()).limit(limit))
-    return _trail_adapter.validate_python(rows.mappings().all()[::-1])
+    rows = await _fetch_dicts(session, query.order_by(Fix.recorded_at.desc()).limit(limit))
+    return _trail_adapter.validate_python(rows[::-1])
