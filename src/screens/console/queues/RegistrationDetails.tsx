@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { type RegistrationRead, useListPaymentsQuery } from '../../../api/generated/endpoints';
+import { DriverFacts, VehicleFacts } from '../../../components/registration/entryFacts';
+import { EntryPlate } from '../../../components/registration/EntryPlate';
+import { Fact, FactCard } from '../../../components/registration/FactCard';
+import { PriceSummary } from '../../../components/registration/PriceSummary';
+import { Avatar, Card, Notice, Text } from '../../../components/ui';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/format';
+
+function PaymentLog({ registrationId }: { registrationId: string }) {
+  const { t } = useTranslation('registration');
+  const format = useFormatters();
+  const { currentData: payments = [] } = useListPaymentsQuery({ registrationId });
+
+  return payments.map(({ id, method, status, amount, currency, reference, attemptedAt }) => (
+    <Text key={id} variant="caption" color="textSecondary" selectable>
+      {joinDetails(
+        t(`detail.payments.${status === 'pending' ? status : method}`, {
+          amount: format.money(amount, currency),
+        }),
+        format.dateTime(attemptedAt),
+        reference,
+      )}
+    </Text>
+  ));
+}
+
+export function RegistrationDetails({ registration }: { registration: RegistrationRead }) {
+  const { t } = useTranslation('registration');
+  const format = useFormatters();
+  const { name, photoUrl, categoryColour, rejectReason } = registration;
+
+  return (
+    <>
+      <Card style={styles.applicant}>
+        <Avatar name={name} uri={photoUrl} color={categoryColour} size={56} />
+        <View style={styles.applicantText}>
+          <Text variant="heading">{name}</Text>
+          <Text variant="caption" color="textSecondary" selectable>
+            {registration.email}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('detail.submittedAt', { time: format.dateTime(registration.submittedAt) })}
+          </Text>
+        </View>
+        <EntryPlate registration={registration} />
+      </Card>
+      {rejectReason ? (
+        <Notice tone="danger" title={t('rejection.reason')} message={rejectReason} />
+      ) : null}
+      <FactCard title={t('driver.title')}>
+        <DriverFacts driver={registration} />
+      </FactCard>
+      <FactCard title={t('vehicle.title')}>
+        <Fact label={t('category.title')} value={registration.categoryName} />
+        <VehicleFacts vehicle={registration} />
+      </FactCard>
+      <PriceSummary price={registration}>
+        <PaymentLog registrationId={registration.id} />
+      </PriceSummary>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  applicant: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  applicantText: { flex: 1 },
+});

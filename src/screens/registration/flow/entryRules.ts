@@ -1,0 +1,77 @@
+import { isPossiblePhoneNumber } from 'libphonenumber-js/min';
+import { z } from 'zod';
+
+import type { CategoryRead } from '../../../api/generated/endpoints';
+import { i18n } from '../../../i18n/i18n';
+import { type EntryValues, entryValuesSchema } from '../../../store/registrationDraftsSlice';
+
+export const STEPS = ['category', 'driver', 'vehicle', 'logistics', 'review'] as const;
+export const BLOOD_TYPES = ['O+', 'O-', 'A+', 'A-', 'B+', 'B-', 'AB+', 'AB-', '?'] as const;
+export const MAX_TEXT_LENGTH = 120;
+export const MAX_VEHICLE_NAME_LENGTH = 59;
+export const MAX_PHONE_LENGTH = 32;
+export const MAX_RACE_NUMBER_LENGTH = 4;
+const MIN_DRIVER_AGE = 18;
+
+export type Step = (typeof STEPS)[number];
+
+/** Compares `YYYY-MM-DD` strings, which no time zone affects. 29 February counts as 1 March. */
+export function isAdultOn(birthDate: string, date: string): boolean {
+  const adultYear = Number(birthDate.slice(0, 4)) + MIN_DRIVER_AGE;
+  return `${adultYear}${birthDate.slice(4)}` <= date;
+}
+
+/** Returns the step that has the request's field `fieldName`. */
+export function findFieldStep(fieldName: string): Step {
+  if (fieldName === 'categoryId') return 'category';
+  if (fieldName === 'logisticsOptions') return 'logistics';
+  const vehicleFieldNames = ['vehicleMake', 'vehicleModel', 'plate', 'requestedNumber'];
+  return vehicleFieldNames.includes(fieldName) ? 'vehicle' : 'driver';
+}
+
+interface RuleContext {
+  categories: CategoryRead[];
+  startDate: string;
+  formattedStartDate: string;
+}
+
+/** Returns a schema that checks the fields of `step` and accepts any value in the others. */
+export function createStepSchema(
+  step: Step,
+  { categories, startDate, formattedStartDate }: RuleContext,
+): z.ZodType<EntryValues, EntryValues> {
+  const t = i18n.getFixedT(null, 'registration', 'validation');
+  const requireText = (error: string) => z.string().trim().min(1, { error, abort: true });
+
+  switch (step) {
+    case 'category':
+      return entryValuesSchema.extend({
+        categoryId: z
+          .string()
+          .refine((categoryId) => categories.some(({ id }) => id === categoryId), t('categoryId')),
+      });
+    case 'driver':
+      return entryValuesSchema.extend({
+        name: requireText(t('name')),
+        birthDate: requireText(t('birthDate')).refine(
+          (birthDate) => isAdultOn(birthDate, startDate),
+          t('underAge', { date: formattedStartDate }),
+        ),
+        nationality: requireText(t('nationality')),
+        licenceNo: requireText(t('licenceNo')),
+        bloodType: requireText(t('bloodType')),
+        emergencyName: requireText(t('emergencyName')),
+        emergencyPhone: z
+          .string()
+          .trim()
+          .refine((phoneNumber) => isPossiblePhoneNumber(phoneNumber), t('emergencyPhone')),
+      });
+    case 'vehicle':
+      return entryValuesSchema.extend({
+        vehicleMake: requireText(t('vehicleMake')),
+        vehicleModel: requireText(t('vehicleModel')),
+      });
+    default:
+      return entryValuesSchema;
+  }
+}
