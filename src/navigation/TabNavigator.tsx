@@ -44,6 +44,10 @@ export function TabNavigator() {
         })}
       />
       <Tab.Screen
+        name="Entries"
+        getComponent={() => require('../screens/registration/EntriesScreen').EntriesScreen}
+      />
+      <Tab.Screen
         name="Account"
         getComponent={() => require('../screens/account/AccountScreen').AccountScreen}
       />

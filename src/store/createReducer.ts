@@ -6,6 +6,7 @@ import { connectivitySlice } from './connectivitySlice';
 import { favouritesSchema, favouritesSlice } from './favouritesSlice';
 import { guidanceSchema, guidanceSlice } from './guidanceSlice';
 import { persistSlice } from './persistSlice';
+import { registrationDraftsSchema, registrationDraftsSlice } from './registrationDraftsSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSchema, settingsSlice } from './settingsSlice';
 import { timeOutboxSchema, timeOutboxSlice } from './timeOutboxSlice';
@@ -16,6 +17,7 @@ export function createReducer(storage: KeyValueStorage) {
     connectivity: connectivitySlice.reducer,
     favourites: persistSlice(favouritesSlice, favouritesSchema, storage),
     guidance: persistSlice(guidanceSlice, guidanceSchema, storage),
+    registrationDrafts: persistSlice(registrationDraftsSlice, registrationDraftsSchema, storage),
     session: sessionSlice.reducer,
     settings: persistSlice(settingsSlice, settingsSchema, storage),
     timeOutbox: persistSlice(timeOutboxSlice, timeOutboxSchema, storage),

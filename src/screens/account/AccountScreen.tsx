@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Header, Screen } from '../../components/layout';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { AccessGroup } from './AccessGroup';
+import { DeletionGroup, PendingDeletionNotice } from './DeletionGroup';
 import { OfflinePacksGroup } from './OfflinePacksGroup';
 import { PreferencesGroup } from './PreferencesGroup';
 import { ProfileCard } from './ProfileCard';
@@ -14,10 +16,15 @@ export function AccountScreen() {
 
   return (
     <Screen header={<Header title={t('title')} size="large" />} isScrollable>
+      {user?.deletionRequestedAt && (
+        <PendingDeletionNotice requestedAt={user.deletionRequestedAt} />
+      )}
       {user ? <ProfileCard user={user} /> : <SignInCard />}
+      {user && <AccessGroup user={user} />}
       <OfflinePacksGroup />
       <PreferencesGroup />
       {user && <SignOutGroup />}
+      {user && !user.deletionRequestedAt && <DeletionGroup />}
     </Screen>
   );
 }

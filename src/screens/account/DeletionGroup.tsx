@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCancelDeletionMutation, useRequestDeletionMutation } from '../../api/generated/endpoints';
+import {
+  useCancelDeletionMutation,
+  useRequestDeletionMutation,
+} from '../../api/generated/endpoints';
 import { showErrorToast, showSuccessToast } from '../../components/feedback/toast';
 import { ConfirmDialog, ListGroup, ListRow, Notice } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -48,7 +48,8 @@ function EntryList() {
   const drafts = useRegistrationDrafts();
   const entries = [...drafts, ...(query.currentData ?? [])];
   const openEvents = (eventsQuery.currentData ?? []).filter(
-    ({ id, registrationOpen }) => registrationOpen && entries.every(({ eventId }) => eventId !== id),
+    ({ id, registrationOpen }) =>
+      registrationOpen && entries.every(({ eventId }) => eventId !== id),
   );
   const browseAction = {
     label: t('entries.empty.action'),

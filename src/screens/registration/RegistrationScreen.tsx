@@ -97,10 +97,13 @@ export function RegistrationScreen({ route }: RootScreenProps<'Registration'>) {
   const { eventId } = route.params;
   const user = useCurrentUser();
   useEventRoom(eventId);
+  const eventQuery = useGetEventQuery({ eventId });
+  const categoriesQuery = useListCategoriesQuery({ eventId });
+  const optionsQuery = useListLogisticsOptionsQuery({ eventId });
   const query = combineQueries({
-    event: useGetEventQuery({ eventId }),
-    categories: useListCategoriesQuery({ eventId }),
-    options: useListLogisticsOptionsQuery({ eventId }),
+    event: eventQuery,
+    categories: categoriesQuery,
+    options: optionsQuery,
     registrations: useMyRegistrations(),
   });
 

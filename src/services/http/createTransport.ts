@@ -12,8 +12,14 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 export type HttpRequest = Omit<FetchArgs, 'headers'> & { headers?: Record<string, string> };
 
+export interface ResponseMeta {
+  /** The server sent `Cache-Control: no-store`, as it does with medical and contact data. */
+  isNoStore: boolean;
+}
+
 export type HttpResult<Data = unknown> =
-  { data: Data; error?: undefined } | { data?: undefined; error: FetchBaseQueryError };
+  | { data: Data; error?: undefined; meta?: ResponseMeta }
+  | { data?: undefined; error: FetchBaseQueryError };
 
 /** Sends one JSON request without credentials. A failure is returned, never thrown. */
 export type Transport = <Data = unknown>(request: HttpRequest) => Promise<HttpResult<Data>>;
@@ -26,9 +32,11 @@ export function createTransport(adapters: Pick<Adapters, 'apiUrl' | 'fetch'>): T
     timeout: REQUEST_TIMEOUT_MS,
   });
 
-  return async <Data>(request: HttpRequest) => {
+  return async <Data>(request: HttpRequest): Promise<HttpResult<Data>> => {
     // fetchBaseQuery only forwards its second argument to prepareHeaders, so it needs no store.
-    const { data, error } = await baseQuery(request, {} as BaseQueryApi, {});
-    return error ? { error } : { data: data as Data };
+    const { data, error, meta } = await baseQuery(request, {} as BaseQueryApi, {});
+    if (error) return { error };
+    const isNoStore = meta?.response?.headers.get('Cache-Control')?.includes('no-store');
+    return { data: data as Data, meta: isNoStore ? { isNoStore } : undefined };
   };
 }

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 
 from dustline.auth import codes, service
 from dustline.auth.dependencies import SignedInUser
@@ -10,13 +10,13 @@ from dustline.auth.schemas import (
     UserRead,
     UserUpdate,
 )
-from dustline.core.dependencies import ClientAddress, Context, Session
+from dustline.core.dependencies import NO_STORE, ClientAddress, Context, Session
 
 ADDRESS_REQUEST_LIMITS = ("5/10 minutes", "30/day")
 # A whole bivouac can share one IP address: 300 phones with five tries each.
 CLIENT_REQUEST_LIMIT = "1500/10 minutes"
 
-router = APIRouter()
+router = APIRouter(dependencies=[NO_STORE])
 
 
 @router.post("/auth/request", status_code=204, tags=["auth"])
@@ -53,8 +53,7 @@ async def sign_out(body: RefreshRequest, context: Context, session: Session) -> 
 
 
 @router.get("/me", tags=["me"])
-async def get_me(user: SignedInUser, response: Response) -> UserRead:
-    response.headers["Cache-Control"] = "no-store"
+async def get_me(user: SignedInUser) -> UserRead:
     return UserRead.model_validate(user)
 
 

@@ -1,11 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Response
+from fastapi import APIRouter, Path
 
 from dustline.auth.dependencies import Organizer, SignedInUser
 from dustline.core.database import get_entity
-from dustline.core.dependencies import Context, Session
+from dustline.core.dependencies import NO_STORE, Context, Session
 from dustline.events.dependencies import EventId, ManagedEvent
 from dustline.sos import service
 from dustline.sos.details import describe_alerts
@@ -17,11 +17,7 @@ AlertId = Annotated[UUID, Path(alias="alertId")]
 ClientId = Annotated[str, Path(alias="clientId", pattern=r"^[A-Za-z0-9_-]{8,64}$")]
 
 
-async def forbid_caching(response: Response) -> None:
-    response.headers["Cache-Control"] = "no-store"
-
-
-router = APIRouter(tags=[service.TOPIC], dependencies=[Depends(forbid_caching)])
+router = APIRouter(tags=[service.TOPIC], dependencies=[NO_STORE])
 
 
 @router.put("/events/{eventId}/sos/{clientId}")

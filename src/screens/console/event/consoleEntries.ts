@@ -4,6 +4,7 @@ import { ActiveSosCards } from '../../../components/sos/ActiveSosCards';
 import { SosLogRow } from '../../sos/SosLogRow';
 import { PointsConsoleRow, TimingConsoleRow } from '../../timing/consoleRows';
 import { NewsRow, PhotosRow, StreamsRow } from '../content/contentRows';
+import { PressRequestsRow, RegistrationsRow } from '../queues/queueRows';
 import { ChecklistCard } from './ChecklistCard';
 import { CategoriesRow, CompetitorsRow, LogisticsRow, ScheduleRow, StagesRow } from './listRows';
 import { DetailsRow, EntrySettingsRow, InfoRow } from './setupRows';
@@ -17,7 +18,7 @@ export const consoleCards: ConsoleEntry[] = [ActiveSosCards, ChecklistCard];
 /** Each entry renders one `ListRow`. */
 export const consoleRows: Record<'raceDay' | 'event' | 'setup', ConsoleEntry[]> = {
   raceDay: [TimingConsoleRow, StreamsRow, SosLogRow],
-  event: [StagesRow, CompetitorsRow, NewsRow, PhotosRow],
+  event: [RegistrationsRow, PressRequestsRow, StagesRow, CompetitorsRow, NewsRow, PhotosRow],
   setup: [
     DetailsRow,
     CategoriesRow,
@@ -30,4 +31,4 @@ export const consoleRows: Record<'raceDay' | 'event' | 'setup', ConsoleEntry[]> 
 };
 
 /** The Console tab's rows that belong to no single event. */
-export const consoleHomeRows: ComponentType[] = [];
+export const consoleHomeRows: ComponentType[] = [PressRequestsRow];

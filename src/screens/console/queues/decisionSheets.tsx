@@ -41,7 +41,9 @@ export function ApprovalSheet({ registration, ...sheetProps }: DecisionSheetProp
       form={form}
       title={t('approval.title', { name })}
       submitLabel={t('approval.submit')}
-      onSubmit={(values) => approveRegistration({ registrationId, approval: { ...values, version } })}
+      onSubmit={(values) =>
+        approveRegistration({ registrationId, approval: { ...values, version } })
+      }
     >
       {requestedNumber !== null && requestedNumber !== suggestedNumber && (
         <Notice message={t('approval.requestTaken', { requestedNumber, suggestedNumber })} />
@@ -73,7 +75,9 @@ export function RejectionSheet({ registration, ...sheetProps }: DecisionSheetPro
       title={t('rejection.title', { name })}
       submitLabel={t('rejection.submit')}
       isDestructive
-      onSubmit={(values) => rejectRegistration({ registrationId, rejection: { ...values, version } })}
+      onSubmit={(values) =>
+        rejectRegistration({ registrationId, rejection: { ...values, version } })
+      }
     >
       <TextField
         control={form.control}

@@ -56,7 +56,8 @@ export function StepForm(props: StepFormProps) {
       subscribe({
         formState: { values: true },
         // Parsing copies the values, which the store would otherwise freeze inside the form.
-        callback: (state) => state.type === 'change' && onChange(entryValuesSchema.parse(state.values)),
+        callback: (state) =>
+          state.type === 'change' && onChange(entryValuesSchema.parse(state.values)),
       }),
     [subscribe, onChange],
   );
