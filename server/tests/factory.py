@@ -7,6 +7,7 @@ from dustline.auth.models import User
 from dustline.auth.service import start_session
 from dustline.competitors.models import Competitor
 from dustline.events.models import Category, Event, EventStatus
+from dustline.registrations.models import Registration, RegistrationStatus
 from dustline.stages.models import Stage
 
 
@@ -57,4 +58,24 @@ class Factory:
         defaults = {"race_number": number, "name": f"Driver {number}", "nationality": "CL"}
         return await self.save(
             Competitor(event_id=event.id, category_id=category.id, **defaults | fields)
+        )
+
+    async def create_registration(self, category, **fields):
+        """A submitted registration, by a new user unless `user_id` is given."""
+        defaults = {
+            "user_id": fields.get("user_id") or (await self.create_user()).id,
+            "status": RegistrationStatus.SUBMITTED,
+            "name": "Jonas Weiss",
+            "birth_date": date(1990, 5, 2),
+            "nationality": "DE",
+            "licence_no": "DE-1",
+            "blood_type": "AB-",
+            "emergency_name": "Anna Weiss",
+            "emergency_phone": "+4915112345678",
+            "vehicle_make": "KTM",
+            "vehicle_model": "450 Rally",
+            "plate": "M-JW 31",
+        }
+        return await self.save(
+            Registration(event_id=category.event_id, category_id=category.id, **defaults | fields)
         )

@@ -1,6 +1,7 @@
 import asyncio
 
 from dustline.events.models import Event
+from tests.media_files import upload_media
 
 
 async def test_competitors_are_listed_by_race_number(factory, client):
@@ -44,3 +45,15 @@ async def test_edit_invalidates_cached_results(factory, organizer_client, contex
 
     async with context.open_transaction() as session:
         assert (await session.get(Event, event.id)).results_version > event.results_version
+
+
+async def test_removed_photo_is_no_longer_served(factory, organizer_client, client):
+    photo = await upload_media(organizer_client)
+    competitor = await factory.create_competitor(await factory.create_event())
+    url = f"/competitors/{competitor.id}"
+    edited = (await organizer_client.patch(url, json={"photoMediaId": photo["id"]})).json()
+    assert (await client.get(edited["photoUrl"])).status_code == 200
+
+    await organizer_client.patch(url, json={"photoMediaId": None})
+
+    assert (await client.get(edited["photoUrl"])).status_code == 404

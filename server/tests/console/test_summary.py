@@ -29,3 +29,14 @@ async def test_stage_without_a_route_is_counted(factory, organizer_client):
     summary = (await organizer_client.get(f"/events/{event.id}/console")).json()
 
     assert summary["missingRouteCount"] == 1
+
+
+async def test_submitted_and_paid_registrations_are_waiting(factory, organizer_client):
+    event = await factory.create_event()
+    category = await factory.create_category(event)
+    for status in ("submitted", "paid", "approved", "rejected"):
+        await factory.create_registration(category, status=status)
+
+    waiting_counts = (await organizer_client.get("/console/waiting")).json()
+
+    assert waiting_counts == [{"eventId": str(event.id), "registrationCount": 2}]

@@ -4,8 +4,6 @@ import pytest
 
 from dustline.competitors.models import Competitor
 from dustline.stages.models import Stage
-from dustline.timing.models import StageTime
-from dustline.timing.status import TimeStatus
 from dustline.tracking.models import LatestPosition
 
 
@@ -38,10 +36,9 @@ async def test_row_without_dependents_is_deleted(organizer_client, race, resourc
 
 
 @pytest.mark.parametrize("resource", ["event", "stage", "competitor"])
-async def test_stage_time_prevents_deletion(factory, organizer_client, race, resource):
-    await factory.save(
-        StageTime(stage_id=race.stage.id, competitor_id=race.competitor.id, status=TimeStatus.DNF)
-    )
+async def test_stage_time_prevents_deletion(organizer_client, race, resource):
+    time_url = f"/stages/{race.stage.id}/times/{race.competitor.id}"
+    await organizer_client.put(time_url, json={"status": "dnf"})
 
     response = await organizer_client.delete(race.get_url(resource))
 
@@ -70,3 +67,32 @@ async def test_competitor_prevents_deletion_of_its_category(organizer_client, ra
     response = await organizer_client.delete(race.get_url("category"))
 
     assert response.json()["code"] == "category_has_competitors"
+
+
+async def test_registration_prevents_deletion_of_its_event(factory, organizer_client):
+    event = await factory.create_event()
+    await factory.create_registration(await factory.create_category(event))
+
+    response = await organizer_client.delete(f"/events/{event.id}")
+
+    assert response.json()["code"] == "event_has_registrations"
+
+
+async def test_registration_prevents_deletion_of_its_category(factory, organizer_client):
+    category = await factory.create_category(await factory.create_event())
+    await factory.create_registration(category)
+
+    response = await organizer_client.delete(f"/categories/{category.id}")
+
+    assert response.json()["code"] == "category_has_registrations"
+
+
+async def test_registration_prevents_deletion_of_its_competitor(factory, organizer_client):
+    event = await factory.create_event()
+    category = await factory.create_category(event)
+    competitor = await factory.create_competitor(event, category)
+    await factory.create_registration(category, competitor_id=competitor.id)
+
+    response = await organizer_client.delete(f"/competitors/{competitor.id}")
+
+    assert response.json()["code"] == "competitor_has_registration"

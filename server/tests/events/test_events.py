@@ -4,6 +4,7 @@ from datetime import date
 import pytest
 
 from dustline.events.models import EventStatus
+from tests.media_files import upload_media
 
 NEW_EVENT = {"name": "Amargosa Baja", "startDate": "2027-04-17", "endDate": "2027-04-18"}
 
@@ -136,3 +137,14 @@ async def test_edit_is_announced_to_the_event_room(factory, organizer_client, co
     await organizer_client.patch(f"/events/{event.id}", json={"endDate": str(date(2027, 3, 14))})
 
     assert await socket.receive("changed") == {"eventId": str(event.id), "topic": "events"}
+
+
+async def test_rulebook_must_be_a_pdf(factory, organizer_client):
+    event = await factory.create_event()
+    image = await upload_media(organizer_client)
+
+    response = await organizer_client.patch(
+        f"/events/{event.id}", json={"rulebookMediaId": image["id"]}
+    )
+
+    assert response.json()["fields"] == {"rulebookMediaId": "pdf_required"}
