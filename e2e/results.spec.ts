@@ -120,5 +120,5 @@ test('a stage exports as a PDF', async ({ page, rally }) => {
   await page.getByRole('button', { name: 'Export' }).click();
   await page.getByRole('button', { name: 'Printable PDF' }).click();
 
-  expect((await download).suggestedFilename()).toMatch(/Stage 1\.pdf$/);
+  expect((await download).suggestedFilename()).toMatch(/-Stage-1\.pdf$/);
 });

@@ -744,7 +744,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("time_ms", sa.Integer(), nullable=True),
-        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["author_id"], ["users.id"], name=op.f("fk_stage_times_author_id"), ondelete="SET NULL"

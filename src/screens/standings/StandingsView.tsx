@@ -18,6 +18,7 @@ import { useChangedRows } from '../../components/results/useChangedRows';
 import { Chip, ChipRow, EmptyState, SkeletonList, Text } from '../../components/ui';
 import { useOwnCompetitorId } from '../../hooks/useOwnCompetitorId';
 import { spacing } from '../../theme';
+import { joinDetails } from '../../utils/format';
 import { RoundList } from './RoundList';
 import { StandingItem } from './StandingItem';
 
@@ -111,7 +112,7 @@ function CategoryTable({ standings, category, eventId, onRefresh }: CategoryTabl
         </View>
         <ExportButton
           path={`/events/${eventId}/standings`}
-          name={`${standings.name} - ${t('standings.title')}`}
+          name={joinDetails(standings.name, t('standings.title'))}
         />
       </View>
       <DockingList

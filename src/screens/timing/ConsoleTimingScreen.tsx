@@ -9,6 +9,7 @@ import { StageStatusBadge } from '../../components/results/StageStatusBadge';
 import { EmptyState, ListGroup, ListRow, SkeletonList, Text } from '../../components/ui';
 import { useEventRoom } from '../../hooks/useEventRoom';
 import type { RootScreenProps } from '../../navigation/types';
+import { joinDetails } from '../../utils/format';
 import { getEntryCounts } from './consoleRows';
 import { useOwnOutboxEntries } from './useTimingRows';
 
@@ -24,7 +25,7 @@ export function ConsoleTimingScreen({ route, navigation }: RootScreenProps<'Cons
   const exportButton = event && (
     <ExportButton
       path={`/events/${eventId}/results`}
-      name={`${event.name} - ${t('results:overall')}`}
+      name={joinDetails(event.name, t('results:overall'))}
     />
   );
 

@@ -10,6 +10,7 @@ import { StageStatusBadge } from '../../components/results/StageStatusBadge';
 import { Button, Card, ListGroup, ListRow, ProgressBar, Stat } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
+import { joinDetails } from '../../utils/format';
 import { LockedStageNotice } from './LockedStageNotice';
 import { OutboxStatus } from './OutboxStatus';
 import { StageStatusActions } from './StageStatusActions';
@@ -29,7 +30,7 @@ export function StageTimingScreen({ route }: RootScreenProps<'StageTiming'>) {
           <StageStatusBadge status={status} />
           <ExportButton
             path={`/stages/${stageId}/results`}
-            name={`${getStageLabel(number)} - ${name}`}
+            name={joinDetails(getStageLabel(number), name)}
           />
         </>
       )}

@@ -11,12 +11,12 @@ def build_standings_sheet(standings: Standings) -> PdfSheet:
             f"{label} {round_.name}" for label, round_ in zip(labels, standings.rounds, strict=True)
         ),
         columns=[
-            PdfColumn("Category", 8, is_text=True),
-            PdfColumn("Pos", 3, is_bold=True),
-            PdfColumn("Name", 16, is_text=True),
-            *(PdfColumn(label, 3) for label in labels),
-            PdfColumn("Wins", 4),
-            PdfColumn("Points", 4, is_bold=True),
+            PdfColumn("Category", text_weight=8),
+            PdfColumn("Pos", is_bold=True),
+            PdfColumn("Name", text_weight=16),
+            *(PdfColumn(label) for label in labels),
+            PdfColumn("Wins"),
+            PdfColumn("Points", is_bold=True),
         ],
         rows=[
             [

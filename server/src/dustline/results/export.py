@@ -28,16 +28,16 @@ EXPORT_RESPONSES: dict[int | str, dict[str, Any]] = {
 
 # The timing file import reads these headers, so an exported stage can be edited and imported.
 RESULT_COLUMNS = [
-    PdfColumn("Pos", 3.2, is_bold=True),
-    PdfColumn("No", 3.6),
-    PdfColumn("Name", 13, is_text=True),
-    PdfColumn("Nat", 3.4, is_text=True),
-    PdfColumn("Vehicle", 11, is_text=True),
-    PdfColumn("Category", 7, is_text=True),
-    PdfColumn("Time", 7),
-    PdfColumn("Penalty", 6.5),
-    PdfColumn("Total", 7, is_bold=True),
-    PdfColumn("Gap", 7),
+    PdfColumn("Pos", is_bold=True),
+    PdfColumn("No"),
+    PdfColumn("Name", text_weight=13),
+    PdfColumn("Nat"),
+    PdfColumn("Vehicle", text_weight=11),
+    PdfColumn("Category", text_weight=8),
+    PdfColumn("Time"),
+    PdfColumn("Penalty"),
+    PdfColumn("Total", is_bold=True),
+    PdfColumn("Gap"),
 ]
 
 

@@ -26,7 +26,7 @@ class StageTime(Entity):
     )
     status: Mapped[TimeStatus]
     time_ms: Mapped[int | None]
-    version: Mapped[int]
+    version: Mapped[int] = mapped_column(server_default="1")
     author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
 
 
