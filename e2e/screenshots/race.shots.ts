@@ -20,8 +20,7 @@ test('sharing', async ({ page, signIn, capture }) => {
 
   await setOffline(page, true);
   await page.goto('/race');
-  await setPosition(page, { ...POSITION, lat: 36.401 });
-  await expect(page.getByText('Saving on this phone')).toBeVisible({ timeout: 45_000 });
+  await expect(page.getByText('Saving on this phone')).toBeVisible();
   await capture('offline');
 });
 

@@ -28,7 +28,14 @@ export function CrewActions({ eventId }: { eventId: string }) {
 
 const styles = StyleSheet.create({
   // The margin clears the tab bar's raised button.
-  actions: { flex: 1, flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.md },
-  navigate: { borderRadius: radius.lg },
-  sos: { flex: 1, borderRadius: radius.lg },
+  actions: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginBottom: spacing.md,
+  },
+  navigate: { flexGrow: 1, borderRadius: radius.lg },
+  // With large text this width no longer fits, and SOS takes a row of its own.
+  sos: { flexGrow: 1, flexBasis: 132, borderRadius: radius.lg },
 });
