@@ -12,8 +12,6 @@ export interface LocationAccessState {
   backgroundProblem: LocationProblem | null;
 }
 
-export type LocationAccessService = ReturnType<typeof createLocationAccessService>;
-
 /** Tracks the permissions and system settings that location depends on. */
 export function createLocationAccessService({
   location,

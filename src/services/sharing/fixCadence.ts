@@ -1,6 +1,6 @@
 import type { LocationReading } from '../../adapters/location';
 
-export const MAX_FIX_ACCURACY_M = 100;
+const MAX_FIX_ACCURACY_M = 100;
 const MOVING_SPEED_KMH = 5;
 const MOVING_INTERVAL_MS = 10_000;
 const STATIONARY_INTERVAL_MS = 30_000;

@@ -23,8 +23,6 @@ interface SharingDependencies extends Pick<Adapters, 'battery' | 'database' | 'l
   getUserId: () => Promise<string | null>;
 }
 
-export type SharingService = ReturnType<typeof createSharingService>;
-
 /**
  * Records fixes and hands them to the uploader. Recording needs only SQLite: it goes on without
  * the network, the keychain or a valid sign-in.
