@@ -6,6 +6,7 @@ import type { ExportFormat } from '../../api/generated/endpoints';
 import { useDownload } from '../../hooks/useDownload';
 import { serializeParams } from '../../services/http/serializeParams';
 import { MIN_TOUCH_SIZE, useTheme } from '../../theme';
+import { joinDetails } from '../../utils/format';
 import { IconButton, ListGroup, ListRow, Sheet } from '../ui';
 
 interface ExportButtonProps {
@@ -13,10 +14,10 @@ interface ExportButtonProps {
   path: string;
   params?: Record<string, string | null>;
   /** Titles the sheet and names the file. */
-  name: string;
+  nameParts: string[];
 }
 
-export function ExportButton({ path, params, name }: ExportButtonProps) {
+export function ExportButton({ path, params, nameParts }: ExportButtonProps) {
   const { t } = useTranslation('results');
   const { colors } = useTheme();
   const { startDownload, isDownloading } = useDownload();
@@ -26,7 +27,7 @@ export function ExportButton({ path, params, name }: ExportButtonProps) {
     setIsOpen(false);
     void startDownload({
       path: `${path}/export?${serializeParams({ ...params, format })}`,
-      fileName: `${name}.${format}`,
+      fileName: `${nameParts.join(' ')}.${format}`,
     });
   }
 
@@ -48,7 +49,7 @@ export function ExportButton({ path, params, name }: ExportButtonProps) {
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title={t('export.action')} onClose={() => setIsOpen(false)}>
-        <ListGroup title={name}>
+        <ListGroup title={joinDetails(...nameParts)}>
           {(['pdf', 'csv'] as const).map((format) => (
             <ListRow
               key={format}

@@ -9,7 +9,6 @@ import {
 import { useStageLabel } from '../../components/event/useStageLabel';
 import { ExportButton } from '../../components/results/ExportButton';
 import { StageStatusBadge } from '../../components/results/StageStatusBadge';
-import { joinDetails } from '../../utils/format';
 import { PanelHeading } from './PanelHeading';
 import { ResultList } from './ResultList';
 import type { RowFilter } from './useRowFilter';
@@ -47,7 +46,7 @@ export function OverallPanel({ event, stages, filter }: OverallPanelProps) {
             <ExportButton
               path={`/events/${event.id}/results`}
               params={params}
-              name={joinDetails(event.name, t('overall'))}
+              nameParts={[event.name, t('overall')]}
             />
           )
         }

@@ -11,7 +11,6 @@ import { ExportButton } from '../../components/results/ExportButton';
 import { StageStatusBadge } from '../../components/results/StageStatusBadge';
 import { EmptyState } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
-import { joinDetails } from '../../utils/format';
 import { PanelHeading } from './PanelHeading';
 import { ResultList } from './ResultList';
 import { StartListView } from './StartListView';
@@ -60,7 +59,7 @@ export function StagePanel({ event, stage, hasTimes, filter }: StagePanelProps) 
             <ExportButton
               path={`/stages/${stage.id}/results`}
               params={{ categoryId: filter.categoryId }}
-              name={joinDetails(event.name, getStageLabel(stage.number))}
+              nameParts={[event.name, getStageLabel(stage.number)]}
             />
           )
         }

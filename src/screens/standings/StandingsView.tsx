@@ -18,7 +18,6 @@ import { useChangedRows } from '../../components/results/useChangedRows';
 import { Chip, ChipRow, EmptyState, SkeletonList, Text } from '../../components/ui';
 import { useOwnCompetitorId } from '../../hooks/useOwnCompetitorId';
 import { spacing } from '../../theme';
-import { joinDetails } from '../../utils/format';
 import { RoundList } from './RoundList';
 import { StandingItem } from './StandingItem';
 
@@ -112,7 +111,7 @@ function CategoryTable({ standings, category, eventId, onRefresh }: CategoryTabl
         </View>
         <ExportButton
           path={`/events/${eventId}/standings`}
-          name={joinDetails(standings.name, t('standings.title'))}
+          nameParts={[standings.name, t('standings.title')]}
         />
       </View>
       <DockingList

@@ -9,7 +9,6 @@ import { StageStatusBadge } from '../../components/results/StageStatusBadge';
 import { EmptyState, ListGroup, ListRow, SkeletonList, Text } from '../../components/ui';
 import { useEventRoom } from '../../hooks/useEventRoom';
 import type { RootScreenProps } from '../../navigation/types';
-import { joinDetails } from '../../utils/format';
 import { getEntryCounts } from './consoleRows';
 import { useOwnOutboxEntries } from './useTimingRows';
 
@@ -25,7 +24,7 @@ export function ConsoleTimingScreen({ route, navigation }: RootScreenProps<'Cons
   const exportButton = event && (
     <ExportButton
       path={`/events/${eventId}/results`}
-      name={joinDetails(event.name, t('results:overall'))}
+      nameParts={[event.name, t('results:overall')]}
     />
   );
 

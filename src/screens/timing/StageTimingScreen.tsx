@@ -10,7 +10,6 @@ import { StageStatusBadge } from '../../components/results/StageStatusBadge';
 import { Button, Card, ListGroup, ListRow, ProgressBar, Stat } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { joinDetails } from '../../utils/format';
 import { LockedStageNotice } from './LockedStageNotice';
 import { OutboxStatus } from './OutboxStatus';
 import { StageStatusActions } from './StageStatusActions';
@@ -30,7 +29,7 @@ export function StageTimingScreen({ route }: RootScreenProps<'StageTiming'>) {
           <StageStatusBadge status={status} />
           <ExportButton
             path={`/stages/${stageId}/results`}
-            name={joinDetails(getStageLabel(number), name)}
+            nameParts={[getStageLabel(number), name]}
           />
         </>
       )}
