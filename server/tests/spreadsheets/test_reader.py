@@ -59,6 +59,10 @@ def test_skips_title_empty_and_repeated_header_rows():
     assert [row.number for row in read_table(content, COLUMNS).rows] == [5, 7]
 
 
+def test_decomposed_accents_are_composed():
+    assert read_cells("No,Name\n7,Ine\u0301s".encode())[0]["name"] == "Inés"
+
+
 def test_reports_unknown_columns_as_ignored():
     assert read_table(b"No,Tyres,Name\n7,soft,Ana", COLUMNS).ignored_headers == ["Tyres"]
 

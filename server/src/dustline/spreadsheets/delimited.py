@@ -7,7 +7,7 @@ from collections.abc import Iterator
 from bs4.dammit import UnicodeDammit
 
 from dustline.spreadsheets.problems import FileCause, SpreadsheetError
-from dustline.spreadsheets.sheets import RawRow, normalize_whitespace
+from dustline.spreadsheets.sheets import RawRow, normalize_text
 from dustline.spreadsheets.writer import unescape_formula
 
 DELIMITERS = (",", ";", "\t", "|")
@@ -31,6 +31,6 @@ def split_rows(text: str, *, delimiter: str, strict: bool) -> Iterator[RawRow]:
     row_number = 0
     try:
         for row_number, cells in enumerate(reader, start=1):
-            yield RawRow(row_number, [unescape_formula(normalize_whitespace(c)) for c in cells])
+            yield RawRow(row_number, [unescape_formula(normalize_text(c)) for c in cells])
     except csv.Error as error:
         raise SpreadsheetError(FileCause.MALFORMED_ROW, row=row_number + 1) from error

@@ -1,5 +1,6 @@
 """The raw form that both file formats are converted to before the header is located."""
 
+import unicodedata
 from collections.abc import Iterable
 from dataclasses import dataclass
 from itertools import islice
@@ -13,8 +14,9 @@ class RawRow:
     cells: list[str]
 
 
-def normalize_whitespace(text: str) -> str:
-    return " ".join(text.split())
+def normalize_text(text: str) -> str:
+    """Collapses whitespace and composes accents, so that text that looks equal is equal."""
+    return " ".join(unicodedata.normalize("NFC", text).split())
 
 
 def collect_rows(rows: Iterable[RawRow]) -> list[RawRow]:

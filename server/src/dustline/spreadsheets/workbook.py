@@ -10,7 +10,7 @@ from openpyxl.utils.datetime import to_excel
 
 from dustline.spreadsheets.limits import MAX_COLUMN_COUNT, MAX_SHEET_COUNT, MAX_UNCOMPRESSED_BYTES
 from dustline.spreadsheets.problems import FileCause, SpreadsheetError
-from dustline.spreadsheets.sheets import RawRow, collect_rows, normalize_whitespace
+from dustline.spreadsheets.sheets import RawRow, collect_rows, normalize_text
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 LAST_XLSX_ROW = 1_048_576
@@ -72,7 +72,7 @@ def format_cell(value: object, number_format: str | None) -> str:
             days: float = to_excel(value)  # type: ignore[no-untyped-call]
             return _format_time(round(days * 86_400_000), shows_seconds=shows_seconds)
         case _:
-            return normalize_whitespace(str(value))
+            return normalize_text(str(value))
 
 
 def _format_time(total_ms: int, *, shows_seconds: bool) -> str:
