@@ -59,9 +59,10 @@ async def _seed_stage(
     async with context.open_transaction() as session:
         row = await get_entity(session, Stage, UUID(stage["id"]))
         await save_route(session, stage=row, content=content, now=context.get_time())
+    briefing_time, first_start_time = ("06:30", "08:00") if plan.number else ("05:30", "06:00")
     for start_time, title, location in (
-        ("06:30", "Crew briefing", "Bivouac"),
-        ("08:00", f"{plan.name}: first start", "Stage start"),
+        (briefing_time, f"{plan.name}: crew briefing", "Bivouac"),
+        (first_start_time, f"{plan.name}: first start", "Stage start"),
     ):
         item = {"day": day, "startTime": start_time, "title": title, "location": location}
         await api.call("POST", f"/events/{event_id}/schedule-items", item)
