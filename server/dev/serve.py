@@ -87,7 +87,7 @@ async def run_services(
     os.environ["SMTP_URL"] = f"smtp://127.0.0.1:{await start_mail_sink(mail_directory)}"
     os.environ.update(get_tile_source_environment(tile_port))
     stack.enter_context(run_module("dev.terrain.tile_server", f"--port={tile_port}"))
-    stack.enter_context(run_module("dustline", "worker", "--concurrency=1"))
+    stack.enter_context(run_module("dustline", "worker", "--concurrency=2"))
 
     context = create_context(Settings())
     async with context.open_transaction() as session:

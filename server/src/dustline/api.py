@@ -8,6 +8,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.json_schema import models_json_schema
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
+from dustline.auth.dependencies import check_access_token
 from dustline.core.body_limit import BodyLimitMiddleware
 from dustline.core.error_handling import add_error_handlers
 from dustline.core.etags import ETagMiddleware
@@ -37,7 +38,7 @@ def create_api(*, payment_gateway: PaymentGateway | None = None) -> FastAPI:
         compresslevel=3,
         exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf", "image/heic"),
     )
-    api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(BodyLimitMiddleware, check_token=check_access_token)
     api.add_middleware(RequestLogMiddleware)
     api.add_middleware(
         CORSMiddleware,

@@ -4,10 +4,11 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from functools import partial
 from pathlib import Path
-from typing import Annotated, TypeVar
+from typing import Annotated, NoReturn, TypeVar
 
 import typer
 from pydantic import TypeAdapter, ValidationError
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from dustline.app import create_app
@@ -19,9 +20,9 @@ from dustline.core.context import create_context
 from dustline.core.database import create_engine
 from dustline.core.logs import configure_logging
 from dustline.core.settings import DatabaseSettings, Settings
-from dustline.schema_upgrade import upgrade_schema
+from dustline.schema_upgrade import list_known_revisions, read_schema_revision, upgrade_schema
 from dustline.serving import create_server
-from dustline.worker import run_worker
+from dustline.worker import MIN_CONCURRENCY, run_worker
 
 ResultT = TypeVar("ResultT")
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
@@ -38,10 +39,33 @@ def load_settings(settings_type: type[SettingsT]) -> SettingsT:
         raise typer.Exit(2) from error
 
 
+def exit_with_error(message: str) -> NoReturn:
+    typer.echo(message, err=True)
+    raise typer.Exit(1)
+
+
+def check_database(settings: DatabaseSettings) -> str | None:
+    """Return the schema's revision. Exit when the database is unreachable or too new."""
+    try:
+        revision = read_schema_revision(settings)
+    except OperationalError as error:
+        exit_with_error(f"Cannot connect to DATABASE_URL: {error.orig}")
+    if revision is not None and revision not in list_known_revisions():
+        exit_with_error(f"The database has revision {revision}, from a newer Dustline release.")
+    return revision
+
+
+def require_current_schema(settings: DatabaseSettings) -> None:
+    if check_database(settings) != list_known_revisions()[0]:
+        exit_with_error("The database schema is not current. Run `dustline migrate` first.")
+
+
 @cli.command("migrate")
 def migrate_database() -> None:
     """Create or upgrade the database schema."""
-    upgrade_schema(load_settings(DatabaseSettings))
+    settings = load_settings(DatabaseSettings)
+    check_database(settings)
+    upgrade_schema(settings)
     typer.echo("The database schema is current.")
 
 
@@ -49,6 +73,7 @@ def migrate_database() -> None:
 def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP and Socket.IO API."""
     settings = load_settings(Settings)
+    require_current_schema(settings)
     configure_logging(settings.log_level)
     typer.echo(f"Serving on {host}:{port}")
     app = create_app(create_context(settings))
@@ -56,9 +81,11 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
 
 
 @cli.command("worker")
-def start_worker(concurrency: int = 2) -> None:
+def start_worker(concurrency: Annotated[int, typer.Option(min=MIN_CONCURRENCY)] = 4) -> None:
     """Run background and periodic jobs."""
-    run_worker(load_settings(Settings), concurrency=concurrency)
+    settings = load_settings(Settings)
+    require_current_schema(settings)
+    run_worker(settings, concurrency=concurrency)
 
 
 def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
@@ -69,7 +96,9 @@ def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) 
         finally:
             await engine.dispose()
 
-    return asyncio.run(run_operation(create_engine(load_settings(DatabaseSettings))))
+    settings = load_settings(DatabaseSettings)
+    require_current_schema(settings)
+    return asyncio.run(run_operation(create_engine(settings)))
 
 
 @cli.command("grant-organizer")
@@ -92,8 +121,7 @@ def import_basemap_file(
     try:
         basemap = run_in_transaction(partial(import_basemap, path=file, attribution=attribution))
     except InvalidArchiveError as error:
-        typer.echo(f"Cannot import {file}: {error}.", err=True)
-        raise typer.Exit(1) from error
+        exit_with_error(f"Cannot import {file}: {error}.")
     zoom_range = f"zoom {basemap.min_zoom} to {basemap.max_zoom}"
     typer.echo(f"Imported {basemap.name}: {zoom_range}, tiles of {basemap.tile_size} px.")
 

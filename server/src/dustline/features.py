@@ -13,6 +13,7 @@ import dustline.championship.router
 import dustline.competitors.router
 import dustline.console.router
 import dustline.core.health
+import dustline.core.tasks
 import dustline.events.router
 import dustline.gallery.router
 import dustline.logistics.router
@@ -83,6 +84,7 @@ ROUTERS: list[APIRouter] = [
 JOBS: list[Job] = [
     *dustline.accounts.tasks.JOBS,
     *dustline.auth.tasks.JOBS,
+    *dustline.core.tasks.JOBS,
     *dustline.media.tasks.JOBS,
     *dustline.outbox.tasks.JOBS,
     *dustline.packs.tasks.JOBS,

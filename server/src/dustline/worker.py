@@ -5,6 +5,7 @@ from collections.abc import Callable
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+import structlog
 from celery.signals import setup_logging
 
 from dustline.core.context import create_context
@@ -14,10 +15,19 @@ from dustline.core.logs import configure_logging
 from dustline.core.settings import Settings
 from dustline.features import JOBS
 
+# Only one pack is built at a time, so a second process is always left for SOS mails and splits.
+MIN_CONCURRENCY = 2
+# No client waits for a job, and a purge deletes many rows in one statement.
+JOB_DATABASE_TIMEOUT_S = 120
+
+logger = structlog.get_logger()
+
 
 async def _run_job(settings: Settings, job: Job, ids: tuple[str, ...]) -> None:
     # Connections belong to one event loop, and each task has its own.
-    context = create_context(settings)
+    context = create_context(
+        settings.model_copy(update={"database_timeout_s": JOB_DATABASE_TIMEOUT_S})
+    )
     try:
         await job.run(context, *ids)
     finally:
@@ -26,12 +36,17 @@ async def _run_job(settings: Settings, job: Job, ids: tuple[str, ...]) -> None:
 
 def _create_task_function(settings: Settings, job: Job) -> Callable[..., None]:
     def run_task(*ids: str) -> None:
-        asyncio.run(_run_job(settings, job, ids))
+        with structlog.contextvars.bound_contextvars(job=job.name):
+            try:
+                asyncio.run(_run_job(settings, job, ids))
+            except Exception:
+                # Celery's own entry would quote the exception's message.
+                logger.exception("job_failed")
 
     return run_task
 
 
-def run_worker(settings: Settings, *, concurrency: int = 2) -> None:
+def run_worker(settings: Settings, *, concurrency: int) -> None:
     # A receiver of this signal keeps Celery from installing its own log format.
     setup_logging.connect(lambda **_: configure_logging(settings.log_level), weak=False)
     celery = create_celery(settings)
@@ -55,6 +70,9 @@ def run_worker(settings: Settings, *, concurrency: int = 2) -> None:
                 "--quiet",
                 "worker",
                 "--beat",
+                "--without-gossip",
+                "--without-heartbeat",
+                "--without-mingle",
                 f"--schedule={Path(schedule_directory) / 'schedule'}",
                 f"--concurrency={concurrency}",
             ]

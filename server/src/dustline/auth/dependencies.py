@@ -2,15 +2,27 @@
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from dustline.auth.models import User
 from dustline.auth.service import authenticate_user
-from dustline.core.dependencies import Context, Session
+from dustline.auth.tokens import decode_token
+from dustline.core.dependencies import Context, Session, get_context
 from dustline.core.errors import ForbiddenError, UnauthorizedError
 
-Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+MISSING_TOKEN = ("sign_in_required", "the Authorization header is missing")
+
+_read_credentials = HTTPBearer(auto_error=False)
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(_read_credentials)]
+
+
+async def check_access_token(request: Request) -> None:
+    """Check the signature and the expiry only. The route's dependencies check the rest."""
+    credentials = await _read_credentials(request)
+    if credentials is None:
+        raise UnauthorizedError(*MISSING_TOKEN)
+    decode_token(await get_context(request), "access", credentials.credentials)
 
 
 async def get_viewer(context: Context, session: Session, credentials: Credentials) -> User | None:
@@ -24,7 +36,7 @@ Viewer = Annotated[User | None, Depends(get_viewer)]
 
 async def require_user(viewer: Viewer) -> User:
     if viewer is None:
-        raise UnauthorizedError("sign_in_required", "the Authorization header is missing")
+        raise UnauthorizedError(*MISSING_TOKEN)
     return viewer
 
 

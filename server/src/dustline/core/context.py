@@ -49,9 +49,9 @@ class AppContext:
 def create_context(settings: Settings, *, clock: Clock = get_system_time) -> AppContext:
     return AppContext(
         settings=settings,
-        engine=create_engine(settings),
+        engine=create_engine(settings, timeout_s=settings.database_timeout_s),
         get_time=clock,
         mailer=SmtpMailer(settings),
         job_queue=CeleryJobQueue(settings),
-        rate_limiter=RateLimiter(settings.redis_url),
+        rate_limiter=RateLimiter(settings.redis_url, settings.redis_key_prefix),
     )

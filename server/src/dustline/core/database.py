@@ -1,31 +1,32 @@
 """The engine, and work that must wait for a transaction's commit."""
 
 from collections.abc import Awaitable, Callable
+from functools import partial
 from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 from dustline.core.columns import Entity, VersionedEntity
+from dustline.core.connections import open_connection
 from dustline.core.errors import ConflictError, NotFoundError
 from dustline.core.settings import DatabaseSettings
-
-CONNECT_TIMEOUT_S = 5
 
 CommitCallback = Callable[[], Awaitable[object]]
 EntityT = TypeVar("EntityT", bound=Entity)
 
 
-def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+def create_engine(settings: DatabaseSettings, *, timeout_s: float | None = None) -> AsyncEngine:
+    """`timeout_s` limits each statement."""
     return create_async_engine(
         settings.sqlalchemy_url,
+        async_creator=partial(open_connection, settings, timeout_s),
         pool_size=15,
         max_overflow=0,
         pool_timeout=15,
         pool_pre_ping=True,
-        # Parameters hold medical data and would otherwise appear in logged exceptions.
+        # Parameters hold medical data and would otherwise appear in exception messages.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
     )
 
 

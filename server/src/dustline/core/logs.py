@@ -8,6 +8,8 @@ import structlog
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from dustline.core.exception_logs import format_exception, shorten_exception_event
+
 logger = structlog.get_logger()
 
 
@@ -16,7 +18,8 @@ def configure_logging(level: str) -> None:
         structlog.contextvars.merge_contextvars,
         structlog.stdlib.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
-        structlog.processors.format_exc_info,
+        structlog.processors.ExceptionRenderer(format_exception),
+        shorten_exception_event,
     ]
     structlog.configure(
         processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
@@ -32,6 +35,9 @@ def configure_logging(level: str) -> None:
     # At INFO, libraries log every socket connection and whole URLs, which can hold keys.
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.getLogger("dustline").setLevel(level)
+    # Without a level, each of these adds a handler of its own, which prints exception messages.
+    for name in ("engineio.server", "socketio.server"):
+        logging.getLogger(name).setLevel(logging.ERROR)
 
 
 class RequestLogMiddleware:

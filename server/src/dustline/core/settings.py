@@ -29,12 +29,14 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
+    database_timeout_s: float = Field(default=10, gt=0)
     smtp_url: SmtpUrl = Field(default=AnyUrl("smtp://localhost:25"), repr=False)
     mail_from: str = "Dustline <dustline@localhost>"
     media_directory: Path = Path("media")
     public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://")
     log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     redis_url: str | None = Field(default=None, pattern=r"^rediss?://", repr=False)
+    redis_key_prefix: str = Field(default="dustline", pattern=r"^[\w-]+$")
     tile_source_url: str | None = Field(
         default=None, pattern=r"^https?://.*(\{[zxy]\}.*){3}$", repr=False
     )

@@ -5,7 +5,7 @@ import asyncio
 import psycopg
 import structlog
 
-from dustline.core.database import CONNECT_TIMEOUT_S
+from dustline.core.connections import CONNECT_TIMEOUT_S
 from dustline.core.settings import DatabaseSettings
 from dustline.realtime.broadcaster import Broadcaster
 from dustline.realtime.publishing import CHANNEL, RoomMessage

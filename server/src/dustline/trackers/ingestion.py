@@ -35,7 +35,9 @@ def _build_sos_position(message: TrackerMessage, raised_at: datetime) -> SosPosi
 async def ingest_message(
     context: AppContext, session: AsyncSession, tracker: Tracker, message: TrackerMessage
 ) -> None:
-    await context.rate_limiter.count_request(MESSAGE_RATE_LIMIT, "tracker", str(tracker.id))
+    await context.rate_limiter.count_critical_request(
+        MESSAGE_RATE_LIMIT, "tracker", str(tracker.id)
+    )
     now = context.get_time()
     competitor = await get_entity(session, Competitor, tracker.competitor_id)
     if message.is_sos:

@@ -86,7 +86,7 @@ async def ingest_own_fixes(
         context.open_transaction() as session,
     ):
         user = await require_user(await authenticate(session))
-        await context.rate_limiter.count_request(BATCH_RATE_LIMIT, "fixes", str(user.id))
+        await context.rate_limiter.count_critical_request(BATCH_RATE_LIMIT, "fixes", str(user.id))
         event, competitor = await get_own_entry(session, user=user, event_id=event_id)
         return await ingest_fixes(
             session, event=event, competitor=competitor, batch=batch, now=context.get_time()
