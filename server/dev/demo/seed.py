@@ -10,6 +10,7 @@ from dev.demo.events import seed_event
 from dev.demo.model import Demo
 from dev.demo.past_stages import seed_past_stages
 from dev.demo.plan import ANNOUNCED_EVENT, FINISHED_EVENT, LIVE_EVENT, OPEN_EVENT
+from dev.demo.registrations import seed_registrations
 from dev.demo.roster import ROSTER
 from dev.demo.routes import seed_route_release
 from dev.demo.sos import seed_sos
@@ -52,5 +53,6 @@ async def seed_demo(context: AppContext, api: ApiClient) -> None:
 
     await seed_past_stages(demo)
     await seed_route_release(demo)
+    await seed_registrations(demo)
     await seed_sos(demo)
     await seed_content(demo)

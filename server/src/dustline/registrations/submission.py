@@ -67,7 +67,7 @@ async def _submit(
     body: RegistrationCreate,
 ) -> None:
     registration.logistics_items = await _price_logistics(session, event, body)
-    for name, value in body.model_dump(exclude={"logistics_options"}).items():
+    for name, value in body.model_dump(by_alias=False, exclude={"logistics_options"}).items():
         setattr(registration, name, value)
     registration.currency = event.currency
     registration.entry_fee = event.entry_fee

@@ -1,0 +1,59 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildRegistration } from '../../../../test/buildRegistration';
+import { buildUser } from '../../../../test/buildUser';
+import { type FakeResponses, respondWithError } from '../../../../test/FakeApi';
+import { renderRoute, renderWithProviders } from '../../../../test/render';
+import { EntriesScreen } from '../EntriesScreen';
+
+const user = buildUser();
+const entry = buildRegistration();
+
+function renderStatus(responses: FakeResponses) {
+  return renderRoute(
+    'RegistrationStatus',
+    { eventId: entry.eventId },
+    { user, responses: { 'GET /me/registrations': [entry], ...responses } },
+  );
+}
+
+describe('EntriesScreen', () => {
+  it('asks a visitor to sign in', async () => {
+    await renderWithProviders(<EntriesScreen />);
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('lists an entry with its next step', async () => {
+    const responses = { 'GET /me/registrations': [entry] };
+    await renderWithProviders(<EntriesScreen />, { user, responses });
+
+    expect(await screen.findByText('€450.00 to pay')).toBeOnTheScreen();
+  });
+});
+
+describe('RegistrationStatusScreen', () => {
+  it("shows the organizer's instructions when the server has no gateway", async () => {
+    await renderStatus({ 'GET /payment-options': { canPayInApp: false } });
+
+    expect(await screen.findByText('Pay at the rally office.')).toBeOnTheScreen();
+    expect(screen.queryByText('Pay €450.00')).toBeNull();
+  });
+
+  it('explains a declined payment', async () => {
+    await renderStatus({
+      [`POST /registrations/${entry.id}/pay`]: respondWithError(402, 'payment_declined'),
+    });
+
+    fireEvent.press(await screen.findByText('Pay €450.00'));
+
+    expect(await screen.findByText(/you were not charged/)).toBeOnTheScreen();
+  });
+
+  it('shows the reason of a rejection', async () => {
+    const rejectedEntry = buildRegistration({ status: 'rejected', rejectReason: 'Old licence' });
+    await renderStatus({ 'GET /me/registrations': [rejectedEntry] });
+
+    expect(await screen.findByText('Old licence')).toBeOnTheScreen();
+  });
+});
