@@ -1,7 +1,15 @@
+import gc
+import resource
+
 import uvicorn
 from starlette.types import ASGIApp
 
 from dustline.core.body_limit import MAX_BODY_BYTES
+from dustline.realtime.transport import WriteTimeoutProtocol
+
+MAX_FILE_DESCRIPTOR_COUNT = 65_536
+# With the default of 700, the collector spends its time on objects that live for one broadcast.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_server(app: ASGIApp, *, host: str, port: int) -> uvicorn.Server:
@@ -12,9 +20,27 @@ def create_server(app: ASGIApp, *, host: str, port: int) -> uvicorn.Server:
         # `configure_logging` and `RequestLogMiddleware` replace uvicorn's logs.
         log_config=None,
         access_log=False,
+        ws=WriteTimeoutProtocol,
         # Compression doubles the CPU and the memory that a connection costs.
         ws_per_message_deflate=False,
         ws_max_size=MAX_BODY_BYTES,
+        # Socket.IO has a heartbeat of its own.
+        ws_ping_interval=None,
         timeout_graceful_shutdown=10,
     )
     return uvicorn.Server(config)
+
+
+def raise_file_descriptor_limit() -> int:
+    """Return the new limit. Each socket needs a descriptor, and the usual soft limit is 1,024."""
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    soft_limit = max(soft_limit, min(hard_limit, MAX_FILE_DESCRIPTOR_COUNT))
+    resource.setrlimit(resource.RLIMIT_NOFILE, (soft_limit, hard_limit))
+    return soft_limit
+
+
+def tune_garbage_collector() -> None:
+    """Call after start-up, whose objects then stay out of every collection."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)

@@ -7,45 +7,73 @@ from typing import Any
 import socketio
 
 from dustline.realtime.publishing import RoomMessage
+from dustline.realtime.rooms import SHARD_COUNT, emit_to_shard
 
 POSITION_INTERVAL_S = 1.0
-# Emitting in chunks lets acknowledgements and requests run during a large fan-out.
-EMIT_CHUNK_SIZE = 200
+MAX_PENDING_MESSAGE_COUNT = 100
+
+# Each room's newest position per competitor id.
+PositionsByRoom = defaultdict[str, dict[str, Any]]
 
 
 class Broadcaster:
-    """Emits most messages at once, and positions as one list per room and second."""
+    """Emits most messages at once, and positions as one list per socket and second."""
 
     def __init__(self, server: socketio.AsyncServer) -> None:
         self._server = server
-        self._messages: asyncio.Queue[RoomMessage] = asyncio.Queue()
-        self._positions_by_room: defaultdict[str, dict[str, Any]] = defaultdict(dict)
+        self._messages_by_room: dict[str, list[RoomMessage]] = {}
+        self._rooms_to_drain: asyncio.Queue[str] = asyncio.Queue()
+        self._positions_by_shard: list[PositionsByRoom] = [
+            defaultdict(dict) for _ in range(SHARD_COUNT)
+        ]
 
     def add_message(self, message: RoomMessage) -> None:
         if message.name == "position":
-            competitor_id = message.payload["competitorId"]
-            self._positions_by_room[message.room][competitor_id] = message.payload
+            for positions_by_room in self._positions_by_shard:
+                positions_by_room[message.room][message.payload["competitorId"]] = message.payload
         else:
-            self._messages.put_nowait(message)
+            self._enqueue_message(message)
 
     async def emit_messages(self) -> None:
-        while True:
-            message = await self._messages.get()
-            await self._emit(message.room, message.name, message.payload)
+        """Drain each room in a task of its own, so that an SOS never waits for a crowded room."""
+        async with asyncio.TaskGroup() as group:
+            while True:
+                group.create_task(self._drain_room(await self._rooms_to_drain.get()))
 
     async def emit_positions(self) -> None:
+        """Serve the shards in turn, which spreads the work evenly over each second.
+
+        A shard gets what arrived up to its own turn, so a large crowd adds no latency until one
+        round takes longer than `POSITION_INTERVAL_S`.
+        """
         while True:
-            interval = asyncio.create_task(asyncio.sleep(POSITION_INTERVAL_S))
-            positions_by_room, self._positions_by_room = self._positions_by_room, defaultdict(dict)
-            for room, positions in positions_by_room.items():
-                await self._emit(room, "position", list(positions.values()))
-            await interval
+            for index, positions_by_room in enumerate(self._positions_by_shard):
+                turn = asyncio.create_task(asyncio.sleep(POSITION_INTERVAL_S / SHARD_COUNT))
+                for room in list(positions_by_room):
+                    positions = list(positions_by_room.pop(room).values())
+                    await emit_to_shard(self._server, room, index, "position", positions)
+                await turn
 
     async def request_resynchronization(self) -> None:
         """Tell every client to refetch, because messages were missed."""
         await self._server.emit("resync")
 
-    async def _emit(self, room: str, name: str, payload: object) -> None:
-        sids = [sid for sid, _ in self._server.manager.get_participants("/", room)]
-        for start in range(0, len(sids), EMIT_CHUNK_SIZE):
-            await self._server.emit(name, payload, to=sids[start : start + EMIT_CHUNK_SIZE])
+    def _enqueue_message(self, message: RoomMessage) -> None:
+        if message.room not in self._messages_by_room:
+            self._messages_by_room[message.room] = []
+            self._rooms_to_drain.put_nowait(message.room)
+        messages = self._messages_by_room[message.room]
+        # The later copy is kept, so that the last message about a subject is its current state.
+        if message in messages:
+            messages.remove(message)
+        messages.append(message)
+        if len(messages) > MAX_PENDING_MESSAGE_COUNT:
+            messages[:] = [RoomMessage(room=message.room, name="resync", payload={})]
+
+    async def _drain_room(self, room: str) -> None:
+        messages = self._messages_by_room[room]
+        while messages:
+            message = messages.pop(0)
+            for index in range(SHARD_COUNT):
+                await emit_to_shard(self._server, room, index, message.name, message.payload)
+        del self._messages_by_room[room]

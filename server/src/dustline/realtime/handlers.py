@@ -18,6 +18,7 @@ from dustline.core.error_handling import (
     describe_error,
 )
 from dustline.core.errors import InternalError
+from dustline.realtime.state import SocketState
 
 logger = structlog.get_logger()
 
@@ -27,13 +28,17 @@ class SocketClient:
     context: AppContext
     server: socketio.AsyncServer
     sid: str
+    state: SocketState
+
+    @property
+    def is_connected(self) -> bool:
+        return bool(self.server.manager.is_connected(self.sid, "/"))
 
     async def get_viewer(self, session: AsyncSession) -> User | None:
         """Check the handshake's token again, since a socket outlives it."""
-        access_token = (await self.server.get_session(self.sid)).get("access_token")
-        if access_token is None:
+        if self.state.access_token is None:
             return None
-        return await authenticate_user(self.context, session, access_token)
+        return await authenticate_user(self.context, session, self.state.access_token)
 
 
 SocketHandler = Callable[[SocketClient, Any], Awaitable[BaseModel | None]]
@@ -45,8 +50,13 @@ def add_socket_handler(
     """Acknowledge with `{ok: true, ...result}` or `{ok: false, code, message}`."""
 
     async def acknowledge_event(sid: str, payload: Any = None, *_: Any) -> dict[str, object]:
+        # The session of a socket that closed straight after its event is gone.
+        if not server.manager.is_connected(sid, "/"):
+            return {"ok": False}
         try:
-            result = await handler(SocketClient(context, server, sid), payload)
+            state: SocketState = await server.get_session(sid)
+            state.count_event(context.get_time())
+            result = await handler(SocketClient(context, server, sid, state), payload)
         except ValidationError as error:
             return {"ok": False, **describe_error(convert_validation_error(error))}
         except Exception as error:

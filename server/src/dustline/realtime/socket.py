@@ -1,5 +1,7 @@
 """The Socket.IO server: its handshake and rooms."""
 
+import asyncio
+from functools import partial
 from typing import Any
 from uuid import UUID
 
@@ -8,47 +10,62 @@ from pydantic import TypeAdapter
 
 from dustline.auth.service import authenticate_user
 from dustline.core.body_limit import MAX_BODY_BYTES
+from dustline.core.coalescing import Coalescer
 from dustline.core.context import AppContext
 from dustline.core.error_handling import convert_exception, describe_error
 from dustline.core.errors import InvalidInputError
 from dustline.events.access import get_visible_event
 from dustline.realtime.handlers import SocketClient, SocketHandler, add_socket_handler
 from dustline.realtime.publishing import ORGANIZERS_ROOM, get_event_room, get_user_room
+from dustline.realtime.rooms import enter_room, leave_room
 from dustline.realtime.schemas import JoinAcknowledgement
+from dustline.realtime.state import SocketState
 
 MAX_ROOM_COUNT = 32
 
 _event_id_adapter = TypeAdapter(UUID)
+# When a crowd reconnects, its handshakes and joins wait here and not for a database connection,
+# which leaves the pool to fixes.
+_admission_semaphore = asyncio.Semaphore(4)
+_visibility_checks: Coalescer[None] = Coalescer()
+
+
+async def _check_visibility(client: SocketClient, event_id: UUID) -> None:
+    async with _admission_semaphore, client.context.open_transaction() as session:
+        await get_visible_event(session, await client.get_viewer(session), event_id)
 
 
 async def join_event(client: SocketClient, payload: Any) -> JoinAcknowledgement:
     event_id = _event_id_adapter.validate_python(payload)
-    async with client.context.open_transaction() as session:
-        await get_visible_event(session, await client.get_viewer(session), event_id)
-    if len(client.server.rooms(client.sid)) >= MAX_ROOM_COUNT:
+    await _visibility_checks.get_value(
+        (event_id, client.state.access_token), partial(_check_visibility, client, event_id)
+    )
+    if len(client.state.joined_event_ids | {event_id}) > MAX_ROOM_COUNT:
         raise InvalidInputError("too_many_rooms", f"room_count exceeds {MAX_ROOM_COUNT}")
-    await client.server.enter_room(client.sid, get_event_room(event_id))
+    if client.is_connected:
+        client.state.joined_event_ids.add(event_id)
+        await enter_room(client.server, client.sid, get_event_room(event_id))
     return JoinAcknowledgement(server_time=client.context.get_time())
 
 
 async def leave_event(client: SocketClient, payload: Any) -> None:
     event_id = _event_id_adapter.validate_python(payload)
-    await client.server.leave_room(client.sid, get_event_room(event_id))
+    client.state.joined_event_ids.discard(event_id)
+    await leave_room(client.server, client.sid, get_event_room(event_id))
 
 
-async def _authenticate_client(client: SocketClient, access_token: str) -> None:
+async def _enter_private_rooms(client: SocketClient, access_token: str) -> None:
     try:
-        async with client.context.open_transaction() as session:
+        async with _admission_semaphore, client.context.open_transaction() as session:
             user = await authenticate_user(client.context, session, access_token)
     except Exception as error:
         domain_error = convert_exception(error)
         raise socketio.exceptions.ConnectionRefusedError(
             domain_error.code, describe_error(domain_error)
         ) from error
-    await client.server.save_session(client.sid, {"access_token": access_token})
-    await client.server.enter_room(client.sid, get_user_room(user.id))
+    await enter_room(client.server, client.sid, get_user_room(user.id))
     if user.is_organizer:
-        await client.server.enter_room(client.sid, ORGANIZERS_ROOM)
+        await enter_room(client.server, client.sid, ORGANIZERS_ROOM)
 
 
 def create_socket_server(
@@ -60,9 +77,15 @@ def create_socket_server(
     )
 
     async def accept_connection(sid: str, _environ: Any, auth: Any = None) -> None:
-        access_token = auth.get("token") if isinstance(auth, dict) else None
-        if access_token:
-            await _authenticate_client(SocketClient(context, server, sid), str(access_token))
+        token = auth.get("token") if isinstance(auth, dict) else None
+        state = SocketState(str(token) if token else None, window_started_at=context.get_time())
+        await server.save_session(sid, state)
+        # Each disconnect visits every room, so a room per socket would make churn quadratic.
+        # Consequently `emit(to=sid)` reaches nobody.
+        await server.leave_room(sid, sid)
+        if state.access_token:
+            client = SocketClient(context, server, sid, state)
+            await _enter_private_rooms(client, state.access_token)
 
     server.on("connect", accept_connection)
     for name, handler in {"join": join_event, "leave": leave_event, **feature_handlers}.items():
