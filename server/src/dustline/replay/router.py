@@ -40,7 +40,7 @@ async def get_replay_window(
         str | None, Query(alias="alignedIds", pattern=COMPETITOR_IDS_PATTERN)
     ] = None,
 ) -> ReplayWindow:
-    """A longer span is sampled more coarsely. `alignedIds` selects competitors to start together."""
+    """A longer span is sampled more coarsely. `alignedIds` selects who starts together."""
     await context.rate_limiter.count_request(WINDOW_RATE_LIMIT, "replay", address)
     trails = await service.list_trails(session, stage)
     if aligned_ids:

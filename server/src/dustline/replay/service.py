@@ -26,7 +26,8 @@ START_MARGIN = timedelta(minutes=1)
 _SELECT_TRAIL_BOUNDS = text("""
     SELECT run.competitor_id, trail.first_at, trail.last_at
     FROM unnest(
-        CAST(:competitor_ids AS uuid[]), CAST(:starts AS timestamptz[]), CAST(:ends AS timestamptz[])
+        CAST(:competitor_ids AS uuid[]),
+        CAST(:starts AS timestamptz[]), CAST(:ends AS timestamptz[])
     ) AS run (competitor_id, start_at, end_at)
     CROSS JOIN LATERAL (
         SELECT min(recorded_at) AS first_at, max(recorded_at) AS last_at FROM fixes

@@ -19,7 +19,8 @@ from dustline.tracking.models import Fix
 _SELECT_NEW_FIXES = text("""
     SELECT run.competitor_id, fix.recorded_at, fix.lat, fix.lng, fix.speed_kmh
     FROM unnest(
-        CAST(:competitor_ids AS uuid[]), CAST(:starts AS timestamptz[]), CAST(:ends AS timestamptz[])
+        CAST(:competitor_ids AS uuid[]),
+        CAST(:starts AS timestamptz[]), CAST(:ends AS timestamptz[])
     ) AS run (competitor_id, start_at, end_at)
     CROSS JOIN LATERAL (
         SELECT * FROM fixes

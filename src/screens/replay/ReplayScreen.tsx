@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { combineQueries } from '../../api/combineQueries';
+import { getErrorCode } from '../../api/errors';
+import { useGetReplayQuery, useGetStageQuery } from '../../api/generated/endpoints';
+import { useStageLabel } from '../../components/event/useStageLabel';
+import { QueryView } from '../../components/feedback/QueryView';
+import { UnreleasedRouteState } from '../../components/feedback/UnreleasedRouteState';
+import { Header, Screen } from '../../components/layout';
+import { EmptyState } from '../../components/ui';
+import type { RootScreenProps } from '../../navigation/types';
+import { joinDetails } from '../../utils/format';
+import { ReplayPlayer, ReplaySkeleton } from './ReplayPlayer';
+
+export function ReplayScreen({ route }: RootScreenProps<'Replay'>) {
+  const { t } = useTranslation('control');
+  const { stageId } = route.params;
+  const getStageLabel = useStageLabel();
+  const stageQuery = useGetStageQuery({ stageId });
+  const query = combineQueries({ stage: stageQuery, replay: useGetReplayQuery({ stageId }) });
+  const stage = stageQuery.currentData;
+  const subtitle = stage && joinDetails(getStageLabel(stage.number), stage.name);
+
+  return (
+    <Screen header={<Header title={t('replay.title')} subtitle={subtitle} />}>
+      {getErrorCode(query.error) === 'route_not_released' ? (
+        <UnreleasedRouteState />
+      ) : (
+        <QueryView
+          query={query}
+          skeleton={<ReplaySkeleton />}
+          isEmpty={({ replay }) => replay.runs.length === 0}
+          empty={
+            <EmptyState
+              icon="play-circle-outline"
+              title={t('replay.empty.title')}
+              message={t('replay.empty.message')}
+            />
+          }
+        >
+          {(data) => <ReplayPlayer {...data} />}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

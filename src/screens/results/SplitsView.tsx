@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorCode } from '../../api/errors';
+import { useGetSplitsQuery, type SplitRow } from '../../api/generated/endpoints';
+import { QueryView } from '../../components/feedback/QueryView';
+import { UnreleasedRouteState } from '../../components/feedback/UnreleasedRouteState';
+import { DockingList } from '../../components/results/DockingList';
+import {
+  CompetitorCells,
+  RankCell,
+  TableHead,
+  useTableStyles,
+  ValueCell,
+} from '../../components/results/table';
+import { Chip, ChipRow, EmptyState, SkeletonList, Text, Touchable } from '../../components/ui';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useOwnCompetitorId } from '../../hooks/useOwnCompetitorId';
+import { useStageKilometre } from '../../hooks/useStageKilometre';
+import { spacing } from '../../theme';
+import { formatDuration, formatGap, joinDetails } from '../../utils/format';
+import { NoMatches } from './NoMatches';
+import type { StageViewProps } from './StagePanel';
+
+interface SplitItemProps {
+  row: SplitRow;
+  detail: string;
+  leaderCaption: string;
+  isOwn: boolean;
+}
+
+function SplitItem({ row, detail, leaderCaption, isOwn }: SplitItemProps) {
+  const { t } = useTranslation('results');
+  const navigation = useNavigation();
+  const format = useFormatters();
+  const tableStyles = useTableStyles();
+  const { competitorId, rank, raceNumber, name } = row;
+  const time = formatDuration(row.elapsedMs);
+  const gap = rank === 1 ? leaderCaption : formatGap(row.gapMs);
+  const competitorLabel = t('competitorLabel', { raceNumber, name });
+
+  return (
+    <Touchable
+      accessibilityLabel={[format.ordinal(rank), competitorLabel, detail, time, gap].join(', ')}
+      onPress={() => navigation.navigate('CompetitorProfile', { competitorId })}
+      style={[tableStyles.row, isOwn && tableStyles.ownRow]}
+    >
+      <View style={tableStyles.cells}>
+        <RankCell rank={rank} hasMedals={false} />
+        <CompetitorCells raceNumber={raceNumber} colour={row.colour} name={name}>
+          {joinDetails(isOwn ? t('you') : undefined, detail)}
+        </CompetitorCells>
+      </View>
+      <ValueCell value={time} caption={gap} />
+    </Touchable>
+  );
+}
+
+export function SplitsView({ stage, filter }: StageViewProps) {
+  const { t } = useTranslation(['control', 'results']);
+  const { formatMark } = useStageKilometre();
+  const ownId = useOwnCompetitorId(stage.eventId);
+  /** Null compares every vehicle at its latest split. */
+  const [splitIndex, setSplitIndex] = useState<number | null>(null);
+  const query = useGetSplitsQuery({ stageId: stage.id, categoryId: filter.categoryId, splitIndex });
+  if (getErrorCode(query.error) === 'route_not_released') return <UnreleasedRouteState />;
+
+  // `data` keeps the chips in place while another split loads.
+  const points = query.data?.points ?? [];
+  const pointLabels = points.map(({ name, distanceKm }, index) =>
+    index === points.length - 1 ? t('splits.finish') : joinDetails(formatMark(distanceKm), name),
+  );
+  const isVirtual = splitIndex === null;
+
+  return (
+    <>
+      {points.length > 0 && (
+        <ChipRow>
+          <Chip label={t('splits.latest')} selected={isVirtual} onPress={() => setSplitIndex(null)} />
+          {pointLabels.map((label, index) => (
+            <Chip
+              key={index}
+              label={label}
+              selected={index === splitIndex}
+              onPress={() => setSplitIndex(index)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <QueryView
+        query={query}
+        skeleton={<SkeletonList />}
+        isEmpty={({ rows }) => rows.length === 0}
+        empty={
+          <EmptyState
+            icon="git-commit-outline"
+            title={t('splits.empty.title')}
+            message={t(stage.routeId ? 'splits.empty.message' : 'splits.empty.noRoute')}
+          />
+        }
+      >
+        {(table) => {
+          const rows = table.rows.filter(filter.matchesRow);
+          return (
+            <DockingList
+              rows={rows}
+              ownRow={rows.find(({ competitorId }) => competitorId === ownId)}
+              renderRow={(row) => (
+                <SplitItem
+                  row={row}
+                  detail={isVirtual ? (pointLabels[row.splitIndex] ?? '') : row.vehicle}
+                  leaderCaption={t(isVirtual ? 'splits.virtualLeader' : 'splits.fastest')}
+                  isOwn={row.competitorId === ownId}
+                />
+              )}
+              onRefresh={query.refetch}
+              ListHeaderComponent={
+                <TableHead
+                  rank={t('results:columns.rank')}
+                  raceNumber={t('results:columns.raceNumber')}
+                  name={t('results:columns.name')}
+                  value={t('results:columns.time')}
+                />
+              }
+              ListEmptyComponent={<NoMatches filter={filter} />}
+              ListFooterComponent={
+                <Text variant="caption" color="textSecondary" align="center" style={styles.footer}>
+                  {t('splits.source')}
+                </Text>
+              }
+            />
+          );
+        }}
+      </QueryView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { padding: spacing.lg } });
