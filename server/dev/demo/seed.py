@@ -11,6 +11,7 @@ from dev.demo.model import Demo
 from dev.demo.past_stages import seed_past_stages
 from dev.demo.plan import ANNOUNCED_EVENT, FINISHED_EVENT, LIVE_EVENT, OPEN_EVENT
 from dev.demo.registrations import seed_registrations
+from dev.demo.race_control import seed_race_control
 from dev.demo.roster import ROSTER
 from dev.demo.routes import seed_route_release
 from dev.demo.sos import seed_sos
@@ -52,6 +53,7 @@ async def seed_demo(context: AppContext, api: ApiClient) -> None:
     await api.call("PATCH", f"/events/{demo.open_event.id}", {"registrationOpen": True})
 
     await seed_past_stages(demo)
+    await seed_race_control(demo)
     await seed_route_release(demo)
     await seed_registrations(demo)
     await seed_sos(demo)

@@ -1,11 +1,12 @@
 from datetime import timedelta
 
 import gpxpy
+import numpy as np
 import pytest
 from sqlalchemy import func, select
 
-from dustline.routes.geometry import GeoPoint
-from dustline.routes.waypoints import Waypoint
+from dustline.routes.geometry import GeoPoint, measure_distances_m
+from dustline.routes.waypoints import DEFAULT_RADIUS_M, Waypoint
 from dustline.splits.models import StageRun
 from dustline.splits.run_state import RunState
 from dustline.splits.tasks import update_splits
@@ -51,14 +52,18 @@ def time_batches(context, factory, event):
     return upload_batches
 
 
-async def test_recorded_loop_passes_each_waypoint_just_before_its_point(
+async def test_recorded_loop_times_each_waypoint_as_the_trail_enters_its_radius(
     recorded_fixes, time_batches
 ):
+    points = [GeoPoint(fix.lat, fix.lng) for fix in recorded_fixes]
+    fix_times_s = [fix.recorded_at.timestamp() for fix in recorded_fixes]
+
     times_s = await time_batches([recorded_fixes])
 
     for index, point_index in enumerate(WAYPOINT_POINT_INDEXES):
-        earliest, latest = recorded_fixes[point_index - 10], recorded_fixes[point_index]
-        assert earliest.recorded_at.timestamp() < times_s[index] <= latest.recorded_at.timestamp()
+        distances_m = measure_distances_m(points[point_index], points[:point_index])
+        outside_index = np.flatnonzero(distances_m > DEFAULT_RADIUS_M)[-1]
+        assert fix_times_s[outside_index] < times_s[index] <= fix_times_s[outside_index + 1]
 
 
 @pytest.mark.parametrize(

@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useGetCompetitorProgressQuery, type StageDistance } from '../../api/generated/endpoints';
-import { useStageKilometre } from '../../hooks/useStageKilometre';
+import { useDistanceMark } from '../../hooks/useDistanceMark';
+import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
 import { useStageLabel } from '../event/useStageLabel';
 import { Card, ProgressBar, Stat } from '../ui';
 
 function DistanceStat({ progress }: { progress: StageDistance }) {
   const { t } = useTranslation('control');
-  const { formatMark, formatValue } = useStageKilometre();
+  const format = useFormatters();
+  const formatMark = useDistanceMark();
   const label = useStageLabel()(progress.stageNumber);
 
   if (progress.phase === 'finished') return <Stat label={label} value={t('progress.finished')} />;
@@ -17,7 +19,7 @@ function DistanceStat({ progress }: { progress: StageDistance }) {
     <Stat
       label={label}
       value={formatMark(progress.distanceKm)}
-      unit={t('progress.ofLength', { length: formatValue(progress.lengthKm) })}
+      unit={t('progress.ofLength', { length: format.wholeDistanceParts(progress.lengthKm).value })}
     />
   );
 }

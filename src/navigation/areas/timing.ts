@@ -7,7 +7,7 @@ export type TimingParamList = {
   TimeEntry: { stageId: string; raceNumber?: number };
   TimingSheet: { stageId: string };
   CompetitorTiming: { stageId: string; competitorId: string };
-  PenaltyEditor: { stageId: string; competitorId: string };
+  PenaltyEditor: { stageId: string; competitorId: string; penaltyId?: string; reason?: string };
   StartListEditor: { stageId: string };
   TimeImport: { stageId: string };
   TimingLog: { stageId: string };

@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  useGetFieldProgressQuery,
   useListRoutesQuery,
   type EventLeader,
   type EventSummary,
@@ -15,17 +16,24 @@ import { spacing } from '../../theme';
 import { formatDuration, getFractionDigits, joinDetails } from '../../utils/format';
 import { RouteOutline } from './RouteOutline';
 
+const PROGRESS_POLLING_INTERVAL_MS = 30_000;
+
 interface FeaturedEventProps {
   event: EventSummary;
   leader: EventLeader | undefined;
 }
 
 export function FeaturedEvent({ event, leader }: FeaturedEventProps) {
-  const { t } = useTranslation('events');
+  const { t } = useTranslation(['events', 'control']);
   const format = useFormatters();
   const navigation = useNavigation();
   const stageProgress = useStageProgress(event);
   const { currentData: routes } = useListRoutesQuery({ eventId: event.id });
+  const pollingInterval = useIsFocused() ? PROGRESS_POLLING_INTERVAL_MS : 0;
+  const { currentData: field } = useGetFieldProgressQuery(
+    { eventId: event.id },
+    { pollingInterval, skipPollingIfUnfocused: true },
+  );
   const route = routes?.find(({ stageId }) => stageId === event.currentStage?.id);
   const round = event.series?.round;
   const openHub = () => navigation.navigate('EventHub', { eventId: event.id });
@@ -66,6 +74,11 @@ export function FeaturedEvent({ event, leader }: FeaturedEventProps) {
           <Text variant="caption" color="textSecondary">
             {leader ? describeLead(leader) : t('competitorCount', { count: event.competitorCount })}
           </Text>
+          {field?.onStageCount ? (
+            <Text variant="caption" color="textSecondary">
+              {t('control:progress.onStage', field)}
+            </Text>
+          ) : null}
         </View>
         <Button
           label={t('home.follow')}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import type { EventRead, PositionFix } from '../../api/generated/endpoints';
 import { FavouriteButton } from '../../components/competitor';
+import { StageProgressStat } from '../../components/competitor/StageProgressStat';
 import { useBottomInset } from '../../components/layout';
 import { Button, IconButton, Notice, NumberPlate, Stat, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -39,6 +40,7 @@ function PositionStats({ event, position }: { event: EventRead; position: Positi
     <>
       <View style={styles.row}>
         <Stat label={t('sheet.speed')} {...speed} />
+        <StageProgressStat competitorId={position.competitorId} />
         <Stat label={t('sheet.lastFix')} value={fixTime} />
       </View>
       {staleMinutes !== null && (

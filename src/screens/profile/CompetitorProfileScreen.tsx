@@ -13,6 +13,7 @@ import {
   useListStagesQuery,
 } from '../../api/generated/endpoints';
 import { FavouriteButton } from '../../components/competitor';
+import { StageProgressCard } from '../../components/competitor/StageProgressStat';
 import { OfflineScope } from '../../components/feedback/OfflineScope';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Header, Screen, useBottomInset } from '../../components/layout';
@@ -25,6 +26,7 @@ import { ProfileHero } from './ProfileHero';
 import { ProfileStats } from './ProfileStats';
 import { RankChart } from './RankChart';
 import { StageResultList } from './StageResultList';
+import { TrailExportButton } from './TrailExportButton';
 
 /** The scroll offset at which the buttons on the cover have left, and a header replaces them. */
 const HEADER_THRESHOLD = 48;
@@ -88,6 +90,7 @@ export function CompetitorProfileScreen({
               {({ results, stages }) => (
                 <>
                   <ProfileStats event={event} competitorId={competitorId} results={results} />
+                  {event.status === 'live' && <StageProgressCard competitorId={competitorId} />}
                   {event.status === 'live' && (
                     <Button
                       icon="map"
@@ -112,6 +115,7 @@ export function CompetitorProfileScreen({
               )}
             </QueryView>
             <CrewDetails competitor={competitor} category={category} eventName={event.name} />
+            <TrailExportButton event={event} competitor={competitor} />
           </View>
         </OfflineScope>
       </ScrollView>

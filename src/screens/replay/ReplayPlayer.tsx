@@ -39,10 +39,13 @@ export function ReplaySkeleton() {
 
 export function ReplayPlayer(props: ReplayPlayerProps) {
   const { eventId } = props.stage;
+  const event = useGetEventQuery({ eventId });
+  const competitors = useListCompetitorsQuery({ eventId });
+  const categories = useListCategoriesQuery({ eventId });
   const query = combineQueries({
-    event: useGetEventQuery({ eventId }),
-    competitors: useListCompetitorsQuery({ eventId }),
-    categories: useListCategoriesQuery({ eventId }),
+    event,
+    competitors,
+    categories,
   });
   return (
     <QueryView query={query} skeleton={<ReplaySkeleton />}>

@@ -17,7 +17,8 @@ export function ReplayScreen({ route }: RootScreenProps<'Replay'>) {
   const { stageId } = route.params;
   const getStageLabel = useStageLabel();
   const stageQuery = useGetStageQuery({ stageId });
-  const query = combineQueries({ stage: stageQuery, replay: useGetReplayQuery({ stageId }) });
+  const replayQuery = useGetReplayQuery({ stageId });
+  const query = combineQueries({ stage: stageQuery, replay: replayQuery });
   const stage = stageQuery.currentData;
   const subtitle = stage && joinDetails(getStageLabel(stage.number), stage.name);
 

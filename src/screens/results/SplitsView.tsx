@@ -18,7 +18,7 @@ import {
 import { Chip, ChipRow, EmptyState, SkeletonList, Text, Touchable } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOwnCompetitorId } from '../../hooks/useOwnCompetitorId';
-import { useStageKilometre } from '../../hooks/useStageKilometre';
+import { useDistanceMark } from '../../hooks/useDistanceMark';
 import { spacing } from '../../theme';
 import { formatDuration, formatGap, joinDetails } from '../../utils/format';
 import { NoMatches } from './NoMatches';
@@ -60,7 +60,7 @@ function SplitItem({ row, detail, leaderCaption, isOwn }: SplitItemProps) {
 
 export function SplitsView({ stage, filter }: StageViewProps) {
   const { t } = useTranslation(['control', 'results']);
-  const { formatMark } = useStageKilometre();
+  const formatMark = useDistanceMark();
   const ownId = useOwnCompetitorId(stage.eventId);
   /** Null compares every vehicle at its latest split. */
   const [splitIndex, setSplitIndex] = useState<number | null>(null);
@@ -78,7 +78,11 @@ export function SplitsView({ stage, filter }: StageViewProps) {
     <>
       {points.length > 0 && (
         <ChipRow>
-          <Chip label={t('splits.latest')} selected={isVirtual} onPress={() => setSplitIndex(null)} />
+          <Chip
+            label={t('splits.latest')}
+            selected={isVirtual}
+            onPress={() => setSplitIndex(null)}
+          />
           {pointLabels.map((label, index) => (
             <Chip
               key={index}

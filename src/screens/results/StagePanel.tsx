@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   useGetStageResultsQuery,
@@ -9,10 +11,12 @@ import {
 import { useStageLabel } from '../../components/event/useStageLabel';
 import { ExportButton } from '../../components/results/ExportButton';
 import { StageStatusBadge } from '../../components/results/StageStatusBadge';
-import { EmptyState } from '../../components/ui';
+import { Badge, EmptyState, IconButton } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme';
 import { PanelHeading } from './PanelHeading';
 import { ResultList } from './ResultList';
+import { SplitsView } from './SplitsView';
 import { StartListView } from './StartListView';
 import type { RowFilter } from './useRowFilter';
 
@@ -21,7 +25,7 @@ export interface StageViewProps {
   filter: RowFilter;
 }
 
-const stageViews = { times: StageTimesView, startList: StartListView };
+const stageViews = { times: StageTimesView, splits: SplitsView, startList: StartListView };
 
 type StageView = keyof typeof stageViews;
 
@@ -31,12 +35,18 @@ interface StagePanelProps extends StageViewProps {
 }
 
 export function StagePanel({ event, stage, hasTimes, filter }: StagePanelProps) {
-  const { t } = useTranslation('results');
+  const { t } = useTranslation(['results', 'control']);
+  const navigation = useNavigation();
   const format = useFormatters();
   const getStageLabel = useStageLabel();
   const [chosenView, setChosenView] = useState<StageView>();
   const view = chosenView ?? (hasTimes ? 'times' : 'startList');
   const isCancelled = stage.status === 'cancelled';
+  const isOver =
+    stage.status === 'final' ||
+    event.status === 'finished' ||
+    stage.number < (event.currentStage?.number ?? 0);
+  const statusBadge = (hasTimes || isCancelled) && <StageStatusBadge status={stage.status} />;
   const SelectedView = stageViews[view];
 
   return (
@@ -44,7 +54,24 @@ export function StagePanel({ event, stage, hasTimes, filter }: StagePanelProps) 
       <PanelHeading
         title={stage.name}
         detail={stage.lengthKm ? format.distance(stage.lengthKm) : undefined}
-        badge={(hasTimes || isCancelled) && <StageStatusBadge status={stage.status} />}
+        badge={
+          <>
+            {view === 'splits' ? (
+              <Badge tone="warning" label={t('control:splits.unofficial')} />
+            ) : (
+              statusBadge
+            )}
+            {isOver && !isCancelled && (
+              <IconButton
+                icon="play-circle"
+                color="accent"
+                label={t('control:replay.open')}
+                onPress={() => navigation.navigate('Replay', { stageId: stage.id })}
+                style={styles.replay}
+              />
+            )}
+          </>
+        }
         views={(isCancelled ? [] : (Object.keys(stageViews) as StageView[])).map((value) => ({
           value,
           label: t(`views.${value}`),
@@ -82,3 +109,7 @@ function StageTimesView({ stage, filter }: StageViewProps) {
   const query = useGetStageResultsQuery({ stageId: stage.id, categoryId: filter.categoryId });
   return <ResultList eventId={stage.eventId} query={query} stages={[stage]} filter={filter} />;
 }
+
+const styles = StyleSheet.create({
+  replay: { marginVertical: -spacing.md, marginHorizontal: -spacing.sm },
+});

@@ -6,7 +6,7 @@ import type { VehicleHealth } from '../../api/generated/endpoints';
 import { CompetitorCells, useTableStyles } from '../../components/results/table';
 import { Icon, IconButton, Text, Touchable } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useStageKilometre } from '../../hooks/useStageKilometre';
+import { useDistanceMark } from '../../hooks/useDistanceMark';
 import { MAX_INSTRUMENT_FONT_SCALE, spacing } from '../../theme';
 import { formatDuration, joinDetails } from '../../utils/format';
 import { getFixTime } from '../../utils/positions';
@@ -41,7 +41,7 @@ export function TrackerItem({ row, serverTime, isSelected, onPress }: TrackerIte
   const { t } = useTranslation(['control', 'results']);
   const navigation = useNavigation();
   const format = useFormatters();
-  const { formatMark } = useStageKilometre();
+  const formatMark = useDistanceMark();
   const tableStyles = useTableStyles();
   const { competitorId, status, position, batteryPercent, distanceKm } = row;
   const { raceNumber, name } = row.competitor;

@@ -14,12 +14,18 @@ interface TrackerSettingsGroupProps {
   onChange: (changes: TrackerSettings) => void;
 }
 
-export function TrackerSettingsGroup({ settings, isDisabled, onChange }: TrackerSettingsGroupProps) {
+export function TrackerSettingsGroup({
+  settings,
+  isDisabled,
+  onChange,
+}: TrackerSettingsGroupProps) {
   const { t } = useTranslation('control');
   const [openSheet, setOpenSheet] = useState<'interval' | 'speedUnit'>();
   const closeSheet = () => setOpenSheet(undefined);
   const formatInterval = (seconds: number) =>
-    seconds % 60 ? t('setup.seconds', { count: seconds }) : t('setup.minutes', { count: seconds / 60 });
+    seconds % 60
+      ? t('setup.seconds', { count: seconds })
+      : t('setup.minutes', { count: seconds / 60 });
 
   return (
     <>

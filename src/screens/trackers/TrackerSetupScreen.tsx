@@ -58,7 +58,9 @@ function ActiveKeyGroup({ tracker: { issuedAt, lastContactAt } }: { tracker: Tra
   const format = useFormatters();
   const serverTime = useServerTime(5000);
   const contact = lastContactAt
-    ? t('setup.lastContact', { age: format.age(Math.max(0, serverTime - Date.parse(lastContactAt))) })
+    ? t('setup.lastContact', {
+        age: format.age(Math.max(0, serverTime - Date.parse(lastContactAt))),
+      })
     : t('setup.noContact');
 
   return (
@@ -141,7 +143,12 @@ function TrackerSetup({ competitorId, competitorLabel, tracker }: TrackerSetupPr
           />
         ))
       ) : (
-        <Button icon="key" label={t('setup.issue')} isLoading={issuing.isLoading} onPress={issueKey} />
+        <Button
+          icon="key"
+          label={t('setup.issue')}
+          isLoading={issuing.isLoading}
+          onPress={issueKey}
+        />
       )}
       {pendingAction && (
         <ConfirmDialog

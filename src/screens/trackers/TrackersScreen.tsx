@@ -18,11 +18,14 @@ export function TrackersScreen({ route }: RootScreenProps<'Trackers'>) {
   const { t } = useTranslation('control');
   const { eventId } = route.params;
   const eventQuery = useGetEventQuery({ eventId });
+  const competitors = useListCompetitorsQuery({ eventId });
+  const categories = useListCategoriesQuery({ eventId });
+  const health = useVehicleHealth(eventId);
   const query = combineQueries({
     event: eventQuery,
-    competitors: useListCompetitorsQuery({ eventId }),
-    categories: useListCategoriesQuery({ eventId }),
-    health: useVehicleHealth(eventId),
+    competitors,
+    categories,
+    health,
   });
   const event = eventQuery.currentData;
   useEventRoom(eventId);
@@ -45,7 +48,7 @@ export function TrackersScreen({ route }: RootScreenProps<'Trackers'>) {
             <SkeletonList />
           </>
         }
-        isEmpty={({ competitors }) => competitors.length === 0}
+        isEmpty={(data) => data.competitors.length === 0}
         empty={
           <EmptyState
             icon="pulse-outline"

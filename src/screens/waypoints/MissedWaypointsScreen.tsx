@@ -18,12 +18,15 @@ export function MissedWaypointsScreen({ route }: RootScreenProps<'MissedWaypoint
   const { eventId } = route.params;
   const getStageLabel = useStageLabel();
   const eventQuery = useGetEventQuery({ eventId });
-  const query = combineQueries({ event: eventQuery, stages: useListStagesQuery({ eventId }) });
+  const stagesQuery = useListStagesQuery({ eventId });
+  const query = combineQueries({ event: eventQuery, stages: stagesQuery });
   const [chosenStageId, setChosenStageId] = useState<string>();
   useEventRoom(eventId);
 
   return (
-    <Screen header={<Header title={t('waypoints.title')} subtitle={eventQuery.currentData?.name} />}>
+    <Screen
+      header={<Header title={t('waypoints.title')} subtitle={eventQuery.currentData?.name} />}
+    >
       <QueryView query={query} skeleton={<SkeletonList />}>
         {({ event, stages }) => {
           const routedStages = stages.filter(({ routeId }) => routeId);

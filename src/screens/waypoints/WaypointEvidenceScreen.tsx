@@ -93,8 +93,14 @@ function EvidencePanel({ stage, row, timeZone }: EvidenceProps & { timeZone?: st
       </View>
       {row.nearestM !== null && row.nearestAt && (
         <View style={styles.row}>
-          <Stat label={t('waypoints.evidence.closest')} {...format.distanceParts(row.nearestM / 1000)} />
-          <Stat label={t('waypoints.evidence.radius')} {...format.distanceParts(row.radiusM / 1000)} />
+          <Stat
+            label={t('waypoints.evidence.closest')}
+            {...format.distanceParts(row.nearestM / 1000)}
+          />
+          <Stat
+            label={t('waypoints.evidence.radius')}
+            {...format.distanceParts(row.radiusM / 1000)}
+          />
           <Stat
             label={t('waypoints.evidence.time')}
             value={format.clockTime(row.nearestAt, { timeZone, hasSeconds: true })}
@@ -113,7 +119,11 @@ export function WaypointEvidenceScreen({ route }: RootScreenProps<'WaypointEvide
   const stageQuery = useGetStageQuery({ stageId });
   const loadedStage = stageQuery.currentData;
   const eventQuery = useGetEventQuery(loadedStage ? { eventId: loadedStage.eventId } : skipToken);
-  const query = combineQueries({ stage: stageQuery, report: useGetWaypointReportQuery({ stageId }) });
+  const reportQuery = useGetWaypointReportQuery({ stageId });
+  const query = combineQueries({
+    stage: stageQuery,
+    report: reportQuery,
+  });
   const timeZone = eventQuery.currentData?.timeZone;
   const subtitle = loadedStage && joinDetails(getStageLabel(loadedStage.number), loadedStage.name);
   useEventRoom(loadedStage?.eventId);

@@ -24,7 +24,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useStageKilometre } from '../../hooks/useStageKilometre';
+import { useDistanceMark } from '../../hooks/useDistanceMark';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
 
@@ -32,7 +32,7 @@ function WaypointItem({ stageId, row }: { stageId: string; row: UnvalidatedWaypo
   const { t } = useTranslation('control');
   const navigation = useNavigation();
   const format = useFormatters();
-  const { formatMark } = useStageKilometre();
+  const formatMark = useDistanceMark();
   const nearest = row.nearestM === null ? null : format.distanceParts(row.nearestM / 1000);
 
   return (
@@ -91,7 +91,10 @@ export function WaypointReportList({ stageId }: { stageId: string }) {
                 ListFooterComponent={
                   rows.length < totals[outcome] ? (
                     <Text variant="caption" color="textSecondary" style={styles.footer}>
-                      {t('waypoints.truncated', { shownCount: rows.length, total: totals[outcome] })}
+                      {t('waypoints.truncated', {
+                        shownCount: rows.length,
+                        total: totals[outcome],
+                      })}
                     </Text>
                   ) : null
                 }

@@ -78,6 +78,12 @@ export function createFormatters({ language, units, t }: FormatterSettings) {
     };
   }
 
+  function getWholeDistanceParts(distanceKm: number): Quantity {
+    return isMetric
+      ? { value: formatNumber(distanceKm), unit: t('units.kilometer') }
+      : { value: formatNumber(distanceKm / KM_PER_MILE), unit: t('units.mile') };
+  }
+
   function getSpeedParts(speedKmh: number): Quantity {
     return isMetric
       ? { value: formatNumber(speedKmh), unit: t('units.kilometerPerHour') }
@@ -123,6 +129,7 @@ export function createFormatters({ language, units, t }: FormatterSettings) {
     distanceParts: getDistanceParts,
     speed: (speedKmh: number) => joinQuantity(getSpeedParts(speedKmh)),
     speedParts: getSpeedParts,
+    wholeDistanceParts: getWholeDistanceParts,
     ordinal: (rank: number) => t('rank', { count: rank, ordinal: true }),
     fileSize: formatFileSize,
     country: (countryCode: string) => countryNames[countryCode] ?? countryCode,

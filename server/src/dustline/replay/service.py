@@ -90,9 +90,10 @@ async def list_trails(session: AsyncSession, stage: Stage) -> list[Trail]:
             continue
         start, end = schedule.get_window(stage, competitor_id)
         started_at = run.started_at if run else None
+        ended_at = run.last_fix_at if run and run.phase == RunPhase.FINISHED else None
         ranges[competitor_id] = (
             started_at - START_MARGIN if started_at else start,
-            run.last_fix_at if run and run.phase == RunPhase.FINISHED else end,
+            ended_at or end,
         )
         start_times[competitor_id] = schedule.start_times.get((stage.id, competitor_id), started_at)
     bounds = await session.execute(

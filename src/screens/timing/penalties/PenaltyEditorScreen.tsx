@@ -50,14 +50,14 @@ function computeDurationMs({ kind, hours, minutes, seconds }: PenaltyValues): nu
 
 export function PenaltyEditorScreen({ route }: RootScreenProps<'PenaltyEditor'>) {
   const { t } = useTranslation('timing');
-  const { stageId, competitorId } = route.params;
+  const { stageId, competitorId, penaltyId, reason: initialReason = '' } = route.params;
   const competitor = useGetCompetitorQuery({ competitorId }).currentData;
   const [createPenalty] = useCreatePenaltyMutation();
   // One id for every attempt, so that saving again after a lost response adds nothing.
-  const [id] = useState(randomUUID);
+  const [id] = useState(() => penaltyId ?? randomUUID());
   const { editor, form, control } = useEditor({
     schema: createPenaltySchema(t),
-    savedValues: emptyValues,
+    savedValues: { ...emptyValues, reason: initialReason },
     version: undefined,
     save: (values) => {
       const durationMs = computeDurationMs(values);
