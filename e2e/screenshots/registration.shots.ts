@@ -59,16 +59,17 @@ test('entries', async ({ page, signIn, capture }) => {
   await page.goto('/entries');
   await expect(page.getByText('On this phone')).toBeVisible();
   await capture('entries-draft');
-  await page.getByText("You're in").first().click();
+  await page.getByText('Entered as number').first().click();
   await capture('status-approved');
 });
 
 test('console', async ({ page, organizer, signIn, capture }) => {
   await signIn(page, 'organizer');
   await page.goto(`/console/events/${await getOpenEventId(organizer)}/registrations`);
-  await expect(page.getByText('Tunde Okafor')).toBeVisible();
+  const entryRow = page.getByRole('button', { name: '211 Tunde Okafor' });
+  await expect(entryRow).toBeVisible();
   await capture('queue');
-  await page.getByText('Tunde Okafor').click();
+  await entryRow.click();
   await expect(page.getByText('Emergency contact')).toBeVisible();
   await capture('queue-detail');
   await page.getByRole('button', { name: 'Approve', exact: true }).click();

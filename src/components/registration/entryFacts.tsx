@@ -36,10 +36,8 @@ export function DriverFacts({ driver }: { driver: Driver }) {
       <Fact label={t('fields.nationality')} value={format.country(driver.nationality)} />
       <Fact label={t('fields.licenceNo')} value={driver.licenceNo} />
       <Fact label={t('fields.bloodType')} value={getBloodTypeLabel(driver.bloodType)} />
-      <Fact
-        label={t('driver.emergencyContact')}
-        value={`${driver.emergencyName}\n${driver.emergencyPhone}`}
-      />
+      <Fact label={t('driver.emergencyContact')} value={driver.emergencyName} />
+      <Fact label={t('fields.emergencyPhone')} value={driver.emergencyPhone} />
       <Fact label={t('fields.coDriverName')} value={driver.coDriverName} />
       <Fact label={t('fields.team')} value={driver.team} />
     </>

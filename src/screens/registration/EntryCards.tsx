@@ -38,7 +38,7 @@ export function RegistrationCard({ registration }: { registration: RegistrationP
   const { t } = useTranslation('registration');
   const format = useFormatters();
   const navigation = useNavigation();
-  const { eventId, status, eventStartDate, eventEndDate } = registration;
+  const { eventId, status, raceNumber, eventStartDate, eventEndDate } = registration;
   const amount = format.money(registration.amountDue, registration.currency);
 
   return (
@@ -55,7 +55,9 @@ export function RegistrationCard({ registration }: { registration: RegistrationP
       <View style={styles.row}>
         <EntryPlate registration={registration} />
         <View style={styles.fill}>
-          <Text variant="bodyStrong">{t(`entries.nextStep.${status}`, { amount })}</Text>
+          <Text variant="bodyStrong">
+            {t(`entries.nextStep.${status}`, { amount, raceNumber })}
+          </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {joinDetails(registration.categoryName, registration.vehicle)}
           </Text>
