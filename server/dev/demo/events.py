@@ -77,6 +77,7 @@ async def _seed_competitors(
             user = await get_or_create_user(session, email=entry.email)
             user.display_name = entry.name
             body = CompetitorCreate(
+                user_id=user.id,
                 race_number=entry.race_number,
                 name=entry.name,
                 category_id=categories_by_name[entry.category.name]["id"],
@@ -85,7 +86,7 @@ async def _seed_competitors(
                 vehicle=entry.vehicle,
                 nationality=entry.nationality,
             )
-            await create_competitor(session, event_id=UUID(event_id), body=body, user_id=user.id)
+            await create_competitor(session, event_id=UUID(event_id), body=body)
 
 
 async def seed_event(

@@ -189,6 +189,7 @@ def upgrade() -> None:
         sa.Column("info_html", sa.Text(), nullable=False),
         sa.Column("cover_media_id", sa.Uuid(), nullable=True),
         sa.Column("rulebook_media_id", sa.Uuid(), nullable=True),
+        sa.Column("rulebook_url", sa.Text(), nullable=True),
         sa.Column("results_version", sa.Integer(), nullable=False),
         sa.Column("version", sa.Integer(), server_default="1", nullable=False),
         sa.ForeignKeyConstraint(
@@ -342,6 +343,7 @@ def upgrade() -> None:
         sa.Column("vehicle", sa.Text(), nullable=False),
         sa.Column("nationality", sa.Text(), nullable=False),
         sa.Column("photo_media_id", sa.Uuid(), nullable=True),
+        sa.Column("photo_url", sa.Text(), nullable=True),
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), server_default="1", nullable=False),
         sa.ForeignKeyConstraint(

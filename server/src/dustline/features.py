@@ -101,4 +101,5 @@ SOCKET_SCHEMAS: list[type[BaseModel]] = [
     dustline.realtime.schemas.JoinAcknowledgement,
     dustline.streams.schemas.StreamMessage,
     dustline.timing.schemas.ResultMessage,
+    dustline.timing.schemas.StageTimeMessage,
 ]

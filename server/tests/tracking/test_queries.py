@@ -47,3 +47,9 @@ async def test_races_are_the_published_events_of_the_user(
     races = (await participant_client.get("/me/races")).json()
 
     assert [race["competitorId"] for race in races] == [str(competitor.id)]
+
+
+async def test_trail_fix_names_its_competitor_and_event(upload, get_trail, competitor, event):
+    await upload(build_fix())
+
+    assert await get_trail() == [build_fix(competitorId=str(competitor.id), eventId=str(event.id))]

@@ -2250,6 +2250,9 @@ export type CompetitorRead = {
   version: number;
 };
 export type CompetitorCreate = {
+  photoMediaId?: string | null;
+  photoUrl?: string | null;
+  userId?: string | null;
   raceNumber: number;
   name: string;
   categoryId: string;
@@ -2257,10 +2260,11 @@ export type CompetitorCreate = {
   team?: string;
   vehicle?: string;
   nationality?: string;
-  photoMediaId?: string | null;
 };
 export type CompetitorUpdate = {
   version?: number | null;
+  photoMediaId?: string | null;
+  photoUrl?: string | null;
   raceNumber?: number | null;
   name?: string | null;
   categoryId?: string | null;
@@ -2268,7 +2272,6 @@ export type CompetitorUpdate = {
   team?: string | null;
   vehicle?: string | null;
   nationality?: string | null;
-  photoMediaId?: string | null;
 };
 export type EntryAction = "create" | "update" | "keep";
 export type EntryChange = {
@@ -2352,6 +2355,8 @@ export type EventSummary = {
   registrationOpen: boolean;
   entryFee: string;
   currency: string;
+  infoHtml: string;
+  rulebookUrl: string | null;
   coverUrl: string | null;
   seriesId: string | null;
   series: EventSeries | null;
@@ -2372,6 +2377,8 @@ export type EventRead = {
   registrationOpen: boolean;
   entryFee: string;
   currency: string;
+  infoHtml: string;
+  rulebookUrl: string | null;
   coverUrl: string | null;
   seriesId: string | null;
   series: EventSeries | null;
@@ -2384,12 +2391,12 @@ export type EventRead = {
   finishedAt: string | null;
   paymentInstructions: string;
   emergencyPhone: string | null;
-  infoHtml: string;
   coverMediaId: string | null;
   rulebookMediaId: string | null;
-  rulebookUrl: string | null;
 };
 export type EventCreate = {
+  rulebookMediaId?: string | null;
+  rulebookUrl?: string | null;
   name: string;
   startDate: string;
   endDate: string;
@@ -2404,10 +2411,11 @@ export type EventCreate = {
   emergencyPhone?: string | null;
   infoHtml?: string;
   coverMediaId?: string | null;
-  rulebookMediaId?: string | null;
 };
 export type EventUpdate = {
   version?: number | null;
+  rulebookMediaId?: string | null;
+  rulebookUrl?: string | null;
   name?: string | null;
   startDate?: string | null;
   endDate?: string | null;
@@ -2422,7 +2430,6 @@ export type EventUpdate = {
   emergencyPhone?: string | null;
   infoHtml?: string | null;
   coverMediaId?: string | null;
-  rulebookMediaId?: string | null;
 };
 export type PhotoAlbum = {
   stageId: string | null;
@@ -3230,14 +3237,14 @@ export type VehicleStatus =
   | "retired"
   | "finished";
 export type PositionFix = {
+  competitorId: string;
+  eventId: string;
   lat: number;
   lng: number;
   speedKmh: number | null;
   heading: number | null;
   recordedAt: string;
   accuracyM: number;
-  competitorId: string;
-  eventId: string;
   reportingIntervalS: number | null;
 };
 export type VehicleHealth = {
@@ -3300,6 +3307,8 @@ export type FixBatch = {
   batteryPercent?: number | null;
 };
 export type TrailFix = {
+  competitorId: string;
+  eventId: string;
   lat: number;
   lng: number;
   speedKmh: number | null;

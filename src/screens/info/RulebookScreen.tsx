@@ -17,12 +17,13 @@ export function RulebookScreen({ route }: RootScreenProps<'Rulebook'>) {
   return (
     <Screen header={<Header title={t('rulebook.title')} subtitle={query.currentData?.name} />}>
       <QueryView query={query} skeleton={<RulebookSkeleton progress={0} />}>
-        {({ rulebookMediaId, rulebookUrl }) =>
-          rulebookMediaId && rulebookUrl ? (
+        {({ rulebookMediaId, rulebookUrl, version }) =>
+          rulebookUrl ? (
             <RulebookDocument
-              key={`${rulebookMediaId} ${attemptCount}`}
+              key={`${rulebookUrl} ${attemptCount}`}
               eventId={eventId}
-              mediaId={rulebookMediaId}
+              // A rulebook hosted elsewhere is downloaded again after each edit of the event.
+              mediaId={rulebookMediaId ?? `${eventId}-${version}`}
               url={rulebookUrl}
               onRetry={() => setAttemptCount(attemptCount + 1)}
             />

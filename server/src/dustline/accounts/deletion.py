@@ -53,7 +53,7 @@ async def _purge_competitor(session: AsyncSession, competitor: Competitor) -> No
                 await session.execute(delete(table).where(foreign_key.parent == competitor.id))
 
     if await session.scalar(select(exists().where(StageTime.competitor_id == competitor.id))):
-        competitor.user_id = competitor.photo_media_id = None
+        competitor.user_id = competitor.photo_media_id = competitor.photo_url = None
         competitor.co_driver_name = competitor.team = ""
         competitor.vehicle = competitor.nationality = ""
     else:

@@ -50,3 +50,19 @@ async def require_organizer(user: SignedInUser) -> User:
 
 
 Organizer = Annotated[User, Depends(require_organizer)]
+
+
+async def require_detached_user(context: Context, credentials: Credentials) -> User:
+    """Uses a transaction of its own, so that the route's slow work holds no connection."""
+    async with context.open_transaction() as session:
+        return await require_user(await get_viewer(context, session, credentials))
+
+
+DetachedUser = Annotated[User, Depends(require_detached_user)]
+
+
+async def require_detached_organizer(user: DetachedUser) -> User:
+    return await require_organizer(user)
+
+
+DetachedOrganizer = Annotated[User, Depends(require_detached_organizer)]

@@ -2,10 +2,15 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
+import email_validator
 from pydantic import AfterValidator, EmailStr, StringConstraints
 
 from dustline.auth.models import Role
 from dustline.core.schemas import ApiModel, Name
+
+# The operator's SMTP server decides what is deliverable: a bivouac's can serve `.local` and a
+# staging one `.test`. Editing this list is how email-validator is configured.
+email_validator.SPECIAL_USE_DOMAIN_NAMES.clear()
 
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 

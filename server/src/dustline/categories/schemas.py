@@ -1,12 +1,22 @@
+import re
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from PIL import ImageColor
+from pydantic import AfterValidator, StringConstraints
 
 from dustline.core.schemas import ApiModel, Name
 from dustline.events.editing import VersionedUpdate
 
-HexColour = Annotated[str, StringConstraints(pattern=r"^#[0-9a-fA-F]{6}$")]
+
+def _convert_to_hex(colour: str) -> str:
+    if re.fullmatch(r"#[0-9a-fA-F]{6}", colour):
+        return colour
+    return "#" + bytes(ImageColor.getrgb(colour)[:3]).hex()
+
+
+# Accepts any CSS colour, and stores `#rrggbb`, from which the app computes a text colour.
+HexColour = Annotated[str, StringConstraints(max_length=32), AfterValidator(_convert_to_hex)]
 
 
 class CategoryCreate(ApiModel):

@@ -13,6 +13,7 @@ from dustline.events.editing import (
     apply_update,
     check_capacity,
     delete_unless_referenced,
+    lock_event,
 )
 from dustline.events.models import Category
 from dustline.registrations.models import Registration
@@ -51,6 +52,7 @@ async def update_category(
     session: AsyncSession, *, category_id: UUID, body: CategoryUpdate
 ) -> Category:
     category = await get_entity(session, Category, category_id)
+    await lock_event(session, category.event_id)
     categories = await list_categories(session, event_id=category.event_id)
     apply_update(category, body)
     _check_name_is_free(category.name, [other for other in categories if other is not category])
@@ -60,6 +62,7 @@ async def update_category(
 
 async def delete_category(session: AsyncSession, *, category_id: UUID) -> None:
     category = await get_entity(session, Category, category_id)
+    await lock_event(session, category.event_id)
     dependents = {
         "category_has_competitors": Competitor.category_id == category.id,
         "category_has_registrations": Registration.category_id == category.id,

@@ -24,3 +24,5 @@ class Competitor(EventChild):
     vehicle: Mapped[str] = mapped_column(default="")
     nationality: Mapped[str] = mapped_column(default="")
     photo_media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id"))
+    # A photo hosted elsewhere; null when it is an upload.
+    photo_url: Mapped[str | None]

@@ -34,7 +34,7 @@ async def list_competitors(
 async def create_competitor(
     context: Context, session: Session, event: ManagedEvent, body: CompetitorCreate
 ) -> CompetitorRead:
-    """Add a competitor who has no account."""
+    """Add a competitor without a registration."""
     competitor = await service.create_competitor(session, event_id=event.id, body=body)
     return service.describe_competitor(context.settings, competitor)
 

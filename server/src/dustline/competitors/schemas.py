@@ -1,18 +1,32 @@
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import StringConstraints, model_validator
 
-from dustline.core.field_types import RaceNumber
+from dustline.core.field_types import RaceNumber, WebUrl
 from dustline.core.schemas import ApiModel, Name, ShortText
 from dustline.events.editing import VersionedUpdate
+from dustline.media.links import reconcile_file_fields
 
 # An ISO 3166-1 alpha-2 code, or "" when unknown.
 Nationality = Annotated[str, StringConstraints(to_upper=True, pattern=r"^([A-Za-z]{2})?$")]
 
 
-class CompetitorCreate(ApiModel):
+class PhotoFields(ApiModel):
+    photo_media_id: UUID | None = None
+    photo_url: WebUrl | None = None
+
+    @model_validator(mode="after")
+    def reconcile_photo(self) -> Self:
+        reconcile_file_fields(self, url_field="photo_url", media_id_field="photo_media_id")
+        return self
+
+
+class CompetitorCreate(PhotoFields):
+    """The account of `user_id` can share its position, as after an approved registration."""
+
+    user_id: UUID | None = None
     race_number: RaceNumber
     name: Name
     category_id: UUID
@@ -20,10 +34,9 @@ class CompetitorCreate(ApiModel):
     team: ShortText = ""
     vehicle: ShortText = ""
     nationality: Nationality = ""
-    photo_media_id: UUID | None = None
 
 
-class CompetitorUpdate(VersionedUpdate):
+class CompetitorUpdate(PhotoFields, VersionedUpdate):
     race_number: RaceNumber | None = None
     name: Name | None = None
     category_id: UUID | None = None
@@ -31,7 +44,6 @@ class CompetitorUpdate(VersionedUpdate):
     team: ShortText | None = None
     vehicle: ShortText | None = None
     nationality: Nationality | None = None
-    photo_media_id: UUID | None = None
 
 
 class CompetitorRead(ApiModel):

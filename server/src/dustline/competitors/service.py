@@ -4,8 +4,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dustline.auth.models import User
 from dustline.competitors.models import Competitor
 from dustline.competitors.schemas import CompetitorCreate, CompetitorRead, CompetitorUpdate
+from dustline.core.database import get_entity
 from dustline.core.errors import ConflictError, InvalidInputError
 from dustline.core.settings import Settings
 from dustline.events.editing import (
@@ -20,6 +22,7 @@ from dustline.events.models import Category
 from dustline.media.models import MediaKind
 from dustline.media.service import get_media_of_kind
 from dustline.media.storage import PublicFile, get_media_url
+from dustline.realtime.publishing import get_user_room, publish_change
 from dustline.registrations.models import Registration
 from dustline.timing.models import Penalty, StageTime
 from dustline.tracking.models import LatestPosition
@@ -28,6 +31,7 @@ MAX_COMPETITOR_COUNT = 5_000
 
 
 def describe_competitor(settings: Settings, competitor: Competitor) -> CompetitorRead:
+    upload_url = get_media_url(settings, competitor.photo_media_id, PublicFile.THUMBNAIL)
     return CompetitorRead(
         id=competitor.id,
         event_id=competitor.event_id,
@@ -40,7 +44,7 @@ def describe_competitor(settings: Settings, competitor: Competitor) -> Competito
         vehicle=competitor.vehicle,
         nationality=competitor.nationality,
         photo_media_id=competitor.photo_media_id,
-        photo_url=get_media_url(settings, competitor.photo_media_id, PublicFile.THUMBNAIL),
+        photo_url=upload_url or competitor.photo_url,
         version=competitor.version,
     )
 
@@ -51,12 +55,14 @@ async def list_competitors(session: AsyncSession, *, event_id: UUID) -> Sequence
 
 
 async def create_competitor(
-    session: AsyncSession, *, event_id: UUID, body: CompetitorCreate, user_id: UUID | None = None
+    session: AsyncSession, *, event_id: UUID, body: CompetitorCreate
 ) -> Competitor:
     await check_capacity(session, Competitor, event_id, max_count=MAX_COMPETITOR_COUNT)
     await _check_number_is_free(session, event_id, body.race_number)
     await _check_references(session, event_id, body)
-    competitor = Competitor(event_id=event_id, user_id=user_id, **dict(body))
+    if body.user_id:
+        await _enter_user(session, event_id, body.user_id)
+    competitor = Competitor(event_id=event_id, **dict(body))
     session.add(competitor)
     await announce_change(session, event_id, "competitors", affects_results=True)
     return competitor
@@ -74,6 +80,7 @@ async def update_competitor(
 
 
 async def delete_competitor(session: AsyncSession, *, competitor: Competitor) -> None:
+    await lock_event(session, competitor.event_id)
     dependents = {
         "competitor_has_results": StageTime.competitor_id == competitor.id,
         "competitor_has_penalties": Penalty.competitor_id == competitor.id,
@@ -82,6 +89,17 @@ async def delete_competitor(session: AsyncSession, *, competitor: Competitor) ->
     }
     await delete_unless_referenced(session, competitor, dependents)
     await announce_change(session, competitor.event_id, "competitors", affects_results=True)
+
+
+async def _enter_user(session: AsyncSession, event_id: UUID, user_id: UUID) -> None:
+    user = await get_entity(session, User, user_id, for_update=True)
+    if await count_rows(session, Competitor.event_id == event_id, Competitor.user_id == user_id):
+        raise ConflictError(
+            "already_registered", f"user_id={user_id} is a competitor of event_id={event_id}"
+        )
+    user.grant_participant_role()
+    for topic in ("me", "competitors"):
+        await publish_change(session, event_id, topic, room=get_user_room(user_id))
 
 
 async def _check_number_is_free(session: AsyncSession, event_id: UUID, race_number: int) -> None:

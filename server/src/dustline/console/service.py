@@ -50,7 +50,7 @@ def _build_checklist(event: Event, counts: EventCounts) -> list[ChecklistItem]:
         ChecklistKey.ROUTES: counts.stage_count > 0 and counts.missing_route_count == 0,
         ChecklistKey.COVER: event.cover_media_id is not None,
         ChecklistKey.INFO: event.info_html != "",
-        ChecklistKey.RULEBOOK: event.rulebook_media_id is not None,
+        ChecklistKey.RULEBOOK: bool(event.rulebook_media_id or event.rulebook_url),
         ChecklistKey.SCHEDULE: counts.schedule_item_count > 0,
         ChecklistKey.EMERGENCY_PHONE: event.emergency_phone is not None,
         ChecklistKey.REGISTRATION: event.registration_open,

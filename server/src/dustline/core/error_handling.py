@@ -7,6 +7,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import ValidationError
+from pydantic_core import ErrorDetails
 from sqlalchemy import exc as sqlalchemy_errors
 from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
@@ -16,6 +17,7 @@ from dustline.core.errors import (
     DomainError,
     InternalError,
     InvalidInputError,
+    NotFoundError,
     UnavailableError,
 )
 from dustline.core.schemas import ErrorResponse
@@ -44,10 +46,16 @@ def convert_validation_error(error: RequestValidationError | ValidationError) ->
     )
 
 
+def _is_malformed_path_id(problem: ErrorDetails) -> bool:
+    return problem["loc"][0] == "path" and problem["type"] == "uuid_parsing"
+
+
 def convert_exception(error: Exception) -> DomainError:
     if isinstance(error, DomainError):
         return error
     if isinstance(error, RequestValidationError):
+        if any(_is_malformed_path_id(problem) for problem in error.errors()):
+            return NotFoundError("not_found", "an id in the path is not a UUID")
         return convert_validation_error(error)
     if isinstance(error, StaleDataError):
         return ConflictError("version_conflict", "another request changed the row first")

@@ -1,13 +1,13 @@
 """Validated field types that several features share. An error's type is its field code."""
 
-from datetime import date
+from datetime import date, time
 from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
 
 import phonenumbers
 import pycountry
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, Field, HttpUrl, StringConstraints
 from pydantic_core import PydanticCustomError
 
 MAX_RACE_NUMBER = 9999
@@ -38,6 +38,17 @@ def _normalize_phone_number(text: str) -> str:
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 
+def _normalize_url(url: str) -> str:
+    return str(HttpUrl(url))
+
+
+def _refuse_offset(value: time) -> time:
+    if value.tzinfo is not None:
+        raise PydanticCustomError("timezone_naive", "the time is local and takes no UTC offset")
+    return value
+
+
+LocalTime = Annotated[time, AfterValidator(_refuse_offset)]
 CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2199, 12, 31))]
 TimeZoneName = Annotated[str, Field(max_length=64), AfterValidator(_validate_time_zone)]
 CurrencyCode = Annotated[
@@ -47,3 +58,6 @@ CurrencyCode = Annotated[
 ]
 PhoneNumber = Annotated[str, Field(max_length=32), AfterValidator(_normalize_phone_number)]
 RaceNumber = Annotated[int, Field(ge=0, le=MAX_RACE_NUMBER)]
+WebUrl = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=2000), AfterValidator(_normalize_url)
+]

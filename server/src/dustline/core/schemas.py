@@ -2,8 +2,9 @@
 
 from decimal import Decimal
 from typing import Annotated, Any
+from uuid import UUID
 
-from pydantic import BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 # PostgreSQL cannot store NUL, and a line break in a name could end a mail header.
@@ -19,6 +20,8 @@ LongText = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=4000, pattern=MULTILINE_PATTERN)
 ]
 Money = Annotated[Decimal, Field(ge=0, max_digits=12, decimal_places=2)]
+# For a query parameter: `?categoryId=` means the same as no parameter.
+OptionalId = Annotated[UUID | None, BeforeValidator(lambda text: text or None)]
 Version = Annotated[int, Field(ge=0, le=MAX_INTEGER)]
 
 

@@ -37,7 +37,11 @@ def apply_update(
 
 
 async def lock_event(session: AsyncSession, event_id: UUID) -> None:
-    """Serialize the event's edits, so that a uniqueness or count check holds until the commit."""
+    """Serialize the event's edits, so that a uniqueness or count check holds until the commit.
+
+    An edit that affects results updates the event's row. It must call this before it writes any
+    other row, or it can deadlock with an edit that did.
+    """
     await get_entity(session, Event, event_id, for_update=True)
 
 

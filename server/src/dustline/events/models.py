@@ -45,6 +45,8 @@ class Event(VersionedEntity):
     info_html: Mapped[str] = mapped_column(default="")
     cover_media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id"))
     rulebook_media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id"))
+    # A rulebook hosted elsewhere; null when it is an upload.
+    rulebook_url: Mapped[str | None]
     # The key of cached results; see `mark_results_changed`.
     results_version: Mapped[int] = mapped_column(default=0)
 

@@ -6,7 +6,6 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer
 
 from dustline.competitors.models import Competitor
 from dustline.core.context import AppContext
@@ -24,12 +23,7 @@ async def list_events(
     context: AppContext, session: AsyncSession, *, include_drafts: bool
 ) -> list[EventSummary]:
     """The latest events, newest first."""
-    query = (
-        select(Event)
-        .options(defer(Event.info_html))
-        .order_by(Event.start_date.desc(), Event.id)
-        .limit(MAX_LISTED_EVENT_COUNT)
-    )
+    query = select(Event).order_by(Event.start_date.desc(), Event.id).limit(MAX_LISTED_EVENT_COUNT)
     if not include_drafts:
         query = query.where(Event.status != EventStatus.DRAFT)
     return await _summarize_events(context, session, (await session.scalars(query)).all())
@@ -43,10 +37,8 @@ async def describe_event(context: AppContext, session: AsyncSession, event: Even
         finished_at=event.finished_at,
         payment_instructions=event.payment_instructions,
         emergency_phone=event.emergency_phone,
-        info_html=event.info_html,
         cover_media_id=event.cover_media_id,
         rulebook_media_id=event.rulebook_media_id,
-        rulebook_url=get_media_url(context.settings, event.rulebook_media_id, PublicFile.DOCUMENT),
     )
 
 
@@ -63,6 +55,7 @@ async def _summarize_events(
     def summarize_event(event: Event) -> EventSummary:
         stages = stages_by_event[event.id]
         lengths_km = [s.length_km or 0 for s in stages if s.status != StageStatus.CANCELLED]
+        upload_url = get_media_url(context.settings, event.rulebook_media_id, PublicFile.DOCUMENT)
         return EventSummary(
             id=event.id,
             name=event.name,
@@ -74,6 +67,8 @@ async def _summarize_events(
             registration_open=event.registration_open,
             entry_fee=event.entry_fee,
             currency=event.currency,
+            info_html=event.info_html,
+            rulebook_url=upload_url or event.rulebook_url,
             cover_url=get_media_url(context.settings, event.cover_media_id, PublicFile.IMAGE),
             series_id=event.series_id,
             series=series_by_event.get(event.id),

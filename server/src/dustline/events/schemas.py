@@ -1,16 +1,30 @@
 from datetime import date, datetime
 from decimal import Decimal
+from typing import Self
 from uuid import UUID
 
-from dustline.core.field_types import CalendarDate, CurrencyCode, PhoneNumber, TimeZoneName
+from pydantic import model_validator
+
+from dustline.core.field_types import CalendarDate, CurrencyCode, PhoneNumber, TimeZoneName, WebUrl
 from dustline.core.schemas import ApiModel, LongText, Money, Name, ShortText
 from dustline.events.editing import VersionedUpdate
 from dustline.events.models import EventStatus
 from dustline.media.html import SanitizedHtml
+from dustline.media.links import reconcile_file_fields
 from dustline.stages.schemas import StageRead
 
 
-class EventCreate(ApiModel):
+class RulebookFields(ApiModel):
+    rulebook_media_id: UUID | None = None
+    rulebook_url: WebUrl | None = None
+
+    @model_validator(mode="after")
+    def reconcile_rulebook(self) -> Self:
+        reconcile_file_fields(self, url_field="rulebook_url", media_id_field="rulebook_media_id")
+        return self
+
+
+class EventCreate(RulebookFields):
     name: Name
     start_date: CalendarDate
     end_date: CalendarDate
@@ -25,10 +39,9 @@ class EventCreate(ApiModel):
     emergency_phone: PhoneNumber | None = None
     info_html: SanitizedHtml = ""
     cover_media_id: UUID | None = None
-    rulebook_media_id: UUID | None = None
 
 
-class EventUpdate(VersionedUpdate):
+class EventUpdate(RulebookFields, VersionedUpdate):
     name: Name | None = None
     start_date: CalendarDate | None = None
     end_date: CalendarDate | None = None
@@ -43,7 +56,6 @@ class EventUpdate(VersionedUpdate):
     emergency_phone: PhoneNumber | None = None
     info_html: SanitizedHtml | None = None
     cover_media_id: UUID | None = None
-    rulebook_media_id: UUID | None = None
 
 
 class EventSeries(ApiModel):
@@ -68,6 +80,8 @@ class EventSummary(ApiModel):
     registration_open: bool
     entry_fee: Decimal
     currency: str
+    info_html: str
+    rulebook_url: str | None
     cover_url: str | None
     series_id: UUID | None
     series: EventSeries | None
@@ -83,7 +97,5 @@ class EventRead(EventSummary):
     finished_at: datetime | None
     payment_instructions: str
     emergency_phone: str | None
-    info_html: str
     cover_media_id: UUID | None
     rulebook_media_id: UUID | None
-    rulebook_url: str | None

@@ -13,6 +13,7 @@ from dustline.realtime.publishing import ORGANIZERS_ROOM, publish_change
 from dustline.registrations.models import Registration
 from dustline.stages.models import Stage
 from dustline.timing.models import StageTime
+from dustline.timing.publishing import announce_series_standings, publish_result
 from dustline.tracking.models import LatestPosition
 
 
@@ -38,6 +39,9 @@ async def update_event(
         _record_status_change(event, now)
     # Standings depend on the event's name, dates, series and status.
     await announce_change(session, event.id, "events", affects_results=True)
+    if EventStatus.FINISHED in (previous_status, event.status):
+        await publish_result(session, event)
+        await announce_series_standings(session, event)
     await publish_change(session, event.id, "events", room=ORGANIZERS_ROOM)
 
 

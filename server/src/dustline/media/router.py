@@ -7,7 +7,7 @@ from fastapi.responses import FileResponse
 from starlette.datastructures import UploadFile
 from starlette.requests import ClientDisconnect
 
-from dustline.auth.dependencies import Credentials, get_viewer, require_user
+from dustline.auth.dependencies import DetachedUser
 from dustline.auth.models import User
 from dustline.core.dependencies import Context
 from dustline.core.errors import InvalidInputError, UnavailableError
@@ -31,10 +31,7 @@ logger = structlog.get_logger()
 router = APIRouter(tags=["media"])
 
 
-async def authorize_upload(context: Context, credentials: Credentials) -> User:
-    """Uses its own transaction, so that a slow upload holds no database connection."""
-    async with context.open_transaction() as session:
-        user = await require_user(await get_viewer(context, session, credentials))
+async def authorize_upload(context: Context, user: DetachedUser) -> User:
     limit = ORGANIZER_UPLOAD_LIMIT if user.is_organizer else ENTRANT_UPLOAD_LIMIT
     await context.rate_limiter.count_request(limit, "upload", str(user.id))
     return user

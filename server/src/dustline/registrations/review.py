@@ -2,7 +2,6 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dustline.auth.models import User
 from dustline.competitors.schemas import CompetitorCreate
 from dustline.competitors.service import create_competitor
 from dustline.core.context import AppContext
@@ -10,7 +9,6 @@ from dustline.core.database import check_version, get_entity
 from dustline.events.editing import lock_event
 from dustline.events.models import Event
 from dustline.outbox.service import queue_mail
-from dustline.realtime.publishing import get_user_room, publish_change
 from dustline.registrations.models import Registration, RegistrationStatus
 from dustline.registrations.race_numbers import suggest_race_number
 from dustline.registrations.schemas import Approval, Rejection
@@ -29,8 +27,8 @@ async def approve_registration(
     competitor = await create_competitor(
         session,
         event_id=registration.event_id,
-        user_id=registration.user_id,
         body=CompetitorCreate(
+            user_id=registration.user_id,
             race_number=race_number,
             name=registration.name,
             category_id=registration.category_id,
@@ -44,14 +42,12 @@ async def approve_registration(
     registration.competitor_id = competitor.id
     registration.status = RegistrationStatus.APPROVED
     registration.decided_at = context.get_time()
-    user = await get_entity(session, User, registration.user_id, for_update=True)
-    user.grant_participant_role()
 
     event = await get_entity(session, Event, registration.event_id)
     queue_mail(
         context,
         session,
-        user_id=user.id,
+        user_id=registration.user_id,
         subject=f"You're in: {event.name}",
         text=(
             f"Hello {registration.name},\n\n"
@@ -60,8 +56,6 @@ async def approve_registration(
         ),
     )
     await announce_registration(session, registration)
-    for topic in ("me", "competitors"):
-        await publish_change(session, event.id, topic, room=get_user_room(user.id))
 
 
 async def reject_registration(

@@ -1,12 +1,12 @@
 from functools import partial
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response
 
 from dustline.competitors.dependencies import VisibleCompetitor
 from dustline.core.database import get_entity
 from dustline.core.dependencies import Session
+from dustline.core.schemas import OptionalId
 from dustline.events.dependencies import VisibleEvent
 from dustline.events.models import Event
 from dustline.results import service
@@ -26,8 +26,8 @@ from dustline.stages.dependencies import VisibleStage
 
 router = APIRouter(tags=["results", "competitors", "stages"])
 
-CategoryFilter = Annotated[UUID | None, Query(alias="categoryId")]
-LastStageFilter = Annotated[UUID | None, Query(alias="throughStageId")]
+CategoryFilter = Annotated[OptionalId, Query(alias="categoryId")]
+LastStageFilter = Annotated[OptionalId, Query(alias="throughStageId")]
 
 
 @router.get("/stages/{stageId}/results", response_model=ResultTable)
@@ -69,7 +69,8 @@ async def get_competitor_results(
         race_number=competitor.race_number,
         category_id=competitor.category_id,
     )
-    body = await service.get_json_view(session, event, ("competitor", competitor.id), build)
+    key = ("competitor", competitor.race_number, competitor.category_id)
+    body = await service.get_json_view(session, event, key, build)
     return create_response(request, body)
 
 

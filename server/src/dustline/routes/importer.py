@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import accumulate
-from pathlib import Path
 
 import numpy as np
 
@@ -114,7 +113,3 @@ def import_gpx(content: bytes, track_index: int | None = None) -> GpxImport:
     waypoints = _choose_waypoints(document, line)
     route_content = build_route_content(line.segments, waypoints)
     return GpxImport(tracks, route_content, len(waypoints) - len(route_content.waypoints))
-
-
-def import_gpx_file(path: Path, track_index: int | None = None) -> GpxImport:
-    return import_gpx(path.read_bytes(), track_index)

@@ -3,7 +3,8 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from dustline.auth.dependencies import Organizer, Viewer
+from dustline.auth.dependencies import DetachedOrganizer, Viewer
+from dustline.core.database import get_entity
 from dustline.core.dependencies import Context, Session
 from dustline.core.schemas import Version
 from dustline.events.dependencies import VisibleEvent
@@ -18,7 +19,8 @@ from dustline.routes.schemas import (
     RouteSummary,
     RouteUpdate,
 )
-from dustline.stages.dependencies import ManagedStage
+from dustline.stages.dependencies import StageId
+from dustline.stages.models import Stage
 
 router = APIRouter()
 
@@ -56,23 +58,25 @@ async def get_route_overview(route: ReadableRoute, viewer: Viewer, session: Sess
 
 @router.post("/routes/preview", tags=["route-previews"])
 async def preview_route(
-    body: RouteSource, _organizer: Organizer, context: Context, session: Session
+    body: RouteSource, _organizer: DetachedOrganizer, context: Context
 ) -> RoutePreview:
     """Read an uploaded GPX file without saving anything."""
-    return presentation.build_preview(await uploads.import_upload(context, session, body))
+    return presentation.build_preview(await uploads.import_upload(context, body))
 
 
 @router.put(
     "/stages/{stageId}/route", response_model=RouteRead, tags=["routes", "stages", "console"]
 )
 async def replace_route(
-    body: RouteReplacement, stage: ManagedStage, context: Context, session: Session
+    body: RouteReplacement, _organizer: DetachedOrganizer, stage_id: StageId, context: Context
 ) -> Response:
     """A file with several tracks and no `trackIndex` gets 422 with `details.tracks`."""
-    content = uploads.require_content(await uploads.import_upload(context, session, body))
-    route = await service.save_route(
-        session, stage=stage, content=content, now=context.get_time(), changes=body
-    )
+    content = uploads.require_content(await uploads.import_upload(context, body))
+    async with context.open_transaction() as session:
+        stage = await get_entity(session, Stage, stage_id)
+        route = await service.save_route(
+            session, stage=stage, content=content, now=context.get_time(), changes=body
+        )
     # Not through the cache, which must hold committed versions only.
     return _respond_with_json(await asyncio.to_thread(presentation.serialize_route, route))
 

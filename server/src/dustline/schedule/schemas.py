@@ -1,22 +1,9 @@
 from datetime import date, time
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator
-from pydantic_core import PydanticCustomError
-
-from dustline.core.field_types import CalendarDate
+from dustline.core.field_types import CalendarDate, LocalTime
 from dustline.core.schemas import ApiModel, Name, ShortText
 from dustline.events.editing import VersionedUpdate
-
-
-def _refuse_offset(value: time) -> time:
-    if value.tzinfo is not None:
-        raise PydanticCustomError("timezone_naive", "the time is local and takes no UTC offset")
-    return value
-
-
-LocalTime = Annotated[time, AfterValidator(_refuse_offset)]
 
 
 class ScheduleItemCreate(ApiModel):

@@ -8,6 +8,7 @@ from dustline.events.editing import (
     apply_update,
     count_rows,
     delete_unless_referenced,
+    lock_event,
 )
 from dustline.stages.models import Stage
 from dustline.stages.schemas import StageCreate, StageUpdate
@@ -15,8 +16,6 @@ from dustline.timing.models import Penalty, StageTime
 
 
 async def _check_number_is_free(session: AsyncSession, event_id: UUID, number: int) -> None:
-    # Timing locks a stage before its event, so locking the event here could deadlock. The unique
-    # constraint refuses the later of two simultaneous requests.
     if await count_rows(session, Stage.event_id == event_id, Stage.number == number):
         raise ConflictError(
             "stage_number_taken",
@@ -26,6 +25,7 @@ async def _check_number_is_free(session: AsyncSession, event_id: UUID, number: i
 
 
 async def create_stage(session: AsyncSession, *, event_id: UUID, body: StageCreate) -> Stage:
+    await lock_event(session, event_id)
     await _check_number_is_free(session, event_id, body.number)
     stage = Stage(event_id=event_id, **dict(body))
     session.add(stage)
@@ -34,6 +34,7 @@ async def create_stage(session: AsyncSession, *, event_id: UUID, body: StageCrea
 
 
 async def update_stage(session: AsyncSession, *, stage: Stage, body: StageUpdate) -> None:
+    await lock_event(session, stage.event_id)
     if body.number is not None and body.number != stage.number:
         await _check_number_is_free(session, stage.event_id, body.number)
     apply_update(stage, body)
@@ -41,6 +42,7 @@ async def update_stage(session: AsyncSession, *, stage: Stage, body: StageUpdate
 
 
 async def delete_stage(session: AsyncSession, *, stage: Stage) -> None:
+    await lock_event(session, stage.event_id)
     dependents = {
         "stage_has_results": StageTime.stage_id == stage.id,
         "stage_has_penalties": Penalty.stage_id == stage.id,

@@ -1,8 +1,6 @@
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, HttpUrl, StringConstraints
-
+from dustline.core.field_types import WebUrl
 from dustline.core.schemas import ApiModel, Name
 from dustline.core.settings import Settings
 from dustline.events.editing import VersionedUpdate
@@ -10,18 +8,9 @@ from dustline.media.storage import PublicFile, get_media_url
 from dustline.streams.models import Stream
 
 
-def _normalize_url(url: str) -> str:
-    return str(HttpUrl(url))
-
-
-HlsUrl = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=2000), AfterValidator(_normalize_url)
-]
-
-
 class StreamCreate(ApiModel):
     title: Name
-    hls_url: HlsUrl
+    hls_url: WebUrl
     stage_id: UUID | None = None
     is_live: bool = False
     poster_media_id: UUID | None = None
@@ -29,7 +18,7 @@ class StreamCreate(ApiModel):
 
 class StreamUpdate(VersionedUpdate):
     title: Name | None = None
-    hls_url: HlsUrl | None = None
+    hls_url: WebUrl | None = None
     stage_id: UUID | None = None
     is_live: bool | None = None
     poster_media_id: UUID | None = None

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.events.models import Event, EventStatus
 from dustline.realtime.publishing import get_event_room, publish_change, publish_message
-from dustline.timing.schemas import ResultMessage, StageTimeRead
+from dustline.timing.schemas import ResultMessage, StageTimeMessage, StageTimeRead
 
 
 async def publish_result(
@@ -15,10 +15,19 @@ async def publish_result(
     stage_id: UUID | None = None,
     time: StageTimeRead | None = None,
 ) -> None:
-    message = ResultMessage(event_id=event.id, stage_id=stage_id, time=time)
+    message = (
+        StageTimeMessage(event_id=event.id, **dict(time))
+        if time
+        else ResultMessage(event_id=event.id, stage_id=stage_id)
+    )
     await publish_message(session, get_event_room(event.id), "result", message)
-    if event.status == EventStatus.FINISHED and event.series_id:
-        # The standings that this round feeds are also open in the other rounds' rooms.
+    if event.status == EventStatus.FINISHED:
+        await announce_series_standings(session, event)
+
+
+async def announce_series_standings(session: AsyncSession, event: Event) -> None:
+    """The standings that `event` feeds are also open in the rooms of the other rounds."""
+    if event.series_id:
         other_round_ids = await session.scalars(
             select(Event.id).where(Event.series_id == event.series_id, Event.id != event.id)
         )

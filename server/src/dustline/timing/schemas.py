@@ -43,11 +43,16 @@ class StageTimeRead(ApiModel):
 
 
 class ResultMessage(ApiModel):
-    """The socket's `result`. `time` is set when one stage time was saved."""
+    """The socket's `result` when several times, or with a null `stage_id` the standings, change."""
 
     event_id: UUID
     stage_id: UUID | None
-    time: StageTimeRead | None
+
+
+class StageTimeMessage(StageTimeRead):
+    """The socket's `result` when one stage time is saved."""
+
+    event_id: UUID
 
 
 class PenaltyCreate(ApiModel):

@@ -15,7 +15,7 @@ EARLY_FIX_PERIOD = timedelta(hours=24)
 def _is_within_event(event: Event, recorded_at: datetime, now: datetime) -> bool:
     if event.live_at and recorded_at < event.live_at - EARLY_FIX_PERIOD:
         return False
-    if event.status == EventStatus.FINISHED and event.finished_at is not None:
+    if event.status == EventStatus.FINISHED and event.live_at and event.finished_at:
         return recorded_at <= event.finished_at and now <= event.finished_at + LATE_UPLOAD_PERIOD
     return event.status == EventStatus.LIVE
 

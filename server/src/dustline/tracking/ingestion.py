@@ -76,7 +76,7 @@ async def ingest_own_fixes(
     context: AppContext,
     *,
     authenticate: Callable[[AsyncSession], Awaitable[User | None]],
-    event_id: UUID,
+    event_id: UUID | None,
     batch: FixBatch,
 ) -> FixAcknowledgement:
     """Commit a batch from the app. The competitor comes from the token, never from the batch."""

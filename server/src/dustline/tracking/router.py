@@ -52,7 +52,7 @@ async def get_trail(
 ) -> list[TrailFix]:
     """The newest `limit` fixes of the time range, in time order."""
     return await service.list_trail(
-        session, competitor_id=competitor.id, start=start, end=end, limit=limit
+        session, competitor=competitor, start=start, end=end, limit=limit
     )
 
 

@@ -5,11 +5,14 @@ from uuid import UUID
 
 from pydantic import (
     AfterValidator,
+    AliasChoices,
+    AliasPath,
     AwareDatetime,
     Field,
     ValidationError,
     ValidatorFunctionWrapHandler,
     WrapValidator,
+    model_validator,
 )
 
 from dustline.core.schemas import ApiModel
@@ -55,16 +58,28 @@ class FixInput(ApiModel):
 
 
 class FixBatch(ApiModel):
-    """A malformed fix is refused alone; the rest of its batch is stored."""
+    """A bare list of fixes is a batch too. A malformed fix is refused alone."""
 
     fixes: list[Annotated[FixInput | None, NoneIfInvalid]] = Field(max_length=MAX_BATCH_FIX_COUNT)
     battery_percent: Annotated[int | None, Field(ge=0, le=100), NoneIfInvalid] = None
 
+    @model_validator(mode="before")
+    @classmethod
+    def wrap_bare_list(cls, payload: Any) -> Any:
+        return {"fixes": payload} if isinstance(payload, list) else payload
+
 
 class FixMessage(FixBatch):
-    """The payload of the socket event `fix`."""
+    """The payload of the socket event `fix`.
 
-    event_id: UUID
+    The event is named beside the fixes or in them, as in a `PositionFix`. Without either, it is
+    the sender's live event.
+    """
+
+    event_id: UUID | None = Field(
+        default=None,
+        validation_alias=AliasChoices("eventId", AliasPath("fixes", 0, "eventId")),
+    )
 
 
 class RefusalReason(StrEnum):
@@ -89,6 +104,8 @@ class FixAcknowledgement(ApiModel):
 
 
 class TrailFix(ApiModel):
+    competitor_id: UUID
+    event_id: UUID
     lat: float
     lng: float
     speed_kmh: float | None
@@ -98,8 +115,6 @@ class TrailFix(ApiModel):
 
 
 class PositionFix(TrailFix):
-    competitor_id: UUID
-    event_id: UUID
     reporting_interval_s: int | None
 
 

@@ -29,15 +29,18 @@ async def _fetch_dicts(
 
 
 async def get_own_entry(
-    session: AsyncSession, *, user: User, event_id: UUID
+    session: AsyncSession, *, user: User, event_id: UUID | None
 ) -> tuple[Event, Competitor]:
-    """A competitor row that names the user is the approved registration."""
-    result = await session.execute(
-        select(Event, Competitor)
-        .join(Competitor, Competitor.event_id == Event.id)
-        .where(Event.id == event_id, Competitor.user_id == user.id)
-    )
-    row = result.one_or_none()
+    """A competitor row that names the user is the approved registration.
+
+    Without `event_id`, the entry is that of the user's live event, or else of their last one.
+    """
+    query = select(Event, Competitor).join(Competitor).where(Competitor.user_id == user.id)
+    if event_id:
+        query = query.where(Event.id == event_id)
+    else:
+        query = query.order_by(Event.status != EventStatus.LIVE, Event.live_at.desc().nulls_last())
+    row = (await session.execute(query)).first()
     if row is None:
         raise ForbiddenError(
             "not_competitor", f"user_id={user.id} is not a competitor of event_id={event_id}"
@@ -85,7 +88,7 @@ async def list_positions(session: AsyncSession, *, event_id: UUID) -> list[Posit
 async def list_trail(
     session: AsyncSession,
     *,
-    competitor_id: UUID,
+    competitor: Competitor,
     start: datetime | None,
     end: datetime | None,
     limit: int,
@@ -93,10 +96,11 @@ async def list_trail(
     """Return the newest `limit` fixes from `start` to `end` inclusive, in time order."""
     query = select(
         Fix.lat, Fix.lng, Fix.speed_kmh, Fix.heading, Fix.recorded_at, Fix.accuracy_m
-    ).where(Fix.competitor_id == competitor_id)
+    ).where(Fix.competitor_id == competitor.id)
     if start:
         query = query.where(Fix.recorded_at >= start)
     if end:
         query = query.where(Fix.recorded_at <= end)
     rows = await _fetch_dicts(session, query.order_by(Fix.recorded_at.desc()).limit(limit))
-    return _trail_adapter.validate_python(rows[::-1])
+    ids = {"competitor_id": competitor.id, "event_id": competitor.event_id}
+    return _trail_adapter.validate_python([row | ids for row in reversed(rows)])

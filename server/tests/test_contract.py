@@ -1,0 +1,86 @@
+"""Requests as a client writes them from the documented fields and paths alone."""
+
+import pytest
+
+from dustline.events.models import Series
+from tests.scoring import MINUTE_MS
+
+EVENT_FIELDS = {
+    "name": "Desert 500",
+    "startDate": "2027-04-17",
+    "endDate": "2027-04-19",
+    "status": "upcoming",
+    "registrationOpen": True,
+    "currency": "EUR",
+    "infoHtml": "<p>Three days</p>",
+    "rulebookUrl": "https://example.org/rules.pdf",
+}
+
+
+async def test_listed_event_has_the_fields_it_was_created_with(organizer_client, client):
+    await organizer_client.post("/events", json=EVENT_FIELDS)
+
+    [event] = (await client.get("/events")).json()
+
+    assert event.items() >= EVENT_FIELDS.items()
+
+
+@pytest.mark.parametrize("colour", ["red", "#f00", "#ff0000"])
+async def test_category_colour_is_any_css_colour(factory, organizer_client, colour):
+    event = await factory.create_event()
+
+    response = await organizer_client.post(
+        f"/events/{event.id}/categories", json={"name": "Cars", "colour": colour}
+    )
+
+    assert response.json()["colour"] == "#ff0000"
+
+
+async def test_empty_result_filters_select_everything(rally):
+    table = await rally.get_overall(categoryId="", throughStageId="")
+
+    assert len(table["rows"]) == 3
+
+
+async def test_id_that_is_not_a_uuid_is_not_found(client):
+    response = await client.get("/events/unknown")
+
+    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+
+
+@pytest.mark.parametrize("email", ["crew@rally.test", "crew@bivouac.local"])
+async def test_code_is_sent_to_a_special_use_domain(client, email):
+    assert (await client.post("/auth/request", json={"email": email})).status_code == 204
+
+
+async def test_result_message_is_the_saved_stage_time(rally, connect_socket):
+    spectator = await connect_socket()
+    await spectator.call("join", str(rally.event.id))
+
+    stage_time = (await rally.put_time(1, timeMs=40 * MINUTE_MS, penaltyMs=0)).json()
+
+    assert await spectator.receive("result") == stage_time | {"eventId": str(rally.event.id)}
+
+
+async def test_finishing_an_event_announces_its_standings(rally, organizer_client, connect_socket):
+    spectator = await connect_socket()
+    await spectator.call("join", str(rally.event.id))
+
+    await organizer_client.patch(f"/events/{rally.event.id}", json={"status": "finished"})
+
+    assert await spectator.receive("result") == {"eventId": str(rally.event.id), "stageId": None}
+
+
+@pytest.mark.parametrize(("status", "new_status"), [("live", "finished"), ("finished", "live")])
+async def test_other_rounds_learn_that_a_round_finished_or_reopened(
+    factory, organizer_client, connect_socket, status, new_status
+):
+    series = await factory.save(Series(name="Desert Cup"))
+    event = await factory.create_event(series_id=series.id, status=status)
+    other_round = await factory.create_event(series_id=series.id)
+    spectator = await connect_socket()
+    await spectator.call("join", str(other_round.id))
+
+    await organizer_client.patch(f"/events/{event.id}", json={"status": new_status})
+
+    assert (await spectator.receive("changed"))["topic"] == "championship"
