@@ -52,7 +52,7 @@ def time_batches(context, factory, event):
     return upload_batches
 
 
-async def test_recorded_loop_times_each_waypoint_as_the_trail_enters_its_radius(
+async def test_recorded_loop_times_each_waypoint_as_the_trail_first_enters_its_radius(
     recorded_fixes, time_batches
 ):
     points = [GeoPoint(fix.lat, fix.lng) for fix in recorded_fixes]
@@ -61,9 +61,19 @@ async def test_recorded_loop_times_each_waypoint_as_the_trail_enters_its_radius(
     times_s = await time_batches([recorded_fixes])
 
     for index, point_index in enumerate(WAYPOINT_POINT_INDEXES):
-        distances_m = measure_distances_m(points[point_index], points[:point_index])
-        outside_index = np.flatnonzero(distances_m > DEFAULT_RADIUS_M)[-1]
-        assert fix_times_s[outside_index] < times_s[index] <= fix_times_s[outside_index + 1]
+        distances_m = measure_distances_m(points[point_index], points)
+        inside_index = np.flatnonzero(distances_m <= DEFAULT_RADIUS_M)[0]
+        assert fix_times_s[inside_index - 1] < times_s[index] <= fix_times_s[inside_index]
+
+
+async def test_recorded_loop_finishes_with_no_waypoint_in_question(
+    client, organizer_client, stage, recorded_fixes, time_batches
+):
+    await time_batches([recorded_fixes])
+
+    splits = (await client.get(f"/stages/{stage.id}/splits")).json()
+    report = (await organizer_client.get(f"/stages/{stage.id}/unvalidated-waypoints")).json()
+    assert (splits["rows"][0]["splitIndex"], report["rows"]) == (len(splits["points"]) - 1, [])
 
 
 @pytest.mark.parametrize(
