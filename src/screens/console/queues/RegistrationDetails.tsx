@@ -37,17 +37,19 @@ export function RegistrationDetails({ registration }: { registration: Registrati
   return (
     <>
       <Card style={styles.applicant}>
-        <Avatar name={name} uri={photoUrl} color={categoryColour} size={56} />
-        <View style={styles.applicantText}>
-          <Text variant="heading">{name}</Text>
-          <Text variant="caption" color="textSecondary" selectable>
-            {registration.email}
+        <View style={styles.identity}>
+          <Avatar name={name} uri={photoUrl} color={categoryColour} size={48} />
+          <Text variant="heading" style={styles.name}>
+            {name}
           </Text>
+          <EntryPlate registration={registration} />
+        </View>
+        <View>
+          <Text selectable>{registration.email}</Text>
           <Text variant="caption" color="textSecondary">
             {t('detail.submittedAt', { time: format.dateTime(registration.submittedAt) })}
           </Text>
         </View>
-        <EntryPlate registration={registration} />
       </Card>
       {rejectReason ? (
         <Notice tone="danger" title={t('rejection.reason')} message={rejectReason} />
@@ -67,6 +69,7 @@ export function RegistrationDetails({ registration }: { registration: Registrati
 }
 
 const styles = StyleSheet.create({
-  applicant: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  applicantText: { flex: 1 },
+  applicant: { gap: spacing.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  name: { flex: 1 },
 });
