@@ -6,6 +6,9 @@ import { parseStoredJson } from '../utils/parseStoredJson';
 
 // Android's AsyncStorage holds 6 MB in total and cannot read a row above about 2 MB.
 const DEFAULT_LIMITS = { maxEntryCount: 300, maxEntryLength: 1e6, maxTotalLength: 3e6 };
+/** Without the crew's list of races, an offline start has no sharing toggle and no SOS button. */
+const PINNED_CACHE_KEY = 'listMyRaces(undefined)';
+
 const INDEX_KEY = 'responses';
 
 /** Cache keys with the length of each entry, oldest first. */
@@ -38,6 +41,7 @@ export function createResponseCache(
     let totalLength = [...lengths.values()].reduce((sum, length) => sum + length, 0);
     for (const [cacheKey, length] of lengths) {
       if (lengths.size <= limits.maxEntryCount && totalLength <= limits.maxTotalLength) break;
+      if (cacheKey === PINNED_CACHE_KEY) continue;
       lengths.delete(cacheKey);
       totalLength -= length;
     }

@@ -17,6 +17,10 @@ function createServices(adapters: Adapters) {
   const http = createHttpClient(transport, session);
   const realtime = createRealtime(createConnection(adapters, session));
   const responseCache = createResponseCache(adapters.storage);
+  // Not in the store: a session can also expire in the headless task, which has none.
+  session.subscribe((event) => {
+    if (event === 'signedOut' || event === 'expired') void responseCache.clear();
+  });
   const offlinePacks = createOfflinePacks(adapters, http);
   const raceServices = createRaceServices(adapters, { session, http, realtime });
 

@@ -111,6 +111,8 @@ export function createSession(credentialStore: CredentialStore, transport: Trans
     },
     refreshAccessToken,
     signIn(nextCredentials) {
+      // A link can open the sign-in screen during a session, whose data must not reach the next user.
+      if (credentials && credentials.user.id !== nextCredentials.user.id) void signOut();
       pendingRefresh = null;
       return saveCredentials(nextCredentials, 'signedIn');
     },

@@ -100,3 +100,12 @@ it('disconnects in the background and catches up in the foreground', async () =>
   expect(socket.connected).toBe(true);
   expect(await screen.findByText('After')).toBeOnTheScreen();
 });
+
+it("removes the previous user's responses when another user signs in", async () => {
+  const { services, adapters } = await renderStaleList({ user: buildUser() });
+  act(() => adapters.network.setOnline(false));
+
+  await act(() => services.session.signIn(buildCredentials({ user: buildUser({ id: 'user-2' }) })));
+
+  await waitFor(() => expect(screen.queryByText('Before')).toBeNull());
+});

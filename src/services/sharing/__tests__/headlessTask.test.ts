@@ -1,4 +1,5 @@
 import { createSharingPhone } from '../../../../test/createCrewPhone';
+import { respondWithError } from '../../../../test/FakeApi';
 import { FIXES_ROUTE } from '../../../../test/FakeRaceServer';
 
 // Android may start a new runtime for each delivery: every `launch` has only the stored state.
@@ -58,4 +59,16 @@ it('leaves the location updates running when the database is unreadable', async 
   await phone.emitReading(0);
 
   expect(phone.location.notification).not.toBeNull();
+});
+
+it('clears the saved responses when the session expires', async () => {
+  const phone = await createSharingPhone();
+  await phone.responseCache.write('getMe(undefined)', { data: 'private', savedAt: 1 });
+  phone.api.setResponse(FIXES_ROUTE, respondWithError(401, 'token_expired'));
+  phone.api.setResponse('POST /auth/refresh', respondWithError(401, 'token_invalid'));
+
+  const { responseCache } = phone.launch();
+  await phone.emitReading(0);
+
+  expect(await responseCache.read('getMe(undefined)')).toBeNull();
 });
