@@ -1,19 +1,16 @@
 import { useSyncExternalStore } from 'react';
 
-import { isFinal, type OutgoingSos } from '../services/sos/outgoingSos';
-import { useCurrentUser } from './useCurrentUser';
+import type { OutgoingSos } from '../services/sos/outgoingSos';
 import { useServices } from './useServices';
 
-/** Returns the signed-in user's latest SOS, until they dismiss it. */
+/** Returns the crew's latest SOS until they dismiss it, also after their sign-in has expired. */
 export function useOwnSos(): OutgoingSos | undefined {
   const { sos } = useServices();
-  const userId = useCurrentUser()?.id;
-  const outbox = useSyncExternalStore(sos.subscribe, () => sos.getState().outbox);
-  return outbox.filter((item) => item.userId === userId).at(-1);
+  return useSyncExternalStore(sos.subscribe, () => sos.getState().outbox.at(-1));
 }
 
-/** Returns the user's SOS unless it has ended. */
+/** Returns the crew's SOS unless it has ended. */
 export function useOngoingSos(): OutgoingSos | undefined {
-  const ownSos = useOwnSos();
-  return ownSos && !isFinal(ownSos) ? ownSos : undefined;
+  const { sos } = useServices();
+  return useSyncExternalStore(sos.subscribe, sos.findOngoing);
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getSosProgress, isUndelivered, type OutgoingSos } from '../../services/sos/outgoingSos';
 import { Badge } from '../ui';
 
-/** Unless sharing is on, the system suspends the retries as soon as the screen locks. */
+/** A locked phone retries only when it gets a position, and it may have no permission or no sky. */
 function KeepAwake() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;

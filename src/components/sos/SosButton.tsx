@@ -1,29 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useAdapters } from '../../hooks/useAdapters';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useMyRaces } from '../../hooks/useMyRaces';
 import { useOwnSos } from '../../hooks/useOwnSos';
+import { usePositionWatcher } from '../../hooks/usePositionWatcher';
 import { useServices } from '../../hooks/useServices';
 import { getSosProgress, isFinal, type OutgoingSos } from '../../services/sos/outgoingSos';
 import { Button, HoldButton, Sheet } from '../ui';
 import { SosKindChoice } from './SosKindChoice';
 import { SosProgress } from './SosProgress';
-
-/** Supplies the SOS with a position whether or not sharing is on. */
-function useSosPosition(isNeeded: boolean) {
-  const { location } = useAdapters();
-  const { sos } = useServices();
-
-  useEffect(() => {
-    if (!isNeeded) return undefined;
-    // Without permission the SOS goes out with no position, and the sheet says so.
-    const watcher = location.watchPosition(sos.updatePosition).catch(() => undefined);
-    return () => void watcher.then((stopWatcher) => stopWatcher?.());
-  }, [isNeeded, location, sos]);
-}
 
 /** Hold it to raise an SOS. While one is in progress it shows the status and opens the details. */
 export function SosButton({ eventId, style }: { eventId: string; style?: StyleProp<ViewStyle> }) {
@@ -34,11 +21,13 @@ export function SosButton({ eventId, style }: { eventId: string; style?: StylePr
   const ownSos = useOwnSos();
   const [sheet, setSheet] = useState<'choice' | 'progress' | null>(null);
   const isInProgress = ownSos !== undefined && !isFinal(ownSos);
-  useSosPosition(isInProgress || sheet === 'choice');
+  // Without permission the SOS goes out with no position, and the sheet says so.
+  usePositionWatcher(sos.updatePosition, isInProgress || sheet === 'choice');
   if (!user) return null;
 
   const raiseSos = (kind: OutgoingSos['kind']) => {
-    void sos.raise({ userId: user.id, eventId, kind });
+    const notification = { title: t('notification.title'), body: t('notification.body') };
+    void sos.raise({ userId: user.id, eventId, kind, notification });
     setSheet('progress');
   };
 

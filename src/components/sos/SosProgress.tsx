@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Race } from '../../api/generated/endpoints';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { useServices } from '../../hooks/useServices';
 import { getSosProgress, isFinal, type OutgoingSos } from '../../services/sos/outgoingSos';
 import { spacing } from '../../theme';
@@ -34,6 +35,7 @@ export function SosProgress({ sos, race, onDone }: SosProgressProps) {
   const position =
     useSyncExternalStore(service.subscribe, () => service.getState().position) ?? sos.position;
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const { isChecked, foregroundProblem } = useLocationAccess();
   const progress = getSosProgress(sos);
   const coordinates = position ? formatCoordinates(position) : t('position.unknown');
   const positionLabel = position
@@ -49,6 +51,9 @@ export function SosProgress({ sos, race, onDone }: SosProgressProps) {
         title={t(`progress.${progress}.title`)}
         message={t(`progress.${progress}.message`)}
       />
+      {progress === 'unsent' && isChecked && (
+        <Text>{t(foregroundProblem ? 'retry.whileOpen' : 'retry.whileLocked')}</Text>
+      )}
       <View style={styles.row}>
         <Stat label={positionLabel} value={coordinates} />
       </View>

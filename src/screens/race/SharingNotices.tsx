@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useOngoingSos } from '../../hooks/useOwnSos';
 import { useServices } from '../../hooks/useServices';
 import { useSharing } from '../../hooks/useSharing';
 import { MAX_QUEUED_FIX_COUNT } from '../../services/sharing/fixQueue';
 
 /** Tells the crew of everything that has cost, or could cost, them a fix. */
 export function SharingNotices() {
-  const { t } = useTranslation('race');
+  const { t } = useTranslation(['race', 'sos']);
   const format = useFormatters();
   const navigation = useNavigation();
   const { sharing } = useServices();
   const user = useCurrentUser();
+  const ongoingSos = useOngoingSos();
   const state = useSharing((current) => current);
   const { active, stopReason, droppedFixCount, queuedFixCount } = state;
 
@@ -28,6 +30,10 @@ export function SharingNotices() {
       | 'locationFailing',
   ) => ({ title: t(`notices.${name}.title`), message: t(`notices.${name}.message`) });
 
+  const signInAction = {
+    label: t('notices.signInExpired.action'),
+    onPress: () => navigation.navigate('SignIn'),
+  };
   const getDismissal = (notice: Parameters<typeof sharing.dismissNotice>[0]) => ({
     label: t('notices.dismiss'),
     onPress: () => sharing.dismissNotice(notice),
@@ -35,14 +41,16 @@ export function SharingNotices() {
 
   return (
     <>
-      {active && !user && (
+      {ongoingSos && !user && (
         <Notice
-          {...getText('signInExpired')}
-          action={{
-            label: t('notices.signInExpired.action'),
-            onPress: () => navigation.navigate('SignIn'),
-          }}
+          tone="danger"
+          title={t('sos:signInExpired.title')}
+          message={t('sos:signInExpired.message')}
+          action={signInAction}
         />
+      )}
+      {active && !user && !ongoingSos && (
+        <Notice {...getText('signInExpired')} action={signInAction} />
       )}
       {active && state.isLocationFailing && (
         <Notice

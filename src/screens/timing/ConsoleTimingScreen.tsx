@@ -8,9 +8,9 @@ import { ExportButton } from '../../components/results/ExportButton';
 import { StageStatusBadge } from '../../components/results/StageStatusBadge';
 import { EmptyState, ListGroup, ListRow, SkeletonList, Text } from '../../components/ui';
 import { useEventRoom } from '../../hooks/useEventRoom';
+import { useOwnOutboxEntries } from '../../hooks/useOwnOutboxEntries';
 import type { RootScreenProps } from '../../navigation/types';
 import { getEntryCounts } from './consoleRows';
-import { useOwnOutboxEntries } from './useTimingRows';
 
 export function ConsoleTimingScreen({ route, navigation }: RootScreenProps<'ConsoleTiming'>) {
   const { t } = useTranslation(['timing', 'results']);

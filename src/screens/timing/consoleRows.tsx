@@ -8,9 +8,9 @@ import {
 } from '../../api/generated/endpoints';
 import { useStageLabel } from '../../components/event/useStageLabel';
 import { ListRow } from '../../components/ui';
+import { useOwnOutboxEntries } from '../../hooks/useOwnOutboxEntries';
 import { joinDetails } from '../../utils/format';
 import type { ConsoleEntryProps } from '../console/event/types';
-import { useOwnOutboxEntries } from './useTimingRows';
 
 export function getEntryCounts({ timeCount, missingCount }: StageProgress) {
   return { timeCount, total: timeCount + missingCount };

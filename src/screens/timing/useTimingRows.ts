@@ -1,19 +1,11 @@
 import { useMemo } from 'react';
 
 import type { TimingSheet, TimingSheetRow } from '../../api/generated/endpoints';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useAppSelector } from '../../store/hooks';
-import type { OutboxEntry } from '../../store/timeOutboxSlice';
+import { useOwnOutboxEntries } from '../../hooks/useOwnOutboxEntries';
 
 export interface TimingRow extends TimingSheetRow {
   /** Whether `status`, `timeMs` and `version` are those of an entry that is not sent yet. */
   isWaiting: boolean;
-}
-
-export function useOwnOutboxEntries(): OutboxEntry[] {
-  const userId = useCurrentUser()?.id;
-  const entries = useAppSelector((state) => state.timeOutbox.entries);
-  return useMemo(() => entries.filter((entry) => entry.userId === userId), [entries, userId]);
 }
 
 /** Returns the rows of `sheet` as this official knows them, with their unsent entries applied. */

@@ -23,7 +23,7 @@ export function createRaceServices(adapters: Adapters, { session, http, realtime
     return session.getState().user?.id ?? null;
   }
 
-  const sos = createSosService({ database, http, getUserId });
+  const sos = createSosService({ database, http, session, getUserId });
   const sharing = createSharingService({
     battery: adapters.battery,
     location: adapters.location,

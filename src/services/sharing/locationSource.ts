@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import type {
   LocationAdapter,
   LocationReading,
@@ -17,14 +19,22 @@ export function createLocationSource(
   }
 
   return {
-    /** Starts the best source that the permissions allow. Call it in the foreground only. */
-    async start(notification: ServiceNotification): Promise<void> {
+    /**
+     * Starts the best source that the permissions allow. With `isEmergency` the task also runs on
+     * the foreground permission alone, which both platforms permit with a visible indicator.
+     */
+    async start(
+      notification: ServiceNotification,
+      { isEmergency }: { isEmergency: boolean },
+    ): Promise<void> {
       const access = await location.getAccess();
       removeWatcher();
       // Updates that already run resume by themselves when the user switches location back on.
       if (access.foreground !== 'granted' || !access.isServiceEnabled) return;
-      if (access.background === 'granted') {
-        await location.startBackgroundUpdates(notification);
+      if (isEmergency || access.background === 'granted') {
+        // Android rejects a start from the background, where running updates simply continue.
+        if (AppState.currentState !== 'background')
+          await location.startBackgroundUpdates(notification);
       } else {
         await location.stopBackgroundUpdates();
         stopWatcher = await location.watchPosition(handleReading);

@@ -18,7 +18,7 @@ import { createUploader } from './uploader';
 
 interface SharingDependencies extends Pick<Adapters, 'battery' | 'database' | 'location'> {
   session: Pick<Session, 'subscribe'>;
-  sos: Pick<SosService, 'deliver' | 'updatePosition'>;
+  sos: SosService;
   sendFixes: SendFixes;
   getUserId: () => Promise<string | null>;
 }
@@ -53,10 +53,14 @@ export function createSharingService(dependencies: SharingDependencies) {
     });
   }
 
+  /** An SOS needs the location task too: nothing else keeps the app running on a locked phone. */
   async function synchronizeSource(): Promise<void> {
-    const { active } = store.getState();
+    await sos.restore();
+    const ongoingSos = sos.findOngoing();
+    const notification = (store.getState().active ?? ongoingSos)?.notification;
+    const isEmergency = ongoingSos !== undefined;
     try {
-      await (active ? source.start(active.notification) : source.stop());
+      await (notification ? source.start(notification, { isEmergency }) : source.stop());
       store.updateState({ isLocationFailing: false });
     } catch (error) {
       console.warn('Changing the location updates failed', error);
@@ -77,7 +81,6 @@ export function createSharingService(dependencies: SharingDependencies) {
     const lastReading = readings.at(-1);
     if (!lastReading) return false;
     store.updateState({ lastReading, lastReadingReceivedAtMs: Date.now() });
-    sos.updatePosition(lastReading);
 
     let { lastFixAtMs, droppedFixCount } = store.getState();
     for (const reading of readings) {
@@ -95,16 +98,17 @@ export function createSharingService(dependencies: SharingDependencies) {
 
   /** The body of the location task. It never rejects, and resolves once the upload has ended. */
   async function handleReadings(readings: LocationReading[]): Promise<void> {
+    const sortedReadings = [...readings].sort(
+      (first, second) => first.timestampMs - second.timestampMs,
+    );
+    const lastReading = sortedReadings.at(-1);
+    if (lastReading) sos.updatePosition(lastReading);
+
     const hasNewFix = await runWithStore(async () => {
       const { active } = store.getState();
-      if (!active) {
-        await synchronizeSource();
-        return false;
-      }
-      return recordReadings(
-        active,
-        [...readings].sort((first, second) => first.timestampMs - second.timestampMs),
-      );
+      if (active) return recordReadings(active, sortedReadings);
+      if (!sos.findOngoing()) await synchronizeSource();
+      return false;
     });
     await (hasNewFix ? uploader.upload() : uploader.uploadIfDue());
   }
@@ -125,6 +129,13 @@ export function createSharingService(dependencies: SharingDependencies) {
     });
     await uploader.upload();
   }
+
+  let wasSosOngoing = false;
+  sos.subscribe(() => {
+    const isSosOngoing = sos.findOngoing() !== undefined;
+    if (isSosOngoing !== wasSosOngoing) void runWithStore(synchronizeSource);
+    wasSosOngoing = isSosOngoing;
+  });
 
   // An expired sign-in stops nothing: the fixes wait until the same account signs in again.
   session.subscribe((event) => {

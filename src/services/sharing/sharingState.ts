@@ -2,10 +2,12 @@ import { z } from 'zod';
 
 import type { LocationReading } from '../../adapters/location';
 
+export const notificationSchema = z.object({ title: z.string(), body: z.string() });
+
 const activeSharingSchema = z.object({
   userId: z.string(),
   eventId: z.string(),
-  notification: z.object({ title: z.string(), body: z.string() }),
+  notification: notificationSchema,
 });
 
 /** What survives a restart. Android may start a new JavaScript runtime for every delivery. */

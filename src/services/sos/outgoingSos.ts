@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { notificationSchema } from '../sharing/sharingState';
+
 export const sosStatusSchema = z.enum(['open', 'acknowledged', 'closed', 'cancelled']);
 
 export const outgoingSosSchema = z.object({
@@ -16,6 +18,8 @@ export const outgoingSosSchema = z.object({
       recordedAt: z.string(),
     })
     .nullable(),
+  /** Shown by Android while the location task runs for this SOS. */
+  notification: notificationSchema,
   isCancelled: z.boolean(),
   /** The server's last answer; `unsent` until there is one. */
   status: z.enum([...sosStatusSchema.options, 'unsent', 'refused']),

@@ -9,6 +9,7 @@ import { coalesceCalls } from '../../utils/coalesceCalls';
 import { createObservableState } from '../../utils/createObservableState';
 import { createDocument } from '../database/document';
 import type { HttpClient } from '../http/createHttpClient';
+import type { Session } from '../session/createSession';
 import { isPermanentRefusal, UPLOAD_TIMEOUT_MS } from '../sharing/fixTransport';
 import {
   isFinal,
@@ -18,11 +19,15 @@ import {
   type OutgoingSos,
 } from './outgoingSos';
 
+/** A delivered SOS is resent this often by the location task, to move it and to read its status. */
+const RESEND_INTERVAL_MS = 30_000;
+
 const receiptSchema = z.object({ status: sosStatusSchema });
 
 interface SosDependencies {
   database: DatabaseAdapter;
   http: Pick<HttpClient, 'request'>;
+  session: Pick<Session, 'subscribe'>;
   getUserId: () => Promise<string | null>;
 }
 
@@ -38,11 +43,12 @@ export type SosService = ReturnType<typeof createSosService>;
  * The crew's SOS outbox. One idempotent request raises an SOS, moves it, cancels it and reads its
  * status, so any of them can be repeated until it is answered. A storage failure blocks none.
  */
-export function createSosService({ database, http, getUserId }: SosDependencies) {
+export function createSosService({ database, http, session, getUserId }: SosDependencies) {
   const state = createObservableState<SosState>({ outbox: [], position: null });
   const document = createDocument(database, 'sosOutbox', z.array(outgoingSosSchema));
   let isLoaded = false;
   let isRefreshRequested = false;
+  let lastSentAtMs = 0;
 
   const warnOfStorage = (error: unknown) => console.warn('Accessing the SOS outbox failed', error);
 
@@ -72,6 +78,7 @@ export function createSosService({ database, http, getUserId }: SosDependencies)
     const position = state.getState().position ?? sos.position;
     const body: SosReport = { kind, raisedAt, isCancelled, position };
     const url = `/events/${eventId}/sos/${clientId}`;
+    lastSentAtMs = Date.now();
     const { data, error } = await http.request({
       url,
       method: 'PUT',
@@ -84,10 +91,14 @@ export function createSosService({ database, http, getUserId }: SosDependencies)
     await saveFields(clientId, { position, ...(status && { status }) });
   }
 
-  /** Sends what the server has not received. It never rejects. */
+  const restore = () => load().catch(warnOfStorage);
+
+  /** Sends what the server has not received, and resends what is due. It never rejects. */
   const deliver = coalesceCalls(async () => {
-    await load().catch(warnOfStorage);
-    const isDue = isRefreshRequested ? (sos: OutgoingSos) => !isFinal(sos) : isUndelivered;
+    await restore();
+    const isResendDue =
+      isRefreshRequested || Math.abs(Date.now() - lastSentAtMs) >= RESEND_INTERVAL_MS;
+    const isDue = (sos: OutgoingSos) => (isResendDue ? !isFinal(sos) : isUndelivered(sos));
     isRefreshRequested = false;
     const userId = await getUserId();
     // The newest first: an earlier one in the outbox is at most a cancellation.
@@ -96,9 +107,22 @@ export function createSosService({ database, http, getUserId }: SosDependencies)
     }
   });
 
+  // An SOS must not raise an alarm days later, when its account signs in again. An expired sign-in
+  // keeps it, because the crew has not chosen to leave.
+  session.subscribe(async (event, { user }) => {
+    if (event !== 'signedOut' && event !== 'signedIn') return;
+    await restore();
+    const { outbox } = state.getState();
+    const ownOutbox = outbox.filter((sos) => sos.userId === user?.id);
+    if (ownOutbox.length < outbox.length) await save(ownOutbox);
+  });
+
   return {
     getState: state.getState,
     subscribe: state.subscribe,
+    /** Returns the newest SOS that has not ended. */
+    findOngoing: () => state.getState().outbox.findLast((sos) => !isFinal(sos)),
+    restore,
     deliver,
 
     /** Also resends each delivered SOS, which updates its position and reads its status. */
@@ -113,7 +137,11 @@ export function createSosService({ database, http, getUserId }: SosDependencies)
       state.updateState({ position: { lat, lng, accuracyM, recordedAt } });
     },
 
-    async raise(fields: Pick<OutgoingSos, 'userId' | 'eventId' | 'kind'>): Promise<void> {
+    async raise(
+      fields: Pick<OutgoingSos, 'userId' | 'eventId' | 'kind' | 'notification'>,
+    ): Promise<void> {
+      // The crew sees and can cancel only the newest SOS, so a double tap must not raise two.
+      if (state.getState().outbox.some((other) => !isFinal(other) && !other.isCancelled)) return;
       const sos: OutgoingSos = {
         ...fields,
         clientId: nanoid(),

@@ -79,3 +79,18 @@ it('cancels after a confirmation', async () => {
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
 });
+
+it('says that an unsent SOS is retried on a locked phone', async () => {
+  await raiseSos({ isOnline: false });
+
+  expect(await screen.findByText(/also with the screen locked/)).toBeOnTheScreen();
+});
+
+it('asks to stay on screen when location is not allowed', async () => {
+  const { adapters, services } = await raiseSos({ isOnline: false });
+  adapters.location.access.foreground = 'blocked';
+
+  await act(() => services.locationAccess.refresh());
+
+  expect(screen.getByText(/Keep Dustline on screen/)).toBeOnTheScreen();
+});

@@ -1,8 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../../../test/buildUser';
+import { activeSharing } from '../../../../test/createCrewPhone';
 import { type FakeResponses, respondWithError } from '../../../../test/FakeApi';
+import { buildReading } from '../../../../test/FakeLocation';
 import { renderWithProviders } from '../../../../test/render';
+import { timeQueued } from '../../../store/timeOutboxSlice';
 import { AccountScreen } from '../AccountScreen';
 
 function renderAccount(responses: FakeResponses = {}) {
@@ -69,4 +72,41 @@ it('asks for a new sign-in after the session has expired', async () => {
   await renderAccount({ 'GET /me': rejectToken, 'POST /auth/refresh': rejectToken });
 
   expect(await screen.findByText('Please sign in again')).toBeOnTheScreen();
+});
+
+describe('the sign-out confirmation', () => {
+  const renderOfflineAccount = () =>
+    renderWithProviders(<AccountScreen />, { user: buildUser(), isOnline: false });
+  const openConfirmation = () => fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  it('warns of an ongoing SOS', async () => {
+    const { services } = await renderOfflineAccount();
+    await act(() => services.sos.raise({ ...activeSharing, kind: 'medical' }));
+
+    openConfirmation();
+
+    expect(screen.getByText(/You have an active SOS/)).toBeOnTheScreen();
+  });
+
+  it('warns of queued fixes', async () => {
+    const { services } = await renderOfflineAccount();
+    await act(() => services.sharing.start(activeSharing));
+    await act(() => services.sharing.handleReadings([buildReading()]));
+
+    openConfirmation();
+
+    expect(screen.getByText(/1 position hasn't been uploaded/)).toBeOnTheScreen();
+  });
+
+  it('warns of unsent stage times', async () => {
+    const { store } = await renderOfflineAccount();
+    const target = { userId: buildUser().id, stageId: 'stage-1', competitorId: 'competitor-1' };
+    act(
+      () => void store.dispatch(timeQueued({ ...target, status: 'dnf', timeMs: null, version: 0 })),
+    );
+
+    openConfirmation();
+
+    expect(screen.getByText(/1 stage time isn't in the results yet/)).toBeOnTheScreen();
+  });
 });

@@ -198,3 +198,25 @@ it('takes a spectator from the Race button to the next event', async () => {
 
   await waitFor(() => expect(api.getRequests('GET /events/next')).not.toEqual([]));
 });
+
+it("keeps the crew's races saved while other responses fill the cache", async () => {
+  const { services, adapters } = await renderCrew();
+
+  for (const cacheKey of ['first', 'second', 'third', 'fourth']) {
+    await services.responseCache.write(cacheKey, { data: 'x'.repeat(900_000), savedAt: 1 });
+  }
+
+  expect(
+    [...adapters.storage.items.values()].some((text) => text.includes(buildRace().eventName)),
+  ).toBe(true);
+});
+
+it('asks the crew to sign in when their session expires during an SOS', async () => {
+  const { api, services } = await renderCrew();
+  await act(() => services.sos.raise({ ...activeSharing, kind: 'medical' }));
+  api.setResponse('POST /auth/refresh', respondWithError(401, 'token_invalid'));
+
+  await act(() => services.session.refreshAccessToken('access-1'));
+
+  expect(screen.getByText('Sign in to send your SOS')).toBeOnTheScreen();
+});
