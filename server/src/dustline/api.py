@@ -11,10 +11,11 @@ from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 from dustline.auth.dependencies import check_access_token
 from dustline.core.body_limit import BodyLimitMiddleware
 from dustline.core.error_handling import add_error_handlers
-from dustline.core.etags import ETagMiddleware
+from dustline.core.etags import ETagMiddleware, NotModifiedMiddleware
 from dustline.core.logs import RequestLogMiddleware
 from dustline.core.schemas import ErrorResponse
-from dustline.features import ROUTERS, SOCKET_SCHEMAS
+from dustline.core.shared_responses import SharedResponseMiddleware
+from dustline.features import ROUTERS, SHARED_RESPONSE_PATHS, SOCKET_SCHEMAS
 from dustline.payments.gateway import PaymentGateway
 
 
@@ -39,6 +40,9 @@ def create_api(*, payment_gateway: PaymentGateway | None = None) -> FastAPI:
         exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf", "image/heic"),
     )
     api.add_middleware(BodyLimitMiddleware, check_token=check_access_token)
+    api.add_middleware(SharedResponseMiddleware, paths=SHARED_RESPONSE_PATHS)
+    # Outside the shared response, since each client holds a version of its own.
+    api.add_middleware(NotModifiedMiddleware)
     api.add_middleware(RequestLogMiddleware)
     api.add_middleware(
         CORSMiddleware,

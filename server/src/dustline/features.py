@@ -81,6 +81,34 @@ ROUTERS: list[APIRouter] = [
     dustline.tracking.router.router,
 ]
 
+# The public queries that a whole crowd refetches after a socket message or a reconnect.
+SHARED_RESPONSE_PATHS = [
+    "/basemap",
+    "/competitors/{competitorId}/results",
+    "/events",
+    "/events/{eventId}",
+    "/events/{eventId}/categories",
+    "/events/{eventId}/competitors",
+    "/events/{eventId}/news",
+    "/events/{eventId}/photo-albums",
+    "/events/{eventId}/photos",
+    "/events/{eventId}/positions",
+    "/events/{eventId}/progress",
+    "/events/{eventId}/results",
+    "/events/{eventId}/routes",
+    "/events/{eventId}/schedule-items",
+    "/events/{eventId}/stage-progress",
+    "/events/{eventId}/stages",
+    "/events/{eventId}/standings",
+    "/events/{eventId}/streams",
+    "/leaders",
+    "/routes/{routeId}/overview",
+    "/stages/{stageId}/replay",
+    "/stages/{stageId}/results",
+    "/stages/{stageId}/splits",
+    "/stages/{stageId}/start-list",
+]
+
 JOBS: list[Job] = [
     *dustline.accounts.tasks.JOBS,
     *dustline.auth.tasks.JOBS,

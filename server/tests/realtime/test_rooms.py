@@ -89,3 +89,26 @@ async def test_malformed_event_id_is_acknowledged_with_an_error(connect_socket):
 async def test_handshake_with_an_invalid_token_is_refused(server_url):
     with pytest.raises(socketio.exceptions.ConnectionError):
         await RecordingSocket().connect(server_url, auth={"token": "invalid"})
+
+
+@pytest.mark.parametrize("build_payload", ["event:{}".format, lambda value: {"eventId": value}])
+async def test_join_accepts_a_room_name_or_an_object(factory, connect_socket, build_payload):
+    event = await factory.create_event()
+    spectator = await connect_socket()
+
+    acknowledgement = await spectator.call("join", build_payload(str(event.id)))
+
+    assert acknowledgement["ok"]
+
+
+@pytest.mark.parametrize(("key", "prefix"), [("accessToken", ""), ("token", "Bearer ")])
+async def test_handshake_accepts_other_token_forms(factory, organizer, server_url, key, prefix):
+    draft = await factory.create_event(status=EventStatus.DRAFT)
+    auth = {key: prefix + (await factory.sign_in(organizer)).access_token}
+    organizer_socket = RecordingSocket()
+    await organizer_socket.connect(server_url, auth=auth, transports=["websocket"], wait_timeout=10)
+
+    acknowledgement = await organizer_socket.call("join", str(draft.id))
+
+    await organizer_socket.disconnect()
+    assert acknowledgement["ok"]

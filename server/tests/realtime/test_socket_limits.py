@@ -92,3 +92,19 @@ async def test_join_past_the_room_limit_is_refused(monkeypatch, factory, connect
     acknowledgement = await spectator.call("join", str((await factory.create_event()).id))
 
     assert acknowledgement["code"] == "too_many_rooms"
+
+
+async def test_unknown_event_is_acknowledged_with_an_error(connect_socket):
+    spectator = await connect_socket()
+
+    acknowledgement = await spectator.call("unexpected", 1)
+
+    assert acknowledgement["code"] == "unknown_event"
+
+
+async def test_event_with_unparsable_json_is_acknowledged_with_an_error(connect_socket):
+    spectator = await connect_socket()
+
+    acknowledgement = await spectator.call("join", 10**200)
+
+    assert acknowledgement["code"] == "unknown_event"

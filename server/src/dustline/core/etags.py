@@ -33,19 +33,42 @@ class ETagMiddleware:
             if pending_start is not None:
                 start, pending_start = pending_start, None
                 if not message.get("more_body"):
-                    _apply_etag(Headers(scope=scope), start, message)
+                    _add_etag(start, message["body"])
                 await send(start)
             await send(message)
 
         await self.app(scope, receive, send_with_etag)
 
 
-def _apply_etag(request_headers: Headers, start: Message, body: Message) -> None:
+def _add_etag(start: Message, body: bytes) -> None:
     headers = MutableHeaders(scope=start)
-    etag = headers.get("etag") or compute_etag(body["body"])
-    headers["etag"] = etag
+    headers["etag"] = headers.get("etag") or compute_etag(body)
     headers.setdefault("cache-control", "private, no-cache")
-    if request_headers.get("if-none-match") == etag:
-        start["status"] = 304
-        del headers["content-length"]
-        body["body"] = b""
+
+
+class NotModifiedMiddleware:
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_get = scope["type"] == "http" and scope["method"] == "GET"
+        client_etag = Headers(scope=scope).get("if-none-match") if is_get else None
+        if client_etag is None:
+            await self.app(scope, receive, send)
+            return
+        is_unmodified = False
+
+        async def send_unless_unmodified(message: Message) -> None:
+            nonlocal is_unmodified
+            if message["type"] == "http.response.start" and message["status"] == 200:
+                headers = MutableHeaders(scope=message)
+                is_unmodified = headers.get("etag") == client_etag
+                if is_unmodified:
+                    message["status"] = 304
+                    del headers["content-length"]
+                    del headers["content-encoding"]
+            elif is_unmodified:
+                message["body"] = b""
+            await send(message)
+
+        await self.app(scope, receive, send_unless_unmodified)

@@ -17,7 +17,7 @@ from dustline.core.error_handling import (
     convert_validation_error,
     describe_error,
 )
-from dustline.core.errors import InternalError
+from dustline.core.errors import InternalError, InvalidInputError
 from dustline.realtime.state import SocketState
 
 logger = structlog.get_logger()
@@ -44,18 +44,38 @@ class SocketClient:
 SocketHandler = Callable[[SocketClient, Any], Awaitable[BaseModel | None]]
 
 
-def add_socket_handler(
-    server: socketio.AsyncServer, context: AppContext, name: str, handler: SocketHandler
+class TolerantPacket(socketio.packet.Packet):  # type: ignore[misc]
+    """Turns an event whose JSON cannot be parsed into an unknown one, which is acknowledged."""
+
+    def decode(self, encoded_packet: str) -> Any:
+        try:
+            return super().decode(encoded_packet)
+        except (ValueError, RecursionError):
+            if self.packet_type != socketio.packet.EVENT:
+                raise
+            self.data = [""]
+            return 0
+
+
+async def _refuse_unknown_event(_client: SocketClient, _payload: Any) -> None:
+    raise InvalidInputError("unknown_event", "the event has an unknown name or invalid JSON")
+
+
+def add_socket_handlers(
+    server: socketio.AsyncServer, context: AppContext, handlers: dict[str, SocketHandler]
 ) -> None:
     """Acknowledge with `{ok: true, ...result}` or `{ok: false, code, message}`."""
 
-    async def acknowledge_event(sid: str, payload: Any = None, *_: Any) -> dict[str, object]:
+    async def acknowledge_event(
+        name: str, sid: str, payload: Any = None, *_: Any
+    ) -> dict[str, object]:
         # The session of a socket that closed straight after its event is gone.
         if not server.manager.is_connected(sid, "/"):
             return {"ok": False}
         try:
             state: SocketState = await server.get_session(sid)
             state.count_event(context.get_time())
+            handler = handlers.get(name, _refuse_unknown_event)
             result = await handler(SocketClient(context, server, sid, state), payload)
         except ValidationError as error:
             return {"ok": False, **describe_error(convert_validation_error(error))}
@@ -66,4 +86,4 @@ def add_socket_handler(
             return {"ok": False, **describe_error(domain_error)}
         return {"ok": True, **(result.model_dump(mode="json") if result else {})}
 
-    server.on(name, acknowledge_event)
+    server.on("*", acknowledge_event)

@@ -15,7 +15,12 @@ from dustline.core.context import AppContext
 from dustline.core.error_handling import convert_exception, describe_error
 from dustline.core.errors import InvalidInputError
 from dustline.events.access import get_visible_event
-from dustline.realtime.handlers import SocketClient, SocketHandler, add_socket_handler
+from dustline.realtime.handlers import (
+    SocketClient,
+    SocketHandler,
+    TolerantPacket,
+    add_socket_handlers,
+)
 from dustline.realtime.publishing import ORGANIZERS_ROOM, get_event_room, get_user_room
 from dustline.realtime.rooms import enter_room, leave_room
 from dustline.realtime.schemas import JoinAcknowledgement
@@ -30,13 +35,25 @@ _admission_semaphore = asyncio.Semaphore(4)
 _visibility_checks: Coalescer[None] = Coalescer()
 
 
+def _parse_event_id(payload: Any) -> UUID:
+    """`payload` is the id, the room's name `event:{id}`, or `{eventId}`."""
+    value = payload.get("eventId") if isinstance(payload, dict) else payload
+    return _event_id_adapter.validate_python(str(value).removeprefix("event:"))
+
+
+def _parse_access_token(auth: Any) -> str | None:
+    """`auth` holds `token` or `accessToken`, with or without the scheme of the HTTP header."""
+    token = (auth.get("token") or auth.get("accessToken")) if isinstance(auth, dict) else None
+    return str(token).removeprefix("Bearer ") if token else None
+
+
 async def _check_visibility(client: SocketClient, event_id: UUID) -> None:
     async with _admission_semaphore, client.context.open_transaction() as session:
         await get_visible_event(session, await client.get_viewer(session), event_id)
 
 
 async def join_event(client: SocketClient, payload: Any) -> JoinAcknowledgement:
-    event_id = _event_id_adapter.validate_python(payload)
+    event_id = _parse_event_id(payload)
     await _visibility_checks.get_value(
         (event_id, client.state.access_token), partial(_check_visibility, client, event_id)
     )
@@ -49,7 +66,7 @@ async def join_event(client: SocketClient, payload: Any) -> JoinAcknowledgement:
 
 
 async def leave_event(client: SocketClient, payload: Any) -> None:
-    event_id = _event_id_adapter.validate_python(payload)
+    event_id = _parse_event_id(payload)
     client.state.joined_event_ids.discard(event_id)
     await leave_room(client.server, client.sid, get_event_room(event_id))
 
@@ -73,12 +90,17 @@ def create_socket_server(
 ) -> socketio.AsyncServer:
     # Any origin is safe because no cookie authenticates a request.
     server = socketio.AsyncServer(
-        async_mode="asgi", cors_allowed_origins="*", max_http_buffer_size=MAX_BODY_BYTES
+        async_mode="asgi",
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_BODY_BYTES,
+        serializer=TolerantPacket,
     )
 
     async def accept_connection(sid: str, _environ: Any, auth: Any = None) -> None:
-        token = auth.get("token") if isinstance(auth, dict) else None
-        state = SocketState(str(token) if token else None, window_started_at=context.get_time())
+        # An event named "connect" also ends up here, and must not reset the socket's limits.
+        if server.manager.is_connected(sid, "/"):
+            return
+        state = SocketState(_parse_access_token(auth), window_started_at=context.get_time())
         await server.save_session(sid, state)
         # Each disconnect visits every room, so a room per socket would make churn quadratic.
         # Consequently `emit(to=sid)` reaches nobody.
@@ -88,6 +110,6 @@ def create_socket_server(
             await _enter_private_rooms(client, state.access_token)
 
     server.on("connect", accept_connection)
-    for name, handler in {"join": join_event, "leave": leave_event, **feature_handlers}.items():
-        add_socket_handler(server, context, name, handler)
+    handlers = {"join": join_event, "leave": leave_event, **feature_handlers}
+    add_socket_handlers(server, context, handlers)
     return server
