@@ -20,10 +20,10 @@ async function createOpenEvent(organizer: ApiClient) {
     startDate: '2030-04-17',
     endDate: '2030-04-19',
     registrationOpen: true,
-    entryFee: '450.00',
+    entryFee: 450,
     currency: 'USD',
   });
-  await organizer.post(`/events/${event.id}/logistics-options`, { name: 'Catering', price: '80' });
+  await organizer.post(`/events/${event.id}/logistics-options`, { name: 'Catering', price: 80 });
   return event;
 }
 
@@ -97,7 +97,7 @@ for (const [outcome, message] of [
 
     await expect(page.getByText('Paid', { exact: true })).toBeVisible();
     const [registration] = await crew.get<RegistrationProgress[]>('/me/registrations');
-    expect(registration?.amountPaid).toBe('530.00');
+    expect(registration?.amountPaid).toBe(530);
   });
 }
 

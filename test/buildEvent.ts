@@ -16,7 +16,7 @@ export function buildEvent(fields: Partial<EventRead> = {}): EventRead {
     timeZone: 'America/Los_Angeles',
     status: 'live',
     registrationOpen: false,
-    entryFee: '450.00',
+    entryFee: 450,
     currency: 'USD',
     coverUrl: null,
     seriesId: null,

@@ -3,6 +3,7 @@
 import pytest
 
 from dustline.events.models import Series
+from tests.entries import ENTRY_FIELDS, create_open_event
 from tests.scoring import MINUTE_MS
 
 EVENT_FIELDS = {
@@ -11,6 +12,7 @@ EVENT_FIELDS = {
     "endDate": "2027-04-19",
     "status": "upcoming",
     "registrationOpen": True,
+    "entryFee": 1450.1,
     "currency": "EUR",
     "infoHtml": "<p>Three days</p>",
     "rulebookUrl": "https://example.org/rules.pdf",
@@ -23,6 +25,13 @@ async def test_listed_event_has_the_fields_it_was_created_with(organizer_client,
     [event] = (await client.get("/events")).json()
 
     assert event.items() >= EVENT_FIELDS.items()
+
+
+@pytest.mark.parametrize("entry_fee", [-1, 0.001, 1e10, "NaN"])
+async def test_entry_fee_that_is_not_an_amount_of_money_is_refused(organizer_client, entry_fee):
+    response = await organizer_client.post("/events", json=EVENT_FIELDS | {"entryFee": entry_fee})
+
+    assert list(response.json()["fields"]) == ["entryFee"]
 
 
 @pytest.mark.parametrize("colour", ["red", "#f00", "#ff0000"])
@@ -51,6 +60,23 @@ async def test_id_that_is_not_a_uuid_is_not_found(client):
 @pytest.mark.parametrize("email", ["crew@rally.test", "crew@bivouac.local"])
 async def test_code_is_sent_to_a_special_use_domain(client, email):
     assert (await client.post("/auth/request", json={"email": email})).status_code == 204
+
+
+async def test_registration_with_the_data_models_fields_becomes_a_competitor(
+    factory, create_client, organizer_client, client
+):
+    event, category, _ = await create_open_event(factory)
+    applicant_client = await create_client(await factory.create_user())
+    body = {key: ENTRY_FIELDS[key] for key in ENTRY_FIELDS.keys() - {"name", "nationality"}}
+
+    response = await applicant_client.post(
+        f"/events/{event.id}/registrations", json=body | {"categoryId": str(category.id)}
+    )
+    for action in ("external-payment", "approve"):
+        await organizer_client.post(f"/registrations/{response.json()['id']}/{action}")
+
+    [competitor] = (await client.get(f"/events/{event.id}/competitors")).json()
+    assert (competitor["raceNumber"], competitor["name"]) == (42, "Unnamed driver")
 
 
 async def test_result_message_is_the_saved_stage_time(rally, connect_socket):

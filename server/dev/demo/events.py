@@ -19,10 +19,10 @@ from dustline.routes.service import save_route
 from dustline.stages.models import Stage
 
 LOGISTICS_OPTIONS = (
-    ("Bivouac pitch", "A 10 by 8 m service area with power.", "120.00"),
-    ("Catering", "Breakfast and dinner for two, every day.", "180.00"),
-    ("Tyre transport", "Up to six wheels carried between bivouacs.", "75.00"),
-    ("Airport shuttle", "From Las Vegas on the day before scrutineering.", "0.00"),
+    ("Bivouac pitch", "A 10 by 8 m service area with power.", 120),
+    ("Catering", "Breakfast and dinner for two, every day.", 180),
+    ("Tyre transport", "Up to six wheels carried between bivouacs.", 75),
+    ("Airport shuttle", "From Las Vegas on the day before scrutineering.", 0),
 )
 
 

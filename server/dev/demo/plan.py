@@ -27,7 +27,7 @@ class StagePlan:
 class EventPlan:
     name: str
     location: str
-    entry_fee: str
+    entry_fee: int
     stages: tuple[StagePlan, ...]
 
 
@@ -36,13 +36,13 @@ LIVE_STAGE = StagePlan(3, "Funeral Peak", 0, 84, 3)
 FINISHED_EVENT = EventPlan(
     "Salt Creek Sprint",
     "Salt Creek, California",
-    "650.00",
+    650,
     (StagePlan(1, "Mustard Canyon", -47, 118, 11), StagePlan(2, "Devil's Cornfield", -46, 96, 12)),
 )
 LIVE_EVENT = EventPlan(
     "Badwater 500",
     "Badwater Basin, California",
-    "1450.00",
+    1450,
     (
         StagePlan(0, "Zabriskie", -2, 12, 5),
         StagePlan(1, "Salt Pan", -2, 104, 1),
@@ -55,13 +55,13 @@ LIVE_EVENT = EventPlan(
 OPEN_EVENT = EventPlan(
     "Amargosa Baja",
     "Amargosa Valley, Nevada",
-    "890.00",
+    890,
     (StagePlan(1, "Big Dune", 38, 142, 21), StagePlan(2, "Ash Meadows", 39, 126, 22)),
 )
 ANNOUNCED_EVENT = EventPlan(
     "Greenwater Raid",
     "Greenwater Valley, California",
-    "1900.00",
+    1900,
     (
         StagePlan(1, "Gold Valley", 86, 188, 31),
         StagePlan(2, "Deadman Pass", 87, 212, 32),

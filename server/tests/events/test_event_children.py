@@ -16,7 +16,7 @@ class Resource:
 
 RESOURCES = [
     Resource("categories", {"name": "Cars", "colour": "#c2410c"}, {"colour": "#1d4ed8"}),
-    Resource("logistics-options", {"name": "Fuel truck", "price": "120.50"}, {"price": "99.90"}),
+    Resource("logistics-options", {"name": "Fuel truck", "price": 120.5}, {"price": 99.9}),
     Resource(
         "schedule-items",
         {"day": "2027-03-09", "startTime": "07:30:00", "title": "Briefing"},

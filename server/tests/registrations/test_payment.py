@@ -58,7 +58,7 @@ async def test_parallel_payments_charge_once(applicant, gateway):
 
     assert len({response.json()["paymentId"] for response in responses}) == 1
     assert list_amounts(gateway) == ["450.00"]
-    assert (await applicant.get_entry(path))["amountPaid"] == "450.00"
+    assert (await applicant.get_entry(path))["amountPaid"] == 450
 
 
 async def test_server_without_a_gateway_returns_the_instructions(create_applicant, shared_api):
@@ -105,7 +105,7 @@ async def test_external_payment_makes_the_entry_paid(applicant, organizer_client
     await organizer_client.post(f"{path}/external-payment", json={"reference": "Receipt 7"})
 
     [payment] = (await organizer_client.get(f"{path}/payments")).json()
-    assert (payment["amount"], payment["reference"]) == ("450.00", "Receipt 7")
+    assert (payment["amount"], payment["reference"]) == (450, "Receipt 7")
     assert (await applicant.get_entry(path))["status"] == "paid"
 
 

@@ -27,8 +27,8 @@ async def test_total_adds_the_chosen_options_to_the_fee(applicant):
 
     assert (entry["status"], entry["total"], entry["amountDue"]) == (
         "submitted",
-        "530.10",
-        "530.10",
+        530.1,
+        530.1,
     )
 
 
@@ -99,9 +99,9 @@ async def test_taken_number_may_still_be_requested(applicant, factory):
 async def test_later_price_change_leaves_the_total(applicant, organizer_client):
     path = await applicant.create_entry()
 
-    await organizer_client.patch(f"/events/{applicant.event.id}", json={"entryFee": "999.00"})
+    await organizer_client.patch(f"/events/{applicant.event.id}", json={"entryFee": 999})
 
-    assert (await applicant.get_entry(path))["total"] == "450.00"
+    assert (await applicant.get_entry(path))["total"] == 450
 
 
 async def test_chosen_option_cannot_be_deleted(applicant, organizer_client):

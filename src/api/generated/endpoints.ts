@@ -2353,7 +2353,7 @@ export type EventSummary = {
   timeZone: string;
   status: EventStatus;
   registrationOpen: boolean;
-  entryFee: string;
+  entryFee: number;
   currency: string;
   infoHtml: string;
   rulebookUrl: string | null;
@@ -2375,7 +2375,7 @@ export type EventRead = {
   timeZone: string;
   status: EventStatus;
   registrationOpen: boolean;
-  entryFee: string;
+  entryFee: number;
   currency: string;
   infoHtml: string;
   rulebookUrl: string | null;
@@ -2405,7 +2405,7 @@ export type EventCreate = {
   location?: string;
   timeZone?: string;
   registrationOpen?: boolean;
-  entryFee?: number | string;
+  entryFee?: number;
   currency?: string;
   paymentInstructions?: string;
   emergencyPhone?: string | null;
@@ -2424,7 +2424,7 @@ export type EventUpdate = {
   location?: string | null;
   timeZone?: string | null;
   registrationOpen?: boolean | null;
-  entryFee?: number | string | null;
+  entryFee?: number | null;
   currency?: string | null;
   paymentInstructions?: string | null;
   emergencyPhone?: string | null;
@@ -2468,19 +2468,19 @@ export type LogisticsOptionRead = {
   eventId: string;
   name: string;
   description: string;
-  price: string;
+  price: number;
   version: number;
 };
 export type LogisticsOptionCreate = {
   name: string;
   description?: string;
-  price?: number | string;
+  price?: number;
 };
 export type LogisticsOptionUpdate = {
   version?: number | null;
   name?: string | null;
   description?: string | null;
-  price?: number | string | null;
+  price?: number | null;
 };
 export type MediaKind = "image" | "gpx" | "pdf";
 export type MediaRead = {
@@ -2570,7 +2570,7 @@ export type PaymentRead = {
   id: string;
   method: PaymentMethod;
   status: PaymentStatus;
-  amount: string;
+  amount: number;
   currency: string;
   reference: string;
   attemptedAt: string;
@@ -2578,7 +2578,7 @@ export type PaymentRead = {
 export type LogisticsItem = {
   id: string;
   name: string;
-  price: string;
+  price: number;
 };
 export type RegistrationRead = {
   id: string;
@@ -2599,11 +2599,11 @@ export type RegistrationRead = {
   paymentInstructions: string;
   competitorId: string | null;
   currency: string;
-  entryFee: string;
+  entryFee: number;
   logisticsItems: LogisticsItem[];
-  total: string;
-  amountPaid: string;
-  amountDue: string;
+  total: number;
+  amountPaid: number;
+  amountDue: number;
   paymentId: string | null;
   paidAt: string | null;
   decidedAt: string | null;
@@ -2629,9 +2629,9 @@ export type RegistrationRead = {
 };
 export type RegistrationCreate = {
   categoryId: string;
-  name: string;
+  name?: string | null;
   birthDate: string;
-  nationality: string;
+  nationality?: string;
   licenceNo: string;
   bloodType: "O+" | "O-" | "A+" | "A-" | "B+" | "B-" | "AB+" | "AB-" | "?";
   emergencyName: string;
@@ -2686,11 +2686,11 @@ export type RegistrationProgress = {
   paymentInstructions: string;
   competitorId: string | null;
   currency: string;
-  entryFee: string;
+  entryFee: number;
   logisticsItems: LogisticsItem[];
-  total: string;
-  amountPaid: string;
-  amountDue: string;
+  total: number;
+  amountPaid: number;
+  amountDue: number;
   paymentId: string | null;
   paidAt: string | null;
   decidedAt: string | null;

@@ -24,14 +24,14 @@ function useFactValues(event: EventRead): Record<FactName, string> {
   const { t } = useTranslation('content');
   const format = useFormatters();
   const { stageCount, totalLengthKm, competitorCount, entryFee } = event;
-  const fee = Number(entryFee) > 0 ? format.money(entryFee, event.currency) : t('info.free');
+  const fee = entryFee > 0 ? format.money(entryFee, event.currency) : t('info.free');
   return {
     dates: format.dateRange(event.startDate, event.endDate, { hasYear: true }),
     location: event.location,
     stages: stageCount > 0 ? format.number(stageCount) : '',
     distance: totalLengthKm > 0 ? format.distance(totalLengthKm) : '',
     competitors: competitorCount > 0 ? format.number(competitorCount) : '',
-    entryFee: event.registrationOpen || Number(entryFee) > 0 ? fee : '',
+    entryFee: event.registrationOpen || entryFee > 0 ? fee : '',
   };
 }
 

@@ -122,8 +122,8 @@ export function createFormatters({ language, units, t }: FormatterSettings) {
         new Date(instant),
       ),
     age: formatAge,
-    money: (amount: string | number, currency: string) =>
-      getNumberFormat({ tag, style: 'currency', currency }).format(Number(amount)),
+    money: (amount: number, currency: string) =>
+      getNumberFormat({ tag, style: 'currency', currency }).format(amount),
     number: formatNumber,
     distance: (distanceKm: number) => joinQuantity(getDistanceParts(distanceKm)),
     distanceParts: getDistanceParts,

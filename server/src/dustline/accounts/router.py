@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path
+from fastapi import APIRouter, Body, Depends, Path
 
 from dustline.accounts import deletion, press
 from dustline.accounts.models import PressRequest, PressStatus
@@ -29,6 +29,7 @@ async def lock_press_request(
     return await get_entity(session, PressRequest, request_id, for_update=True)
 
 
+Decision = Annotated[PressDecision, Body(default_factory=PressDecision)]
 ManagedPressRequest = Annotated[PressRequest, Depends(lock_press_request)]
 
 
@@ -72,7 +73,7 @@ async def get_press_counts(_organizer: Organizer, session: Session) -> PressCoun
 
 @router.post("/press-requests/{requestId}/approve", status_code=204, tags=["press"])
 async def approve_press_request(
-    request: ManagedPressRequest, body: PressDecision, context: Context, session: Session
+    request: ManagedPressRequest, body: Decision, context: Context, session: Session
 ) -> None:
     status = PressStatus.APPROVED
     await press.decide_request(context, session, request=request, status=status, body=body)
@@ -80,7 +81,7 @@ async def approve_press_request(
 
 @router.post("/press-requests/{requestId}/reject", status_code=204, tags=["press"])
 async def reject_press_request(
-    request: ManagedPressRequest, body: PressDecision, context: Context, session: Session
+    request: ManagedPressRequest, body: Decision, context: Context, session: Session
 ) -> None:
     status = PressStatus.REJECTED
     await press.decide_request(context, session, request=request, status=status, body=body)
@@ -88,7 +89,7 @@ async def reject_press_request(
 
 @router.post("/press-requests/{requestId}/revoke", status_code=204, tags=["press"])
 async def revoke_press_access(
-    request: ManagedPressRequest, body: PressDecision, context: Context, session: Session
+    request: ManagedPressRequest, body: Decision, context: Context, session: Session
 ) -> None:
     status = PressStatus.REVOKED
     await press.decide_request(context, session, request=request, status=status, body=body)

@@ -4,7 +4,15 @@ from decimal import Decimal
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
+from pydantic import (
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    StringConstraints,
+    WithJsonSchema,
+)
 from pydantic.alias_generators import to_camel
 
 # PostgreSQL cannot store NUL, and a line break in a name could end a mail header.
@@ -19,7 +27,15 @@ Name = Annotated[ShortText, StringConstraints(min_length=1)]
 LongText = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=4000, pattern=MULTILINE_PATTERN)
 ]
-Money = Annotated[Decimal, Field(ge=0, max_digits=12, decimal_places=2)]
+# An exact `Decimal` in the server and a number in JSON, where 12 digits survive as a double.
+Amount = Annotated[
+    Decimal, PlainSerializer(float, when_used="json"), WithJsonSchema({"type": "number"})
+]
+Price = Annotated[
+    Amount,
+    Field(ge=0, max_digits=12, decimal_places=2),
+    WithJsonSchema({"type": "number", "minimum": 0, "exclusiveMaximum": 10**10}),
+]
 # For a query parameter: `?categoryId=` means the same as no parameter.
 OptionalId = Annotated[UUID | None, BeforeValidator(lambda text: text or None)]
 Version = Annotated[int, Field(ge=0, le=MAX_INTEGER)]

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import model_validator
 
 from dustline.core.field_types import CalendarDate, CurrencyCode, PhoneNumber, TimeZoneName, WebUrl
-from dustline.core.schemas import ApiModel, LongText, Money, Name, ShortText
+from dustline.core.schemas import Amount, ApiModel, LongText, Name, Price, ShortText
 from dustline.events.editing import VersionedUpdate
 from dustline.events.models import EventStatus
 from dustline.media.html import SanitizedHtml
@@ -33,7 +33,7 @@ class EventCreate(RulebookFields):
     location: ShortText = ""
     time_zone: TimeZoneName = "UTC"
     registration_open: bool = False
-    entry_fee: Money = Decimal("0.00")
+    entry_fee: Price = Decimal("0.00")
     currency: CurrencyCode = "USD"
     payment_instructions: LongText = ""
     emergency_phone: PhoneNumber | None = None
@@ -50,7 +50,7 @@ class EventUpdate(RulebookFields, VersionedUpdate):
     location: ShortText | None = None
     time_zone: TimeZoneName | None = None
     registration_open: bool | None = None
-    entry_fee: Money | None = None
+    entry_fee: Price | None = None
     currency: CurrencyCode | None = None
     payment_instructions: LongText | None = None
     emergency_phone: PhoneNumber | None = None
@@ -78,7 +78,7 @@ class EventSummary(ApiModel):
     time_zone: str
     status: EventStatus
     registration_open: bool
-    entry_fee: Decimal
+    entry_fee: Amount
     currency: str
     info_html: str
     rulebook_url: str | None

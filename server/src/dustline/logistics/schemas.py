@@ -1,20 +1,20 @@
 from decimal import Decimal
 from uuid import UUID
 
-from dustline.core.schemas import ApiModel, LongText, Money, Name
+from dustline.core.schemas import Amount, ApiModel, LongText, Name, Price
 from dustline.events.editing import VersionedUpdate
 
 
 class LogisticsOptionCreate(ApiModel):
     name: Name
     description: LongText = ""
-    price: Money = Decimal("0.00")
+    price: Price = Decimal("0.00")
 
 
 class LogisticsOptionUpdate(VersionedUpdate):
     name: Name | None = None
     description: LongText | None = None
-    price: Money | None = None
+    price: Price | None = None
 
 
 class LogisticsOptionRead(ApiModel):
@@ -24,5 +24,5 @@ class LogisticsOptionRead(ApiModel):
     event_id: UUID
     name: str
     description: str
-    price: Decimal
+    price: Amount
     version: int

@@ -1,6 +1,8 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-from dustline.auth.dependencies import Credentials, get_viewer, require_user
+from fastapi import APIRouter, Body
+
+from dustline.auth.dependencies import DetachedUser
 from dustline.core.dependencies import NO_STORE, Context, Session
 from dustline.payments import service
 from dustline.payments.dependencies import Gateway
@@ -25,12 +27,11 @@ async def get_payment_options(gateway: Gateway) -> PaymentOptions:
 
 @router.post("/registrations/{registrationId}/pay", tags=["registrations"])
 async def pay_registration(
-    registration_id: RegistrationId, context: Context, credentials: Credentials, gateway: Gateway
+    registration_id: RegistrationId, context: Context, user: DetachedUser, gateway: Gateway
 ) -> PaymentResult:
     """Charge the amount due. Repeating the request never charges again."""
     # The pending payment must be committed before the charge, so this has its own transaction.
     async with context.open_transaction() as session:
-        user = await require_user(await get_viewer(context, session, credentials))
         registration = await lock_own_registration(session, user, registration_id)
         if registration.status in (RegistrationStatus.PAID, RegistrationStatus.APPROVED):
             return PaymentResult.model_validate(registration)
@@ -44,7 +45,7 @@ async def pay_registration(
 @router.post("/registrations/{registrationId}/external-payment", tags=["registrations"])
 async def record_external_payment(
     registration: ManagedRegistration,
-    body: ExternalPayment,
+    body: Annotated[ExternalPayment, Body(default_factory=ExternalPayment)],
     gateway: Gateway,
     context: Context,
     session: Session,

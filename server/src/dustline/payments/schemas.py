@@ -1,8 +1,7 @@
 from datetime import datetime
-from decimal import Decimal
 from uuid import UUID
 
-from dustline.core.schemas import ApiModel, ShortText
+from dustline.core.schemas import Amount, ApiModel, ShortText
 from dustline.events.editing import VersionedUpdate
 from dustline.payments.models import PaymentMethod, PaymentStatus
 from dustline.registrations.models import RegistrationStatus
@@ -23,7 +22,7 @@ class PaymentRead(ApiModel):
     id: UUID
     method: PaymentMethod
     status: PaymentStatus
-    amount: Decimal
+    amount: Amount
     currency: str
     reference: str
     attempted_at: datetime

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Body, Path
 
 from dustline.auth.dependencies import SignedInUser
 from dustline.core.dependencies import NO_STORE, Context, Session
@@ -101,7 +101,10 @@ async def correct_registration(
 
 @router.post("/registrations/{registrationId}/approve", dependencies=[NO_STORE])
 async def approve_registration(
-    registration: ManagedRegistration, body: Approval, context: Context, session: Session
+    registration: ManagedRegistration,
+    body: Annotated[Approval, Body(default_factory=Approval)],
+    context: Context,
+    session: Session,
 ) -> RegistrationRead:
     """Create the competitor of a paid entry, and mail the applicant."""
     await review.approve_registration(context, session, registration=registration, body=body)

@@ -1,29 +1,30 @@
 from datetime import date, datetime
-from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
+from dustline.competitors.schemas import Nationality
 from dustline.core.field_types import CalendarDate, PhoneNumber, RaceNumber
-from dustline.core.schemas import ApiModel, LongText, Name, ShortText
+from dustline.core.schemas import Amount, ApiModel, LongText, Name, ShortText
 from dustline.events.editing import VersionedUpdate
 from dustline.logistics.service import MAX_OPTION_COUNT
 from dustline.registrations.models import RegistrationStatus
 
 # "?" lets an applicant say that they do not know, which is safer than a guess.
 BloodType = Literal["O+", "O-", "A+", "A-", "B+", "B-", "AB+", "AB-", "?"]
-CountryCode = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z]{2}$")]
 # Make and model together fit `Competitor.vehicle`.
 VehicleName = Annotated[Name, StringConstraints(max_length=59)]
 Reason = Annotated[LongText, StringConstraints(min_length=1, max_length=1000)]
 
 
 class RegistrationCreate(ApiModel):
+    """Without `name`, the driver has the account's display name."""
+
     category_id: UUID
-    name: Name
+    name: Name | None = None
     birth_date: CalendarDate
-    nationality: CountryCode
+    nationality: Nationality = ""
     licence_no: Name
     blood_type: BloodType
     emergency_name: Name
@@ -53,7 +54,7 @@ class LogisticsItem(ApiModel):
 
     id: UUID
     name: str
-    price: Decimal
+    price: Amount
 
 
 class RegistrationSummary(ApiModel):
@@ -82,11 +83,11 @@ class RegistrationProgress(RegistrationSummary):
     payment_instructions: str
     competitor_id: UUID | None
     currency: str
-    entry_fee: Decimal
+    entry_fee: Amount
     logistics_items: list[LogisticsItem]
-    total: Decimal
-    amount_paid: Decimal
-    amount_due: Decimal
+    total: Amount
+    amount_paid: Amount
+    amount_due: Amount
     payment_id: UUID | None
     paid_at: datetime | None
     decided_at: datetime | None

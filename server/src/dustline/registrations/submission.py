@@ -14,7 +14,7 @@ from dustline.media.models import MediaKind
 from dustline.media.service import delete_unused_media, get_media_of_kind
 from dustline.registrations.age import MIN_DRIVER_AGE, compute_age
 from dustline.registrations.models import Registration, RegistrationStatus
-from dustline.registrations.schemas import LogisticsItem, RegistrationCreate
+from dustline.registrations.schemas import RegistrationCreate
 from dustline.registrations.status import (
     announce_registration,
     mark_paid_if_settled,
@@ -22,6 +22,8 @@ from dustline.registrations.status import (
 )
 
 MAX_REGISTRATION_COUNT = 5_000
+# Never the e-mail address, because an approved driver's name is public.
+DEFAULT_DRIVER_NAME = "Unnamed driver"
 
 
 def _create_field_error(field: str, code: str, message: str) -> InvalidInputError:
@@ -56,7 +58,11 @@ async def _price_logistics(
     if len(chosen_options) != len(set(body.logistics_options)):
         message = f"logistics_options has an id that is not an option of event_id={event.id}"
         raise _create_field_error("logisticsOptions", "unknown_option", message)
-    return [LogisticsItem.model_validate(item).model_dump(mode="json") for item in chosen_options]
+    # Strings, because a JSON number would be read back as a float.
+    return [
+        {"id": str(option.id), "name": option.name, "price": str(option.price)}
+        for option in chosen_options
+    ]
 
 
 async def _submit(
@@ -64,11 +70,13 @@ async def _submit(
     session: AsyncSession,
     registration: Registration,
     event: Event,
+    user: User,
     body: RegistrationCreate,
 ) -> None:
     registration.logistics_items = await _price_logistics(session, event, body)
     for name, value in body.model_dump(by_alias=False, exclude={"logistics_options"}).items():
         setattr(registration, name, value)
+    registration.name = body.name or user.display_name or DEFAULT_DRIVER_NAME
     registration.currency = event.currency
     registration.entry_fee = event.entry_fee
     registration.status = RegistrationStatus.SUBMITTED
@@ -99,8 +107,8 @@ async def create_registration(
         )
     await _check_entry(session, event, user, body)
     registration = Registration(event_id=event.id, user_id=user.id, amount_paid=0)
-    await _submit(context, session, registration, event, body)
-    user.display_name = user.display_name or body.name
+    await _submit(context, session, registration, event, user, body)
+    user.display_name = user.display_name or body.name or ""
     await session.refresh(registration)
     return registration
 
@@ -123,5 +131,5 @@ async def correct_registration(
             f"the payment is in {registration.currency} and the event is in {event.currency}",
         )
     previous_photo_id = registration.photo_media_id
-    await _submit(context, session, registration, event, body)
+    await _submit(context, session, registration, event, user, body)
     await delete_unused_media(context, session, [previous_photo_id])

@@ -126,7 +126,7 @@ it('saves an empty entry fee as zero', async () => {
   await pressButton('Save');
 
   expect(await waitForBody(api, 'PATCH /events/e1')).toMatchObject({
-    entryFee: '0',
+    entryFee: 0,
     registrationOpen: true,
   });
 });

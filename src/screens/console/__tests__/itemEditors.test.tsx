@@ -54,7 +54,7 @@ it('accepts a decimal comma in the price of a logistics option', async () => {
   await pressButton('Save');
 
   expect(await waitForBody(api, 'POST /events/e1/logistics-options')).toMatchObject({
-    price: '120.50',
+    price: 120.5,
   });
 });
 

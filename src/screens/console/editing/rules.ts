@@ -16,10 +16,10 @@ export const requiredNumber = z.number().nullable().pipe(z.number(required));
 export const money = z
   .string()
   .regex(/^(\d{1,10}(\.\d{0,2})?|\.\d{1,2})?$/, { error: () => i18n.t('console:validation.money') })
-  .transform((amount) => amount || '0');
+  .transform(Number);
 
-export function toMoneyValue(amount: string | undefined): string {
-  return amount && Number(amount) > 0 ? amount : '';
+export function toMoneyValue(amount: number | undefined): string {
+  return amount ? amount.toFixed(2) : '';
 }
 
 export const uploadedImage = z.object({ id: z.string(), url: z.string() }).nullable();

@@ -30,7 +30,7 @@ export function EntrySettingsRow({ event }: ConsoleEntryProps) {
       title={t('entrySettings.title')}
       subtitle={joinDetails(
         t(event.registrationOpen ? 'entrySettings.open' : 'entrySettings.closed'),
-        Number(event.entryFee) > 0 ? format.money(event.entryFee, event.currency) : t('free'),
+        event.entryFee > 0 ? format.money(event.entryFee, event.currency) : t('free'),
       )}
       onPress={() => navigation.navigate('EntrySettings', { eventId: event.id })}
     />

@@ -32,7 +32,7 @@ export function ConsoleLogisticsScreen({ route, navigation }: RootScreenProps<'C
               key={id}
               title={name}
               subtitle={description}
-              value={Number(price) > 0 ? format.money(price, event.currency) : t('free')}
+              value={price > 0 ? format.money(price, event.currency) : t('free')}
               onPress={() =>
                 navigation.navigate('LogisticsOptionEditor', { eventId, optionId: id })
               }

@@ -6,7 +6,7 @@ import { buildUser } from '../../../../test/buildUser';
 import { type FakeResponses, respondWithError } from '../../../../test/FakeApi';
 import { renderRoute } from '../../../../test/render';
 
-const event = buildEvent({ registrationOpen: true, entryFee: '450.00', currency: 'EUR' });
+const event = buildEvent({ registrationOpen: true, entryFee: 450, currency: 'EUR' });
 const eventPath = `/events/${event.id}`;
 const earlierEntry = buildRegistration({ id: 'earlier', eventId: 'other', status: 'approved' });
 const newEntry = buildRegistration();
@@ -100,7 +100,7 @@ it('keeps the draft when the server refuses the entry', async () => {
 
 it('does not pay a price above the one that the review showed', async () => {
   const { api } = await renderFlow({
-    [`POST ${eventPath}/registrations`]: { ...newEntry, amountDue: '500.00' },
+    [`POST ${eventPath}/registrations`]: { ...newEntry, amountDue: 500 },
   });
 
   await payEntry();

@@ -55,7 +55,7 @@ export function computePrice(
 ): Price {
   const logisticsItems = options.filter(({ id }) => optionIds.includes(id));
   const total = sumAmounts([event.entryFee, ...logisticsItems.map(({ price }) => price)]);
-  const amountPaid = registration?.amountPaid ?? '0';
+  const amountPaid = registration?.amountPaid ?? 0;
   const { currency, entryFee } = event;
   const amountDue = getExcess(total, amountPaid);
   return { currency, entryFee, logisticsItems, total, amountPaid, amountDue };

@@ -58,7 +58,7 @@ it('converts a speed to the unit setting', () => {
 });
 
 it('formats money from a decimal string', () => {
-  expect(metric.money('1450.50', 'EUR')).toBe('€1,450.50');
+  expect(metric.money(1450.5, 'EUR')).toBe('€1,450.50');
 });
 
 it('writes English ordinals', () => {
