@@ -9,6 +9,11 @@ export interface QueryState<Data> {
   refetch(): unknown;
 }
 
+/** Returns the query's data, unless the server now withholds it. */
+export function getVisibleData<Data>({ currentData, error }: QueryState<Data>): Data | undefined {
+  return isAccessError(error) ? undefined : currentData;
+}
+
 type CombinedData<Queries> = {
   [Name in keyof Queries]: Queries[Name] extends { currentData?: infer Data }
     ? Exclude<Data, undefined>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { QueryState } from '../../api/combineQueries';
-import { isAccessError } from '../../api/errors';
+import { getVisibleData, type QueryState } from '../../api/combineQueries';
 import { useOfflineReport } from './OfflineScope';
 import { QueryError } from './QueryError';
 
@@ -22,11 +21,9 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>) {
   useOfflineReport(query);
-  const { currentData, error, isFetching } = query;
+  const data = getVisibleData(query);
 
-  if (currentData !== undefined && !isAccessError(error)) {
-    return isEmpty?.(currentData) ? empty : children(currentData);
-  }
-  if (!error || isFetching) return skeleton;
-  return <QueryError error={error} onRetry={() => query.refetch()} />;
+  if (data !== undefined) return isEmpty?.(data) ? empty : children(data);
+  if (!query.error || query.isFetching) return skeleton;
+  return <QueryError error={query.error} onRetry={() => query.refetch()} />;
 }

@@ -1,6 +1,7 @@
 export { Footer } from './Footer';
 export { FormScreen } from './FormScreen';
 export { Header } from './Header';
+export { QueryScreen } from './QueryScreen';
 export { Refresher } from './Refresher';
 export { Screen } from './Screen';
 export { ScrollableTabs } from './ScrollableTabs';

@@ -1,14 +1,13 @@
 import type { ComponentProps } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { isAccessError } from '../../api/errors';
+import { getVisibleData } from '../../api/combineQueries';
 import { QueryView } from '../feedback/QueryView';
 
 /** A `QueryView` whose children are a list. Its other states scroll, so Retry is always in reach. */
 export function ListQueryView<Data>(props: ComponentProps<typeof QueryView<Data>>) {
-  const { currentData, error } = props.query;
-  const hasList =
-    currentData !== undefined && !isAccessError(error) && !props.isEmpty?.(currentData);
+  const data = getVisibleData(props.query);
+  const hasList = data !== undefined && !props.isEmpty?.(data);
   if (hasList) return <QueryView {...props} />;
   return (
     <ScrollView contentContainerStyle={styles.content}>

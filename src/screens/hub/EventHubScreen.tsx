@@ -2,11 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { isAccessError } from '../../api/errors';
 import { useGetEventQuery, type EventRead } from '../../api/generated/endpoints';
-import { QueryView } from '../../components/feedback/QueryView';
-import { Header, Screen } from '../../components/layout';
-import { SkeletonList } from '../../components/ui';
+import { Header, QueryScreen, Screen } from '../../components/layout';
 import { useEventRoom } from '../../hooks/useEventRoom';
 import type { RootScreenProps } from '../../navigation/types';
 import { HubHeader } from './HubHeader';
@@ -28,15 +25,10 @@ export function EventHubScreen(props: RootScreenProps<'EventHub'>) {
   const query = useGetEventQuery({ eventId });
   useEventRoom(eventId);
 
-  if (query.currentData && !isAccessError(query.error)) {
-    return <EventHub key={eventId} {...props} event={query.currentData} />;
-  }
   return (
-    <Screen header={<Header title={t('hub.title')} />}>
-      <QueryView query={query} skeleton={<SkeletonList />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen query={query} fallbackHeader={<Header title={t('hub.title')} />}>
+      {(event) => <EventHub key={eventId} {...props} event={event} />}
+    </QueryScreen>
   );
 }
 

@@ -9,13 +9,12 @@ import {
   useSavePointsTableMutation,
   type PointsTableRead,
 } from '../../api/generated/endpoints';
-import { QueryView } from '../../components/feedback/QueryView';
 import { FieldFrame, NumberField } from '../../components/form';
-import { Header, Screen } from '../../components/layout';
-import { Button, Chip, SkeletonList, Text } from '../../components/ui';
+import { Button, Chip, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
+import { EditorLoader } from '../console/editing/EditorLoader';
 import { EditorScreen } from '../console/editing/EditorScreen';
 import { useEditor } from '../console/editing/useEditor';
 
@@ -40,13 +39,10 @@ export function PointsTableScreen({ route }: RootScreenProps<'PointsTable'>) {
   const { t } = useTranslation('timing');
   const { eventId } = route.params;
   const query = useGetPointsTableQuery({ eventId });
-  if (query.currentData) return <PointsTableForm eventId={eventId} table={query.currentData} />;
   return (
-    <Screen header={<Header title={t('points.title')} leading="close" />}>
-      <QueryView query={query} skeleton={<SkeletonList />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <EditorLoader title={t('points.title')} query={query}>
+      {(table) => <PointsTableForm eventId={eventId} table={table} />}
+    </EditorLoader>
   );
 }
 

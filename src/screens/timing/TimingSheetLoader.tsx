@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { isAccessError } from '../../api/errors';
 import { useGetTimingSheetQuery, type TimingSheet } from '../../api/generated/endpoints';
 import { useStageTitle } from '../../components/event/useStageTitle';
-import { QueryView } from '../../components/feedback/QueryView';
-import { Header, Screen } from '../../components/layout';
-import { SkeletonList } from '../../components/ui';
+import { Header, QueryScreen } from '../../components/layout';
 import { useEventRoom } from '../../hooks/useEventRoom';
 
 interface TimingSheetLoaderProps {
@@ -25,21 +22,20 @@ export function TimingSheetLoader({
 }: TimingSheetLoaderProps) {
   const getStageTitle = useStageTitle();
   const query = useGetTimingSheetQuery({ stageId });
-  const sheet = query.currentData;
-  useEventRoom(sheet?.eventId);
+  useEventRoom(query.currentData?.eventId);
 
-  if (!sheet || isAccessError(query.error)) {
-    return (
-      <Screen header={<Header title={title} />}>
-        <QueryView query={query} skeleton={<SkeletonList />}>
-          {() => null}
-        </QueryView>
-      </Screen>
-    );
-  }
-  const subtitle = getStageTitle(sheet);
-  return children(
-    sheet,
-    <Header title={title} subtitle={subtitle} trailing={renderTrailing?.(sheet)} />,
+  return (
+    <QueryScreen query={query} fallbackHeader={<Header title={title} />}>
+      {(sheet) =>
+        children(
+          sheet,
+          <Header
+            title={title}
+            subtitle={getStageTitle(sheet)}
+            trailing={renderTrailing?.(sheet)}
+          />,
+        )
+      }
+    </QueryScreen>
   );
 }

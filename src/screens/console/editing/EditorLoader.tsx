@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { QueryState } from '../../../api/combineQueries';
-import { isAccessError } from '../../../api/errors';
-import { QueryView } from '../../../components/feedback/QueryView';
-import { Header, Screen } from '../../../components/layout';
+import { Header, QueryScreen } from '../../../components/layout';
 import { Skeleton } from '../../../components/ui';
 import { CONTROL_HEIGHT, radius, spacing } from '../../../theme';
 
@@ -18,9 +16,6 @@ interface EditorLoaderProps<Data> {
 
 /** Renders `children`, which is a whole screen, once `query` has data. */
 export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps<Data>) {
-  if (query.currentData !== undefined && !isAccessError(query.error)) {
-    return children(query.currentData);
-  }
   const skeleton = SKELETON_LABEL_WIDTHS.map((width) => (
     <View key={width} style={styles.field}>
       <Skeleton width={width} height={14} />
@@ -28,11 +23,14 @@ export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps
     </View>
   ));
   return (
-    <Screen isScrollable header={<Header title={title} leading="close" />}>
-      <QueryView query={query} skeleton={skeleton}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen
+      isScrollable
+      query={query}
+      fallbackHeader={<Header title={title} leading="close" />}
+      skeleton={skeleton}
+    >
+      {children}
+    </QueryScreen>
   );
 }
 
