@@ -1,73 +1,42 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { api, type EntryImportReport } from '../../../api/generated/endpoints';
 import { showSuccessToast } from '../../../components/feedback/toast';
-import { Header, Screen, ScrollContent } from '../../../components/layout';
-import { PickerTarget } from '../../../components/media/PickerTarget';
-import { UploadProgress } from '../../../components/media/UploadProgress';
-import { ImportProblems } from '../../../components/spreadsheet/ImportProblems';
-import { Button, ListGroup, ListRow, Text } from '../../../components/ui';
+import { Header } from '../../../components/layout';
+import { SpreadsheetImportScreen } from '../../../components/spreadsheet/SpreadsheetImportScreen';
+import { ListGroup, ListRow, Text } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
+import { useAppDispatch } from '../../../store/hooks';
 import { useConsoleEvent } from '../useConsoleEvent';
 import { EntryListPreview } from './EntryListPreview';
-import { useEntryListImport } from './useEntryListImport';
 
 export function EntryListImportScreen({ route, navigation }: RootScreenProps<'EntryListImport'>) {
   const { t } = useTranslation('console');
   const { eventId } = route.params;
   const event = useConsoleEvent(eventId).currentData;
-  const { preview, chooseFile, importFile, isUploading, progress, cancelUpload } =
-    useEntryListImport(eventId, () => {
-      showSuccessToast(t('entryImport.done'));
-      navigation.goBack();
-    });
-  const header = <Header title={t('entryImport.title')} subtitle={event?.name} leading="close" />;
-  const filePicker = isUploading ? (
-    <UploadProgress progress={progress} onCancel={cancelUpload} />
-  ) : (
-    <PickerTarget
-      icon="document-attach-outline"
-      title={t(preview ? 'entryImport.chooseAnother' : 'entryImport.choose')}
-      description={preview?.file.name ?? t('entryImport.formats')}
-      onPress={chooseFile}
-    />
-  );
+  const dispatch = useAppDispatch();
 
-  if (!preview || preview.report.problems.length > 0) {
-    return (
-      <Screen header={header}>
-        <ScrollContent>
-          {filePicker}
-          {preview && (
-            <ImportProblems
-              problems={preview.report.problems}
-              describeCause={({ cause, value }) =>
-                t(`entryImport.causes.${cause}`, { value, defaultValue: t('validation.invalid') })
-              }
-            />
-          )}
-          <ColumnGuide />
-        </ScrollContent>
-      </Screen>
-    );
+  function finishImport() {
+    dispatch(api.util.invalidateTags(['competitors', 'categories']));
+    showSuccessToast(t('entryImport.done'));
+    navigation.goBack();
   }
 
-  const changeCount = preview.report.changes.filter(({ action }) => action !== 'keep').length;
   return (
-    <Screen
-      header={header}
-      footer={
-        <Button
-          label={t('entryImport.confirm', { count: changeCount })}
-          disabled={changeCount === 0}
-          isLoading={isUploading}
-          onPress={() => importFile(preview.file)}
-          style={styles.confirm}
-        />
+    <SpreadsheetImportScreen<EntryImportReport>
+      path={`/events/${eventId}/competitors/import`}
+      header={<Header title={t('entryImport.title')} subtitle={event?.name} leading="close" />}
+      columnGuide={<ColumnGuide />}
+      describeCause={({ cause, value }) =>
+        t(`entryImport.causes.${cause}`, { value, defaultValue: t('validation.invalid') })
       }
-    >
-      <EntryListPreview report={preview.report} header={filePicker} />
-    </Screen>
+      countChanges={({ changes }) => changes.filter(({ action }) => action !== 'keep').length}
+      getConfirmLabel={(count) => t('entryImport.confirm', { count })}
+      renderPreview={(report, filePicker) => (
+        <EntryListPreview report={report} header={filePicker} />
+      )}
+      onImported={finishImport}
+    />
   );
 }
 
@@ -86,5 +55,3 @@ function ColumnGuide() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ confirm: { flex: 1 } });
