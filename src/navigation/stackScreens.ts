@@ -4,8 +4,6 @@ import { type ContentParamList, contentScreens } from './areas/content';
 import { type ControlParamList, controlScreens } from './areas/control';
 import { type EventsParamList, eventsScreens } from './areas/events';
 import { type GuidanceParamList, guidanceScreens } from './areas/guidance';
-import { type MapParamList, mapScreens } from './areas/map';
-import { type RaceParamList, raceScreens } from './areas/race';
 import { type RegistrationParamList, registrationScreens } from './areas/registration';
 import { type ResultsParamList, resultsScreens } from './areas/results';
 import { type SosParamList, sosScreens } from './areas/sos';
@@ -18,8 +16,6 @@ export type StackParamList = AccountParamList &
   ControlParamList &
   EventsParamList &
   GuidanceParamList &
-  MapParamList &
-  RaceParamList &
   RegistrationParamList &
   ResultsParamList &
   SosParamList &
@@ -32,8 +28,6 @@ const definitions = {
   ...controlScreens,
   ...eventsScreens,
   ...guidanceScreens,
-  ...mapScreens,
-  ...raceScreens,
   ...registrationScreens,
   ...resultsScreens,
   ...sosScreens,

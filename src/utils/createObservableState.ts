@@ -1,7 +1,5 @@
 import { createEmitter } from './createEmitter';
 
-export type ObservableState<State> = ReturnType<typeof createObservableState<State>>;
-
 /** Immutable state of a service, in the shape that `useSyncExternalStore` takes. */
 export function createObservableState<State>(initialState: State) {
   const changes = createEmitter<[]>();

@@ -1,4 +1,4 @@
-import type { GeoPoint } from './geo';
+import { type GeoPoint, RADIANS_PER_DEGREE } from './geo';
 
 export interface MapCamera {
   center: GeoPoint;
@@ -24,7 +24,6 @@ export interface ViewportPadding {
 }
 
 const MAX_MERCATOR_LAT = 85.05;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function getWorldSize(zoom: number): number {
   return 256 * 2 ** zoom;

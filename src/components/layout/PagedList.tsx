@@ -12,7 +12,7 @@ import { useBottomInset } from './useBottomInset';
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'keyExtractor' | 'getItemType' | 'testID'
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'ItemSeparatorComponent' | 'testID'
 > {
   data: Item[];
   query: PagedQuery;

@@ -6,11 +6,10 @@ import { useTheme } from '../../theme';
 interface RefresherProps extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
   /** The spinner shows until the returned promise settles, so background refetches stay silent. */
   onRefresh: () => unknown;
-  isRefreshing?: boolean;
 }
 
 /** The themed pull-to-refresh control. Android passes the scroll view in through `props`. */
-export function Refresher({ onRefresh, isRefreshing = false, ...props }: RefresherProps) {
+export function Refresher({ onRefresh, ...props }: RefresherProps) {
   const { colors } = useTheme();
   const [isPending, setIsPending] = useState(false);
 
@@ -26,7 +25,7 @@ export function Refresher({ onRefresh, isRefreshing = false, ...props }: Refresh
   return (
     <RefreshControl
       {...props}
-      refreshing={isPending || isRefreshing}
+      refreshing={isPending}
       onRefresh={() => void runRefresh()}
       tintColor={colors.textSecondary}
       colors={[colors.accent]}

@@ -8,21 +8,15 @@ import { useBottomInset } from './useBottomInset';
 export interface ScrollContentProps {
   children: ReactNode;
   onRefresh?: () => unknown;
-  isRefreshing?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-export function ScrollContent({
-  children,
-  onRefresh,
-  isRefreshing,
-  contentStyle,
-}: ScrollContentProps) {
+export function ScrollContent({ children, onRefresh, contentStyle }: ScrollContentProps) {
   const paddingBottom = useBottomInset() + spacing.xxxl;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      refreshControl={onRefresh && <Refresher onRefresh={onRefresh} isRefreshing={isRefreshing} />}
+      refreshControl={onRefresh && <Refresher onRefresh={onRefresh} />}
       contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
     >
       {children}

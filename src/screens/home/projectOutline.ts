@@ -1,4 +1,5 @@
-import type { GeoPoint } from '../../utils/geo';
+import { type GeoPoint, RADIANS_PER_DEGREE } from '../../utils/geo';
+import { wrapLongitude } from '../../utils/mapCamera';
 
 interface Point {
   x: number;
@@ -12,11 +13,11 @@ interface Point {
 export function projectOutline(segments: GeoPoint[][], width: number, height: number): Point[][] {
   const origin = segments.flat()[0];
   if (!origin) return [];
-  const longitudeScale = Math.cos((origin.lat * Math.PI) / 180);
+  const longitudeScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
   const northUp = segments.map((segment) =>
     segment.map(({ lat, lng }) => ({
       // Wrapping the difference keeps a route across longitude 180 in one piece.
-      x: (((lng - origin.lng + 540) % 360) - 180) * longitudeScale,
+      x: wrapLongitude(lng - origin.lng) * longitudeScale,
       y: origin.lat - lat,
     })),
   );

@@ -21,7 +21,7 @@ import { getMapNotice } from './getMapNotice';
 import { MapButtons } from './MapButtons';
 import { MapFilters } from './MapFilters';
 import { MapNotice } from './MapNotice';
-import { useStageRoute } from './useStageRoute';
+import { useRouteOverview } from './useRouteOverview';
 import { useVehicleFocus } from './useVehicleFocus';
 import { VehicleMarkers } from './VehicleMarkers';
 import { filterEntrants, listEntrants, listVehicles, NO_FILTER, type Vehicle } from './vehicles';
@@ -45,7 +45,7 @@ export function LiveMap({ event, isActive, competitorId, competitors, categories
   const [chosenStage, setChosenStage] = useState<StageRead>();
   const [parkedVehicles, setParkedVehicles] = useState<Vehicle[]>();
   const stage = chosenStage ?? event.currentStage;
-  const route = useStageRoute(stage);
+  const route = useRouteOverview(stage);
   const { positions, query: positionsQuery } = useLivePositions(event.id);
   const focus = useVehicleFocus(mapRef, positions);
   const { zoomToVehicle, clearSelection, setIsFollowing } = focus;

@@ -40,7 +40,7 @@ export function filterEntrants(
   );
   const isFavourite = ({ competitor }: Entrant) => favouriteIds.has(competitor.id);
   const others = isFavouritesOnly ? [] : inCategory.filter((entrant) => !isFavourite(entrant));
-  others.sort((a, b) => (a.competitor.id < b.competitor.id ? -1 : 1));
+  others.sort((first, second) => (first.competitor.id < second.competitor.id ? -1 : 1));
   return [...inCategory.filter(isFavourite), ...others];
 }
 

@@ -46,7 +46,9 @@ export function RankChart({ stages, colour }: RankChartProps) {
       <View
         accessible
         accessibilityRole="image"
-        accessibilityLabel={values.map((v) => `${v.label}: ${format.ordinal(v.rank)}`).join(', ')}
+        accessibilityLabel={values
+          .map(({ label, rank }) => `${label}: ${format.ordinal(rank)}`)
+          .join(', ')}
         onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
       >
         <ScrollView horizontal>

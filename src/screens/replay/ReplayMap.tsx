@@ -9,7 +9,7 @@ import { VehicleMarker } from '../../components/map/VehicleMarker';
 import { clusterItems, type Cluster } from '../../utils/clustering';
 import type { GeoPoint } from '../../utils/geo';
 import type { MapViewport } from '../../utils/mapCamera';
-import { useStageRoute } from '../map/useStageRoute';
+import { useRouteOverview } from '../map/useRouteOverview';
 import type { Entrant } from '../map/vehicles';
 import { interpolateTrack } from './interpolateTrack';
 
@@ -26,7 +26,7 @@ interface ReplayMapProps {
 }
 
 export function ReplayMap({ stage, entrants, tracks, timeS, isClustered }: ReplayMapProps) {
-  const route = useStageRoute(stage);
+  const route = useRouteOverview(stage);
   const mapRef = useRef<RallyMapHandle>(null);
   const [viewport, setViewport] = useState<MapViewport>();
   const [selectedId, setSelectedId] = useState<string>();

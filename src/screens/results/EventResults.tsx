@@ -39,7 +39,9 @@ export function EventResults({ stages, categories, progress, ...props }: EventRe
   const [stageId, setStageId] = useState<string | null>(null);
 
   const selectedStage = stages.find(({ id }) => id === stageId);
-  const timedStageIds = progress.stages.flatMap((s) => (s.timeCount > 0 ? s.stageId : []));
+  const timedStageIds = progress.stages
+    .filter((stage) => stage.timeCount > 0)
+    .map((stage) => stage.stageId);
   const runningStageId = progress.stages.find(
     (stage) =>
       event.status === 'live' &&
@@ -87,7 +89,9 @@ export function EventResults({ stages, categories, progress, ...props }: EventRe
         ) : (
           <OverallPanel
             event={event}
-            stages={stages.filter((s) => s.status !== 'cancelled' && timedStageIds.includes(s.id))}
+            stages={stages.filter(
+              ({ id, status }) => status !== 'cancelled' && timedStageIds.includes(id),
+            )}
             filter={filter}
           />
         )}

@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TimingChangeRead, TimingSheet } from '../../api/generated/endpoints';
 import { usePageTimingChangesInfiniteQuery } from '../../api/timingChanges';
 import { QueryView } from '../../components/feedback/QueryView';
-import { Refresher, Screen, useBottomInset } from '../../components/layout';
+import { Screen } from '../../components/layout';
+import { PagedList } from '../../components/layout/PagedList';
 import { formatPenalty } from '../../components/results/formatPenalty';
 import {
   Divider,
@@ -38,7 +38,6 @@ export function TimingLogScreen({ route }: RootScreenProps<'TimingLog'>) {
 
 function ChangeList({ sheet: { stageId, timeZone } }: { sheet: TimingSheet }) {
   const { t } = useTranslation('timing');
-  const bottomInset = useBottomInset();
   const query = usePageTimingChangesInfiniteQuery({ stageId });
   return (
     <QueryView
@@ -54,16 +53,13 @@ function ChangeList({ sheet: { stageId, timeZone } }: { sheet: TimingSheet }) {
       }
     >
       {({ pages }) => (
-        <FlashList
+        <PagedList
+          query={query}
+          onRefresh={query.refetch}
           data={pages.flatMap(({ items }) => items)}
           keyExtractor={({ id }) => String(id)}
           renderItem={({ item }) => <ChangeItem change={item} timeZone={timeZone} />}
           ItemSeparatorComponent={Divider}
-          ListFooterComponent={query.isFetchingNextPage ? <SkeletonList rowCount={2} /> : null}
-          onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
-          maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0.1 }}
-          refreshControl={<Refresher onRefresh={query.refetch} />}
-          contentContainerStyle={{ paddingBottom: bottomInset }}
         />
       )}
     </QueryView>

@@ -19,7 +19,7 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { spacing } from '../../theme';
 import type { MapViewport } from '../../utils/mapCamera';
 import { matchesSearch } from '../../utils/search';
-import { useStageRoute } from '../map/useStageRoute';
+import { useRouteOverview } from '../map/useRouteOverview';
 import { VehicleMarkers } from '../map/VehicleMarkers';
 import { listEntrants } from '../map/vehicles';
 import { countByStatus, statusAppearances } from './statuses';
@@ -40,7 +40,7 @@ export function TrackerBoard({ event, health, ...props }: TrackerBoardProps) {
   const { t } = useTranslation('control');
   const bottomInset = useBottomInset();
   const serverTime = useServerTime(5000);
-  const route = useStageRoute(event.currentStage);
+  const route = useRouteOverview(event.currentStage);
   const mapRef = useRef<RallyMapHandle>(null);
   const [viewport, setViewport] = useState<MapViewport>();
   const [firstPositions] = useState(() => health.flatMap(({ position }) => position ?? []));

@@ -17,7 +17,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { applyOpacity, createStyles, lightColors, radius } from '../../theme';
 import { getFixTime } from '../../utils/positions';
-import { useStageRoute } from '../map/useStageRoute';
+import { useRouteOverview } from '../map/useRouteOverview';
 
 /** Long enough to reach both ends of a gap in the trail. */
 const TRAIL_MARGIN_MS = 30 * 60_000;
@@ -36,7 +36,7 @@ export function EvidenceMap({ stage, row, timeZone }: EvidenceMapProps) {
   const { map } = useAdapters();
   const format = useFormatters();
   const styles = useStyles();
-  const route = useStageRoute(stage);
+  const route = useRouteOverview(stage);
   const { competitorId, lat, lng } = row;
   const nearestTime = row.nearestAt ? Date.parse(row.nearestAt) : null;
   const trailQuery = useGetTrailQuery(

@@ -5,11 +5,11 @@ import type { KeyValueStorage } from '../../adapters/storage';
 import { createObservableState } from '../../utils/createObservableState';
 import { type GeoPoint, measureBearing, measureDistanceM } from '../../utils/geo';
 import { parseStoredJson } from '../../utils/parseStoredJson';
+import { isAccurate } from '../sharing/fixCadence';
 import type { Course } from './course';
 import { type Instruments, readInstruments } from './instruments';
 import { advanceProgress, INITIAL_PROGRESS, type Progress, selectTarget } from './progress';
 
-const MAX_ACCURACY_M = 100;
 // A receiver's heading is noise below walking speed.
 const MIN_HEADING_SPEED_KMH = 3;
 const MIN_HEADING_STEP_M = 10;
@@ -80,8 +80,8 @@ export async function createGuidance(course: Course, stageId: string, storage: K
 
   /** Returns false for a reading that is too inaccurate to use. */
   function handleReading(nextReading: LocationReading): boolean {
-    const { lat, lng, accuracyM, speedKmh } = nextReading;
-    if (accuracyM === null || accuracyM > MAX_ACCURACY_M) return false;
+    if (!isAccurate(nextReading)) return false;
+    const { lat, lng, speedKmh } = nextReading;
     if ((speedKmh ?? 0) >= MIN_HEADING_SPEED_KMH) {
       heading = nextReading.heading ?? deriveHeading(reading, nextReading) ?? heading;
     }

@@ -70,7 +70,9 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
   }
 
   function showSaveError(error: unknown) {
-    const fieldErrors = Object.entries(getFieldErrors(error)).filter(([n]) => n in savedValues);
+    const fieldErrors = Object.entries(getFieldErrors(error)).filter(
+      ([name]) => name in savedValues,
+    );
     for (const [name, code] of fieldErrors) {
       const message = t(`errors.${code}`, { defaultValue: t('validation.invalid') });
       form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });

@@ -31,6 +31,3 @@ export const consoleRows: Record<'raceDay' | 'event' | 'setup', ConsoleEntry[]> 
     PointsConsoleRow,
   ],
 };
-
-/** The Console tab's rows that belong to no single event. */
-export const consoleHomeRows: ComponentType[] = [PressRequestsRow];

@@ -10,8 +10,8 @@ import {
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Header, Screen } from '../../../components/layout';
 import { Button, EmptyState, ListGroup, ListRow } from '../../../components/ui';
-import { consoleHomeRows } from '../event/consoleEntries';
 import { GroupsSkeleton } from '../GroupsSkeleton';
+import { PressRequestsRow } from '../queues/queueRows';
 import { EventGroups } from './EventGroups';
 
 export function ConsoleHomeScreen() {
@@ -54,13 +54,9 @@ export function ConsoleHomeScreen() {
               />
             )}
             <SeriesGroup seriesList={seriesList} />
-            {consoleHomeRows.length > 0 && (
-              <ListGroup title={t('home.allEvents')}>
-                {consoleHomeRows.map((Row, index) => (
-                  <Row key={index} />
-                ))}
-              </ListGroup>
-            )}
+            <ListGroup title={t('home.allEvents')}>
+              <PressRequestsRow />
+            </ListGroup>
           </>
         )}
       </QueryView>

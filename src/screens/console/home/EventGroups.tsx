@@ -39,7 +39,9 @@ export function EventGroups({ events }: { events: EventSummary[] }) {
           <EventRow
             key={event.id}
             event={event}
-            waitingCount={waitingCounts?.find((c) => c.eventId === event.id)?.registrationCount}
+            waitingCount={
+              waitingCounts?.find(({ eventId }) => eventId === event.id)?.registrationCount
+            }
           />
         ))}
         {shownEvents.length < groupEvents.length && (

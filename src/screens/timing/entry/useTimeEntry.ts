@@ -112,7 +112,9 @@ export function useTimeEntry(sheet: TimingSheet, rows: TimingRow[], initialRaceN
     mode,
     elapsedMs: mode === 'clock' && draft.time.length >= 5 ? elapsedMs : null,
     unconfirmed,
-    recentRows: recentIds.flatMap((id) => rows.find((r) => r.competitorId === id) ?? []),
+    recentRows: recentIds.flatMap(
+      (id) => rows.find(({ competitorId }) => competitorId === id) ?? [],
+    ),
     advanceEntry,
     submitResult,
     queueSubmission,

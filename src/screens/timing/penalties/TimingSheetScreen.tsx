@@ -36,7 +36,11 @@ function CompetitorTimes({ sheet }: { sheet: TimingSheet }) {
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const { rows, missingRows } = useTimingRows(sheet);
-  const groups = { all: rows, missing: missingRows, penalized: rows.filter((r) => r.penaltyMs) };
+  const groups = {
+    all: rows,
+    missing: missingRows,
+    penalized: rows.filter((row) => row.penaltyMs !== 0),
+  };
   const [groupName, setGroupName] = useState<keyof typeof groups>('all');
   const [searchText, setSearchText] = useState('');
 
@@ -61,7 +65,9 @@ function CompetitorTimes({ sheet }: { sheet: TimingSheet }) {
       <View style={tableStyles.panel}>
         <FlashList
           key={groupName}
-          data={groups[groupName].filter((r) => matchesSearch(searchText, r.raceNumber, r.name))}
+          data={groups[groupName].filter((row) =>
+            matchesSearch(searchText, row.raceNumber, row.name),
+          )}
           keyExtractor={({ competitorId }) => competitorId}
           renderItem={({ item }) => (
             <TimingRowItem

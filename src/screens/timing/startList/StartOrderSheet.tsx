@@ -8,8 +8,8 @@ import {
   type StartListRead,
 } from '../../../api/generated/endpoints';
 import { ChoiceField, SwitchField, TimeField } from '../../../components/form';
-import { Button, Notice, Sheet } from '../../../components/ui';
-import { getErrorMessage } from '../../../i18n/getErrorMessage';
+import { FormSheet } from '../../../components/form/FormSheet';
+import { Notice } from '../../../components/ui';
 
 const INTERVALS_S = [0, 30, 60, 120, 180, 300];
 
@@ -23,9 +23,9 @@ type StartOrderValues = Omit<StartListCreate, 'intervalS'> & { interval: string 
 
 export function StartOrderSheet({ stageId, startList, onClose }: StartOrderSheetProps) {
   const { t } = useTranslation('timing');
-  const [generateStartList, { isLoading, error }] = useGenerateStartListMutation();
+  const [generateStartList] = useGenerateStartListMutation();
   const [version] = useState(startList.version);
-  const { control, handleSubmit } = useForm<StartOrderValues>({
+  const form = useForm<StartOrderValues>({
     defaultValues: {
       order: 'previous_stage',
       firstStartTime: '08:00',
@@ -34,10 +34,12 @@ export function StartOrderSheet({ stageId, startList, onClose }: StartOrderSheet
     },
   });
 
-  const submitPlan = handleSubmit(async ({ interval, ...plan }) => {
+  const { control } = form;
+
+  function publishStartList({ interval, ...plan }: StartOrderValues) {
     const startListCreate = { ...plan, intervalS: Number(interval), version };
-    if ((await generateStartList({ stageId, startListCreate })).data) onClose();
-  });
+    return generateStartList({ stageId, startListCreate });
+  }
 
   function describeInterval(seconds: number): string {
     if (seconds === 0) return t('startList.massStart');
@@ -47,16 +49,13 @@ export function StartOrderSheet({ stageId, startList, onClose }: StartOrderSheet
   }
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t('startList.order.title')}
+      submitLabel={t('startList.publish')}
+      onSubmit={publishStartList}
+      onSuccess={onClose}
       onClose={onClose}
-      footer={
-        <>
-          {error && <Notice tone="danger" message={getErrorMessage(error)} />}
-          <Button label={t('startList.publish')} isLoading={isLoading} onPress={submitPlan} />
-        </>
-      }
     >
       {startList.rows.length > 0 && <Notice message={t('startList.replaceWarning')} />}
       <ChoiceField
@@ -84,6 +83,6 @@ export function StartOrderSheet({ stageId, startList, onClose }: StartOrderSheet
         }))}
       />
       <SwitchField control={control} name="isGroupedByCategory" label={t('startList.grouped')} />
-    </Sheet>
+    </FormSheet>
   );
 }

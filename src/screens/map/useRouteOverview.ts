@@ -1,13 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
-import { getErrorCode, isAccessError } from '../../api/errors';
+import { getVisibleData } from '../../api/combineQueries';
+import { getErrorCode } from '../../api/errors';
 import { type StageRead, useGetRouteOverviewQuery } from '../../api/generated/endpoints';
 
 /** Returns the stage's route for drawing; it is empty while there is none to show. */
-export function useStageRoute(stage: StageRead | null | undefined) {
+export function useRouteOverview(stage: StageRead | null | undefined) {
   const query = useGetRouteOverviewQuery(stage?.routeId ? { routeId: stage.routeId } : skipToken);
-  const overview = isAccessError(query.error) ? undefined : query.currentData;
+  const overview = getVisibleData(query);
   const segments = useMemo(() => overview?.segments ?? [], [overview]);
   const points = useMemo(() => segments.flat(), [segments]);
   const isUnreleased = getErrorCode(query.error) === 'route_not_released';
