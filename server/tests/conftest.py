@@ -1,6 +1,4 @@
-import asyncio
 import os
-import socket
 from pathlib import Path
 
 import httpx
@@ -17,10 +15,10 @@ from dustline.core.context import AppContext
 from dustline.core.database import create_engine
 from dustline.core.rate_limits import RateLimiter
 from dustline.core.settings import DatabaseSettings, Settings
-from dustline.serving import create_server
 from tests.factory import Factory
 from tests.fakes import FakeClock, RecordingJobQueue, RecordingMailer
 from tests.scoring import create_scored_event
+from tests.servers import run_server
 from tests.sockets import RecordingSocket
 
 hypothesis.settings.register_profile(
@@ -138,13 +136,8 @@ async def rally(factory, organizer_client):
 @pytest.fixture
 async def server_url(context):
     """Runs the whole application on a loopback port."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
-        server = create_server(create_app(context), host="127.0.0.1", port=port)
-        serving = asyncio.create_task(server.serve([listener]))
-        yield f"http://127.0.0.1:{port}"
-        server.should_exit = True
-        await serving
+    async with run_server(create_app(context)) as url:
+        yield url
 
 
 @pytest.fixture

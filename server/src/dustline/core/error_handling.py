@@ -87,6 +87,13 @@ async def _handle_exception(_request: Request, error: Exception) -> JSONResponse
     return create_error_response(convert_exception(error))
 
 
+async def _handle_unexpected_exception(request: Request, error: Exception) -> JSONResponse:
+    """Starlette runs this handler outside the middleware that adds the request id."""
+    response = create_error_response(convert_exception(error))
+    response.headers["X-Request-ID"] = request.scope["request_id"]
+    return response
+
+
 def add_error_handlers(api: FastAPI) -> None:
     for error_type in (
         DomainError,
@@ -95,6 +102,6 @@ def add_error_handlers(api: FastAPI) -> None:
         StaleDataError,
         sqlalchemy_errors.IntegrityError,
         *DATABASE_OUTAGE_ERRORS,
-        Exception,
     ):
         api.add_exception_handler(error_type, _handle_exception)
+    api.add_exception_handler(Exception, _handle_unexpected_exception)

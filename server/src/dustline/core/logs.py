@@ -51,6 +51,7 @@ class RequestLogMiddleware:
             await self.app(scope, receive, send)
             return
         request_id = uuid4().hex
+        scope["request_id"] = request_id
         structlog.contextvars.bind_contextvars(request_id=request_id)
         start_time = time.perf_counter()
         status_code = 500

@@ -75,7 +75,8 @@ async def _attempt_build(context: AppContext, pack_id: UUID) -> None:
     try:
         await _write_pack(context, pack_id, route)
     except (UnavailableError, OSError):
-        logger.exception("pack_build_failed", pack_id=pack_id)
+        logger.exception("pack_build_failed", pack_id=str(pack_id))
+        get_archive_path(context.settings, pack_id).unlink(missing_ok=True)
         await _update_pack(context, pack_id, state=PackState.FAILED)
 
 
