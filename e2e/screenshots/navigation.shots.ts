@@ -14,6 +14,7 @@ import {
 import { expect, test } from '../support/screenshots';
 
 const PACK_TIMEOUT_MS = 180_000;
+const OPENRALLY_NAMESPACE = 'http://www.openrally.org/xmlschemas/GpxExtensions/v1.0.3';
 const TILE_DELAY_MS = 2_000;
 
 /** Opens Navigation on the demo's live stage, about 1.5 km before its fourth waypoint. */
@@ -111,4 +112,9 @@ test('route editor', async ({ page, organizer, signIn, demo, capture }) => {
   await chooseGpxFile(page, 'rally.gpx', buildGpx(tracks));
   await expect(page.getByRole('radio', { name: 'SS 1' })).toBeVisible();
   await capture('editor-tracks');
+
+  const zoneStart = `<extensions><dz xmlns="${OPENRALLY_NAMESPACE}" clear="2500"/></extensions>`;
+  await chooseGpxFile(page, 'roadbook.gpx', buildGpx().replace('</wpt>', `${zoneStart}</wpt>`));
+  await page.getByText(/overlaps the next one/).scrollIntoViewIfNeeded();
+  await capture('editor-warnings');
 });

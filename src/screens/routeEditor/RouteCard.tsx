@@ -11,12 +11,14 @@ import { WaypointMarker } from '../../components/map/WaypointMarker';
 import { Card, Notice, Stat } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing, useTheme } from '../../theme';
+import { RouteWarnings } from './RouteWarnings';
 
 // More would hide the line.
 const MAX_MARKER_COUNT = 6;
 const MAP_PADDING = { top: 24, right: 24, bottom: 32, left: 24 };
 
-export type EditableRoute = Omit<ImportedRoute, 'distantWaypointCount'> & Partial<ImportedRoute>;
+export type EditableRoute = Omit<ImportedRoute, 'distantWaypointCount' | 'warnings'> &
+  Partial<ImportedRoute>;
 
 export function RouteCard({ route }: { route: EditableRoute }) {
   const { t } = useTranslation('guidance');
@@ -58,6 +60,7 @@ export function RouteCard({ route }: { route: EditableRoute }) {
       {distantWaypointCount > 0 && (
         <Notice message={t('editor.distantWaypoints', { count: distantWaypointCount })} />
       )}
+      {route.warnings && <RouteWarnings warnings={route.warnings} />}
     </>
   );
 }

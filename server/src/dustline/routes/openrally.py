@@ -1,4 +1,4 @@
-"""Reads the OpenRally extension of GPX: waypoint types and radii."""
+"""Reads the OpenRally extension of GPX: waypoint types, radii and the limits of speed zones."""
 
 import math
 from collections.abc import Iterator, Sequence
@@ -67,4 +67,6 @@ def apply_extensions(waypoint: Waypoint, extensions: Sequence[Element], unit_m: 
         radius_m=radius_m or waypoint.radius_m,
         open_radius_m=next(_read_radii_m(elements, "open", unit_m), None),
         type=TYPES_BY_TAG[type_tags[0]] if type_tags else untyped,
+        starts_speed_zone="dz" in elements_by_tag,
+        ends_speed_zone="fz" in elements_by_tag,
     )

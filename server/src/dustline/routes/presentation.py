@@ -6,6 +6,7 @@ from typing import Any
 
 import orjson
 
+from dustline.routes.checks import check_waypoints
 from dustline.routes.importer import GpxImport
 from dustline.routes.models import Route
 from dustline.routes.schemas import (
@@ -18,6 +19,7 @@ from dustline.routes.schemas import (
     RouteSummary,
     TrackRead,
     WaypointRead,
+    WaypointWarningsRead,
 )
 from dustline.routes.waypoints import Waypoint, WaypointGuidance
 
@@ -75,5 +77,6 @@ def build_preview(gpx_import: GpxImport) -> RoutePreview:
         segments=_build_segments(content.overview),
         waypoints=_build_waypoints(content.waypoints),
         distant_waypoint_count=gpx_import.distant_waypoint_count,
+        warnings=WaypointWarningsRead.model_validate(check_waypoints(content.waypoints)),
     )
     return RoutePreview(tracks=tracks, route=route)

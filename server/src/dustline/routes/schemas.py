@@ -74,12 +74,21 @@ class TrackRead(ApiModel):
     length_km: float
 
 
+class WaypointWarningsRead(ApiModel):
+    """Waypoint numbers: a DZ without its FZ, an FZ without a DZ, a radius that meets the next."""
+
+    unmatched_zone_starts: list[int]
+    unmatched_zone_ends: list[int]
+    overlapping_radii: list[int]
+
+
 class ImportedRoute(ApiModel):
     length_km: float
     has_line: bool
     segments: list[list[RoutePoint]]
     waypoints: list[WaypointRead]
     distant_waypoint_count: int
+    warnings: WaypointWarningsRead
 
 
 class RoutePreview(ApiModel):

@@ -58,6 +58,9 @@ class Waypoint:
     radius_m: int = DEFAULT_RADIUS_M
     open_radius_m: int | None = None
     type: WaypointType = WaypointType.STANDARD
+    # OpenRally's DZ and FZ.
+    starts_speed_zone: bool = False
+    ends_speed_zone: bool = False
     # Distance from the start of the route; set by the placement functions below.
     along_m: float = 0
 

@@ -57,6 +57,19 @@ it('shows the length of a file before anything is saved', async () => {
   expect(api.getRequests('PUT /stages/s1/route')).toEqual([]);
 });
 
+it('names the waypoints of a file that have a warning', async () => {
+  const warnings = { unmatchedZoneStarts: [3], unmatchedZoneEnds: [], overlappingRadii: [1, 7] };
+  await renderEditor({
+    'POST /routes/preview': { ...preview, route: { ...preview.route, warnings } },
+  });
+
+  await pressButton(/GPX file/);
+
+  expect(await screen.findByText(/starts \(DZ\) at waypoint 3 but/)).toBeOnTheScreen();
+  expect(screen.getByText(/radii of waypoints 1, 7 each overlap/)).toBeOnTheScreen();
+  expect(screen.queryByText(/no start/)).toBeNull();
+});
+
 it('saves the track that was chosen', async () => {
   const tracks = [0, 1].map((index) => ({ index, name: `SS ${index + 1}`, lengthKm: 20 }));
   const { api } = await renderEditor({ 'POST /routes/preview': { tracks, route: null } });
