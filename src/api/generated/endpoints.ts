@@ -2879,12 +2879,18 @@ export type TrackRead = {
   name: string;
   lengthKm: number;
 };
+export type WaypointWarningsRead = {
+  unmatchedZoneStarts: number[];
+  unmatchedZoneEnds: number[];
+  overlappingRadii: number[];
+};
 export type ImportedRoute = {
   lengthKm: number;
   hasLine: boolean;
   segments: RoutePoint[][];
   waypoints: WaypointRead[];
   distantWaypointCount: number;
+  warnings: WaypointWarningsRead;
 };
 export type RoutePreview = {
   tracks: TrackRead[];

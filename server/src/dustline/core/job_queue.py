@@ -5,6 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 from typing import Protocol
 
 from celery import Celery
+from sqlalchemy import NullPool
 
 from dustline.core.connections import CONNECT_TIMEOUT_S
 from dustline.core.settings import Settings
@@ -31,7 +32,8 @@ def create_celery(settings: Settings) -> Celery:
     else:
         broker_url = f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}"
         transport_options = {
-            "pool_pre_ping": True,
+            # Kombu shares one engine between forked workers, which must not share its connections.
+            "poolclass": NullPool,
             "connect_args": {
                 "connect_timeout": CONNECT_TIMEOUT_S,
                 "keepalives_idle": BROKER_SOCKET_TIMEOUT_S,
@@ -62,6 +64,6 @@ class CeleryJobQueue:
         await asyncio.wait_for(asyncio.wrap_future(sending), SEND_TIMEOUT_S)
 
     def _publish(self, name: str, arguments: list[str]) -> None:
-        # A pooled connection of the PostgreSQL transport stays unusable after an outage.
+        # Jobs are rare, and a connection of its own cannot be stale after an outage.
         with self._celery.connection_for_write() as connection:
             self._celery.send_task(name, arguments, connection=connection, retry=False)
