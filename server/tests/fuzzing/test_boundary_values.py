@@ -10,7 +10,7 @@ from tests.fuzzing.operations import OPERATIONS, iterate_fields
 VALUES_BY_FORMAT = {
     "date": ["0001-01-01", "1900-01-01", "9999-12-31", "2199-12-31"],
     "date-time": ["0001-01-01T00:00:00+23:59", "2027-03-10T12:00:00", "9999-12-31T23:59:59-23:59"],
-    "time": ["00:00:00+23:59", "23:59:59.999999"],
+    "time-local": ["00:00:00+23:59", "23:59:59.999999"],
     "uuid": ["00000000-0000-0000-0000-000000000000"],
 }
 # PostgreSQL refuses NUL, and UTF-8 has no encoding of a lone surrogate.

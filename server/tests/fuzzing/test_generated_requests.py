@@ -70,6 +70,8 @@ async def test_valid_request_reaches_its_route_and_matches_the_schema(sample, sc
     response = await sample.send_request(operation)
 
     assert response.is_success or response.status_code == 409, response.text
+    # Schemathesis quotes the request, which httpx keeps as a stream for an upload.
+    await response.request.aread()
     schema[operation.path][operation.method].validate_response(response)
 
 

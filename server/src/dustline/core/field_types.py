@@ -7,7 +7,7 @@ from zoneinfo import available_timezones
 
 import phonenumbers
 import pycountry
-from pydantic import AfterValidator, Field, HttpUrl, StringConstraints
+from pydantic import AfterValidator, Field, HttpUrl, StringConstraints, WithJsonSchema
 from pydantic_core import PydanticCustomError
 
 MAX_RACE_NUMBER = 9999
@@ -48,7 +48,12 @@ def _refuse_offset(value: time) -> time:
     return value
 
 
-LocalTime = Annotated[time, AfterValidator(_refuse_offset)]
+LocalTime = Annotated[
+    time,
+    AfterValidator(_refuse_offset),
+    # JSON Schema's format "time" requires an offset.
+    WithJsonSchema({"type": "string", "format": "time-local"}),
+]
 CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2199, 12, 31))]
 TimeZoneName = Annotated[str, Field(max_length=64), AfterValidator(_validate_time_zone)]
 CurrencyCode = Annotated[

@@ -1,4 +1,4 @@
-from datetime import date, time
+from datetime import date
 from uuid import UUID
 
 from dustline.core.field_types import CalendarDate, LocalTime
@@ -26,7 +26,7 @@ class ScheduleItemRead(ApiModel):
     id: UUID
     event_id: UUID
     day: date
-    start_time: time
+    start_time: LocalTime
     title: str
     location: str
     version: int
