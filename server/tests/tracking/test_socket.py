@@ -101,3 +101,24 @@ def test_no_field_value_makes_a_fix_break_its_batch(fields):
 
     assert batch.fixes[1].recorded_at == START_TIME
     assert reasons[1] is None
+
+
+@pytest.mark.parametrize("is_joined_first", [True, False])
+async def test_socket_gets_no_position_while_positions_are_off(
+    connect_socket, event, participant, competitor, is_joined_first
+):
+    phone, spectator = await connect_socket(participant), await connect_socket()
+    await spectator.call("join", str(event.id))
+    calls = [("join", str(event.id)), ("positions", False)]
+    for name, payload in calls if is_joined_first else reversed(calls):
+        await phone.call(name, payload)
+
+    # By the time the spectator's shard has had two turns, the phone's has had one.
+    for offset_s in (-20, -10):
+        await phone.call("fix", build_message(event, build_fix(offset_s)))
+        await spectator.receive("position")
+    await phone.call("positions", True)
+    await phone.call("fix", build_message(event, build_fix(0)))
+
+    [position] = await phone.receive("position")
+    assert position["recordedAt"] != format_time(-20)

@@ -11,7 +11,7 @@ import { EventCard } from './EventCard';
 import { FeaturedEvent } from './FeaturedEvent';
 import type { EventListItem } from './listEventItems';
 
-// Home polls for the leader, since the event's room would also stream every position to it.
+// Home polls for the leader, since the event's room would refetch it for every time entered.
 const LEADER_POLLING_INTERVAL_MS = 30_000;
 
 interface EventListProps {

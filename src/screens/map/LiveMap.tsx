@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -46,7 +46,8 @@ export function LiveMap({ event, isActive, competitorId, competitors, categories
   const [parkedVehicles, setParkedVehicles] = useState<Vehicle[]>();
   const stage = chosenStage ?? event.currentStage;
   const route = useRouteOverview(stage);
-  const { positions, query: positionsQuery } = useLivePositions(event.id);
+  const isFocused = useIsFocused();
+  const { positions, query: positionsQuery } = useLivePositions(event.id, isActive && isFocused);
   const focus = useVehicleFocus(mapRef, positions);
   const { zoomToVehicle, clearSelection, setIsFollowing } = focus;
 

@@ -12,7 +12,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { radius } from '../../theme';
 import { formatDuration, formatGap, joinDetails } from '../../utils/format';
 
-/** Polled, because the event's room would also deliver every vehicle's position. */
+/** Polled, because the event's room would refetch it for every other crew's time. */
 const POLL_INTERVAL_MS = 60_000;
 
 interface ScoreRowProps extends Pick<CompetitorResults, 'fractionDigits'> {

@@ -33,7 +33,7 @@ export function RaceScreen() {
   const hasActions = race && user && (race.eventStatus !== 'upcoming' || sosEventId);
   const liveRaces = races.filter(({ eventStatus }) => eventStatus === 'live');
 
-  // Only until the start: a live room would spend the crew's signal on everyone's positions.
+  // Only until the start: a live room would spend the crew's signal on everyone's results.
   useEventRoom(race?.eventStatus === 'upcoming' ? race.eventId : undefined);
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import type { PositionFix } from '../../api/generated/endpoints';
 import { createEmitter } from '../../utils/createEmitter';
 import type { Connection } from './createConnection';
 
@@ -13,6 +14,8 @@ export interface Realtime extends Omit<Connection, 'socket'> {
   joinEvent(eventId: string): () => void;
   hasRooms(): boolean;
   subscribe<Payload>(name: string, listener: (payload: Payload) => void): () => void;
+  /** The server sends positions only while they have a listener, since they can fill a weak link. */
+  subscribeToPositions(listener: (fixes: PositionFix[]) => void): () => void;
   /** Reports that messages may have been missed, once the rooms have been joined again. */
   subscribeToReconnect(listener: () => void): () => void;
   /** Rejects when the socket is disconnected or no acknowledgement arrives in time. */
@@ -26,6 +29,7 @@ export function createRealtime({ socket, ...connection }: Connection): Realtime 
   const referenceCounts = new Map<string, number>();
   const reconnects = createEmitter<[]>();
   const clockSyncs = createEmitter<[]>();
+  let positionListenerCount = 0;
   let clockOffsetMs = 0;
   let hasMissedMessages = false;
 
@@ -63,6 +67,21 @@ export function createRealtime({ socket, ...connection }: Connection): Realtime 
     };
   }
 
+  function sendPositionDemand() {
+    if (socket.connected) socket.emit('positions', positionListenerCount > 0);
+  }
+
+  function subscribeToPositions(listener: (fixes: PositionFix[]) => void) {
+    socket.on('position', listener);
+    positionListenerCount += 1;
+    sendPositionDemand();
+    return () => {
+      socket.off('position', listener);
+      positionListenerCount -= 1;
+      sendPositionDemand();
+    };
+  }
+
   connection.subscribeToStatus((status) => {
     if (status === 'interrupted') hasMissedMessages = true;
   });
@@ -70,6 +89,7 @@ export function createRealtime({ socket, ...connection }: Connection): Realtime 
   socket.on('connect', async () => {
     const isReconnect = hasMissedMessages;
     hasMissedMessages = true;
+    sendPositionDemand();
     await Promise.all([...referenceCounts.keys()].map(sendJoin));
     if (isReconnect) reconnects.emit();
   });
@@ -83,6 +103,7 @@ export function createRealtime({ socket, ...connection }: Connection): Realtime 
       socket.on(name, listener);
       return () => void socket.off(name, listener);
     },
+    subscribeToPositions,
     subscribeToReconnect: reconnects.subscribe,
     emitWithAck,
     getServerTime: () => Math.round(Date.now() + clockOffsetMs),

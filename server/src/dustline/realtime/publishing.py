@@ -27,6 +27,11 @@ def get_event_room(event_id: UUID) -> str:
     return f"event:{event_id}"
 
 
+def get_position_room(event_id: UUID) -> str:
+    """Holds the sockets of the event's room, except those that have turned positions off."""
+    return f"positions:{event_id}"
+
+
 def get_user_room(user_id: UUID) -> str:
     return f"user:{user_id}"
 

@@ -21,7 +21,12 @@ from dustline.realtime.handlers import (
     TolerantPacket,
     add_socket_handlers,
 )
-from dustline.realtime.publishing import ORGANIZERS_ROOM, get_event_room, get_user_room
+from dustline.realtime.publishing import (
+    ORGANIZERS_ROOM,
+    get_event_room,
+    get_position_room,
+    get_user_room,
+)
 from dustline.realtime.rooms import enter_room, leave_room
 from dustline.realtime.schemas import JoinAcknowledgement
 from dustline.realtime.state import SocketState
@@ -29,6 +34,7 @@ from dustline.realtime.state import SocketState
 MAX_ROOM_COUNT = 32
 
 _event_id_adapter = TypeAdapter(UUID)
+_flag_adapter = TypeAdapter(bool)
 # When a crowd reconnects, its handshakes and joins wait here and not for a database connection,
 # which leaves the pool to fixes.
 _admission_semaphore = asyncio.Semaphore(4)
@@ -62,6 +68,8 @@ async def join_event(client: SocketClient, payload: Any) -> JoinAcknowledgement:
     if client.is_connected:
         client.state.joined_event_ids.add(event_id)
         await enter_room(client.server, client.sid, get_event_room(event_id))
+        if client.state.receives_positions:
+            await enter_room(client.server, client.sid, get_position_room(event_id))
     return JoinAcknowledgement(server_time=client.context.get_time())
 
 
@@ -69,6 +77,16 @@ async def leave_event(client: SocketClient, payload: Any) -> None:
     event_id = _parse_event_id(payload)
     client.state.joined_event_ids.discard(event_id)
     await leave_room(client.server, client.sid, get_event_room(event_id))
+    await leave_room(client.server, client.sid, get_position_room(event_id))
+
+
+async def set_position_delivery(client: SocketClient, payload: Any) -> None:
+    """`payload` is false for a phone that shows no map, which needs its signal for fixes."""
+    client.state.receives_positions = _flag_adapter.validate_python(payload)
+    update_room = enter_room if client.state.receives_positions else leave_room
+    if client.is_connected:
+        for event_id in list(client.state.joined_event_ids):
+            await update_room(client.server, client.sid, get_position_room(event_id))
 
 
 async def _enter_private_rooms(client: SocketClient, access_token: str) -> None:
@@ -110,6 +128,11 @@ def create_socket_server(
             await _enter_private_rooms(client, state.access_token)
 
     server.on("connect", accept_connection)
-    handlers = {"join": join_event, "leave": leave_event, **feature_handlers}
+    handlers = {
+        "join": join_event,
+        "leave": leave_event,
+        "positions": set_position_delivery,
+        **feature_handlers,
+    }
     add_socket_handlers(server, context, handlers)
     return server

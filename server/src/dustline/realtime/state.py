@@ -17,6 +17,7 @@ class SocketState:
     window_started_at: datetime
     event_count: int = 0
     joined_event_ids: set[UUID] = field(default_factory=set)
+    receives_positions: bool = True
 
     def count_event(self, now: datetime) -> None:
         """Raise `RateLimitError` once the socket exceeds `MAX_EVENT_COUNT` in `EVENT_WINDOW`."""

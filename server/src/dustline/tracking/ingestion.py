@@ -13,7 +13,7 @@ from dustline.auth.models import User
 from dustline.competitors.models import Competitor
 from dustline.core.context import AppContext
 from dustline.events.models import Event, EventStatus
-from dustline.realtime.publishing import get_event_room, publish_message
+from dustline.realtime.publishing import get_position_room, publish_message
 from dustline.tracking.checks import find_refusal_reason
 from dustline.tracking.schemas import (
     FixAcknowledgement,
@@ -64,7 +64,7 @@ async def ingest_fixes(
             reporting_interval_s=reporting_interval_s,
         )
         if position:
-            await publish_message(session, get_event_room(event.id), "position", position)
+            await publish_message(session, get_position_room(event.id), "position", position)
     return FixAcknowledgement(
         last_accepted_at=max((fix.recorded_at for fix in accepted), default=None),
         refused=refused,
