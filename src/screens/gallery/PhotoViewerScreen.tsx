@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { flattenPages, useListPhotoPagesInfiniteQuery } from '../../api/pagedEndpoints';
 import { useStageTitles } from '../../components/event/useStageTitles';
+import { QueryError } from '../../components/feedback/QueryError';
 import { MediaScreen } from '../../components/media/MediaScreen';
 import { EmptyState, IconButton, Text } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -34,12 +35,17 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>) {
   const photos = flattenPages(pages);
   const index = photos.findIndex(({ id }) => id === photoId);
   const photo = photos[index];
-  useNextPage(query, photo !== undefined && photos.length - index < PRELOAD_DISTANCE);
+  // A link can name a photo beyond the loaded pages.
+  const isSearching = !photo && query.hasNextPage;
+  useNextPage(query, isSearching || photos.length - index < PRELOAD_DISTANCE);
 
   if (!photo) {
     return (
       <MediaScreen>
-        {!query.isFetching && (
+        {!query.isFetching && query.isError && (
+          <QueryError error={query.error} onRetry={query.refetch} />
+        )}
+        {!query.isFetching && !query.isError && !isSearching && (
           <EmptyState icon="image-outline" tone="neutral" title={t('gallery.removed')} />
         )}
       </MediaScreen>

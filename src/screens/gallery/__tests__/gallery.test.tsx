@@ -3,7 +3,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildPage, buildPhoto } from '../../../../test/buildContent';
 import { buildEvent, buildStage } from '../../../../test/buildEvent';
 import { buildUser } from '../../../../test/buildUser';
-import { respondWithError, type FakeResponses } from '../../../../test/FakeApi';
+import {
+  type FakeResponses,
+  type RecordedRequest,
+  respondWithError,
+} from '../../../../test/FakeApi';
 import { renderRoute, renderWithProviders } from '../../../../test/render';
 import { buildGridRows } from '../buildGridRows';
 import { GalleryTab } from '../GalleryTab';
@@ -94,5 +98,30 @@ describe('PhotoViewerScreen', () => {
     await pressButton('Download original');
 
     expect(await screen.findByText(/Originals are for approved press/)).toBeOnTheScreen();
+  });
+});
+
+describe('a link to a photo', () => {
+  const openLink = (photosResponse: FakeResponses[string]) =>
+    renderRoute(
+      'PhotoViewer',
+      { eventId: 'e1', photoId: 'p2' },
+      { responses: { ...responses, [PHOTOS_ROUTE]: photosResponse } },
+    );
+
+  it('loads pages until it finds the photo', async () => {
+    await openLink(({ query }: RecordedRequest) =>
+      query.offset === '0'
+        ? { items: [buildPhoto()], totalCount: 2, nextOffset: 1 }
+        : { items: [buildPhoto({ id: 'p2', caption: 'Camp' })], totalCount: 2, nextOffset: null },
+    );
+
+    expect(await screen.findByText('Camp')).toBeOnTheScreen();
+  });
+
+  it('offers Retry when the request fails', async () => {
+    await openLink(respondWithError(503, 'service_unavailable'));
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 });
