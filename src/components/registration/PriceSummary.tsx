@@ -15,8 +15,7 @@ export type Price = Pick<
 export function PriceSummary({ price, children }: { price: Price; children?: ReactNode }) {
   const { t } = useTranslation('registration');
   const format = useFormatters();
-  const formatPrice = (amount: number) =>
-    isZeroAmount(amount) ? t('price.free') : format.money(amount, price.currency);
+  const formatPrice = (amount: number) => format.price(amount, price.currency);
   const overpayment = getExcess(price.amountPaid, price.total);
   const hasPayment = !isZeroAmount(price.amountPaid);
 

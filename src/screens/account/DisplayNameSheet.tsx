@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useUpdateMeMutation } from '../../api/generated/endpoints';
+import { MAX_NAME_LENGTH } from '../../api/limits';
 import { TextField } from '../../components/form';
 import { Button, Sheet } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
-
-const MAX_NAME_LENGTH = 120;
 
 interface DisplayNameSheetProps {
   displayName: string;

@@ -7,11 +7,11 @@ import {
   type PressRequestRead,
   useRequestPressAccessMutation,
 } from '../../api/generated/endpoints';
+import { MAX_NAME_LENGTH } from '../../api/limits';
 import { TextField } from '../../components/form';
 import { FormSheet } from '../../components/form/FormSheet';
 import { Notice, Text } from '../../components/ui';
 
-const MAX_OUTLET_LENGTH = 120;
 const MAX_NOTE_LENGTH = 1000;
 
 interface PressRequestSheetProps {
@@ -47,7 +47,7 @@ export function PressRequestSheet({ previousRequest, onClose }: PressRequestShee
         name="outlet"
         label={t('press.outlet')}
         autoCapitalize="words"
-        maxLength={MAX_OUTLET_LENGTH}
+        maxLength={MAX_NAME_LENGTH}
       />
       <TextField
         control={form.control}

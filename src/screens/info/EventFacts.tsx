@@ -21,10 +21,9 @@ type FactName = keyof typeof FACT_ICONS;
 
 /** A fact that the organizers have not filled in has an empty value. */
 function useFactValues(event: EventRead): Record<FactName, string> {
-  const { t } = useTranslation('content');
   const format = useFormatters();
   const { stageCount, totalLengthKm, competitorCount, entryFee } = event;
-  const fee = entryFee > 0 ? format.money(entryFee, event.currency) : t('info.free');
+  const fee = format.price(entryFee, event.currency);
   return {
     dates: format.dateRange(event.startDate, event.endDate, { hasYear: true }),
     location: event.location,

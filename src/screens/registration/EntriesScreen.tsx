@@ -11,7 +11,6 @@ import { useMyRegistrations } from '../../hooks/useMyRegistrations';
 import { useRegistrationDrafts } from '../../hooks/useRegistrationDrafts';
 import { radius } from '../../theme';
 import { joinDetails } from '../../utils/format';
-import { isZeroAmount } from '../../utils/money';
 import { DraftCard, RegistrationCard } from './EntryCards';
 
 const skeleton = [0, 1].map((index) => (
@@ -31,7 +30,7 @@ function OpenEventsGroup({ events }: { events: EventSummary[] }) {
           title={name}
           subtitle={joinDetails(
             format.dateRange(startDate, endDate),
-            isZeroAmount(entryFee) ? t('price.free') : format.money(entryFee, currency),
+            format.price(entryFee, currency),
           )}
           onPress={() => navigation.navigate('Registration', { eventId })}
         />

@@ -12,7 +12,7 @@ import {
   useTheme,
 } from '../../theme';
 import { formatDuration } from '../../utils/format';
-import { SPEEDS, type Playback } from './usePlayback';
+import { SPEEDS, type Playback } from './useReplayPlayback';
 
 interface ReplayControlsProps {
   playback: Playback;

@@ -21,7 +21,7 @@ import { listEntrants, type Entrant } from '../map/vehicles';
 import { ComparisonSheet } from './ComparisonSheet';
 import { ReplayControls } from './ReplayControls';
 import { ReplayMap } from './ReplayMap';
-import { usePlayback } from './usePlayback';
+import { useReplayPlayback } from './useReplayPlayback';
 
 interface ReplayPlayerProps {
   stage: StageRead;
@@ -122,7 +122,7 @@ function Timeline({ event, stage, replay, entrants, alignedIds }: TimelineProps)
   const durationS = isAligned
     ? Math.max(1, ...alignedRuns.map((run) => run.durationS))
     : replay.durationS;
-  const playback = usePlayback({ stageId: stage.id, durationS, alignedIds });
+  const playback = useReplayPlayback({ stageId: stage.id, durationS, alignedIds });
   const { timeS, tracks } = playback;
   const instant = new Date(Date.parse(replay.startAt ?? '') + timeS * 1000).toISOString();
   const time = format.clockTime(instant, { timeZone: event.timeZone });

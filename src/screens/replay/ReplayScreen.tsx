@@ -3,24 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { combineQueries } from '../../api/combineQueries';
 import { getErrorCode } from '../../api/errors';
 import { useGetReplayQuery, useGetStageQuery } from '../../api/generated/endpoints';
-import { useStageLabel } from '../../components/event/useStageLabel';
+import { useStageTitle } from '../../components/event/useStageTitle';
 import { QueryView } from '../../components/feedback/QueryView';
 import { UnreleasedRouteState } from '../../components/feedback/UnreleasedRouteState';
 import { Header, Screen } from '../../components/layout';
 import { EmptyState } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
-import { joinDetails } from '../../utils/format';
 import { ReplayPlayer, ReplaySkeleton } from './ReplayPlayer';
 
 export function ReplayScreen({ route }: RootScreenProps<'Replay'>) {
   const { t } = useTranslation('control');
   const { stageId } = route.params;
-  const getStageLabel = useStageLabel();
+  const getStageTitle = useStageTitle();
   const stageQuery = useGetStageQuery({ stageId });
   const replayQuery = useGetReplayQuery({ stageId });
   const query = combineQueries({ stage: stageQuery, replay: replayQuery });
   const stage = stageQuery.currentData;
-  const subtitle = stage && joinDetails(getStageLabel(stage.number), stage.name);
+  const subtitle = stage && getStageTitle(stage);
 
   return (
     <Screen header={<Header title={t('replay.title')} subtitle={subtitle} />}>

@@ -11,7 +11,7 @@ import {
   type StageRead,
   type UnvalidatedWaypoint,
 } from '../../api/generated/endpoints';
-import { useStageLabel } from '../../components/event/useStageLabel';
+import { useStageTitle } from '../../components/event/useStageTitle';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Header, Screen, useBottomInset } from '../../components/layout';
 import { formatPenalty } from '../../components/results/formatPenalty';
@@ -115,7 +115,7 @@ function EvidencePanel({ stage, row, timeZone }: EvidenceProps & { timeZone?: st
 export function WaypointEvidenceScreen({ route }: RootScreenProps<'WaypointEvidence'>) {
   const { t } = useTranslation('control');
   const { stageId, rowId } = route.params;
-  const getStageLabel = useStageLabel();
+  const getStageTitle = useStageTitle();
   const stageQuery = useGetStageQuery({ stageId });
   const loadedStage = stageQuery.currentData;
   const eventQuery = useGetEventQuery(loadedStage ? { eventId: loadedStage.eventId } : skipToken);
@@ -125,7 +125,7 @@ export function WaypointEvidenceScreen({ route }: RootScreenProps<'WaypointEvide
     report: reportQuery,
   });
   const timeZone = eventQuery.currentData?.timeZone;
-  const subtitle = loadedStage && joinDetails(getStageLabel(loadedStage.number), loadedStage.name);
+  const subtitle = loadedStage && getStageTitle(loadedStage);
   useEventRoom(loadedStage?.eventId);
 
   return (

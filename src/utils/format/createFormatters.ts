@@ -99,6 +99,10 @@ export function createFormatters({ language, units, t }: FormatterSettings) {
     return t('age.days', { count: Math.floor(seconds / 86_400) });
   }
 
+  function formatMoney(amount: number, currency: string): string {
+    return getNumberFormat({ tag, style: 'currency', currency }).format(amount);
+  }
+
   function formatFileSize(sizeBytes: number): string {
     if (sizeBytes < 1e6)
       return `${formatNumber(Math.ceil(sizeBytes / 1e3))} ${t('units.kilobyte')}`;
@@ -122,8 +126,10 @@ export function createFormatters({ language, units, t }: FormatterSettings) {
         new Date(instant),
       ),
     age: formatAge,
-    money: (amount: number, currency: string) =>
-      getNumberFormat({ tag, style: 'currency', currency }).format(amount),
+    money: formatMoney,
+    /** Reads "Free" for zero. */
+    price: (amount: number, currency: string) =>
+      amount > 0 ? formatMoney(amount, currency) : t('free'),
     number: formatNumber,
     distance: (distanceKm: number) => joinQuantity(getDistanceParts(distanceKm)),
     distanceParts: getDistanceParts,

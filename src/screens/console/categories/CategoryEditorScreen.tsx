@@ -11,6 +11,7 @@ import {
   type CategoryRead,
   type EventRead,
 } from '../../../api/generated/endpoints';
+import { MAX_NAME_LENGTH } from '../../../api/limits';
 import { ColorField, TextField } from '../../../components/form';
 import { ListGroup, ListRow, NumberPlate } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -18,7 +19,7 @@ import { CATEGORY_COLORS } from '../../../theme';
 import { DeleteButton } from '../editing/DeleteButton';
 import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
-import { MAX_NAME_LENGTH, requiredText } from '../editing/rules';
+import { requiredText } from '../editing/rules';
 import { selectItem } from '../editing/selectItem';
 import { useEditor } from '../editing/useEditor';
 import { useConsoleEvent } from '../useConsoleEvent';

@@ -9,6 +9,7 @@ import {
   type CompetitorRead,
   type EventRead,
 } from '../../../api/generated/endpoints';
+import { MAX_NAME_LENGTH, MAX_RACE_NUMBER_DIGITS } from '../../../api/limits';
 import {
   ChoiceField,
   CountryField,
@@ -20,11 +21,9 @@ import { ImageField } from '../../../components/media/ImageField';
 import { Notice } from '../../../components/ui';
 import { DeleteButton } from '../editing/DeleteButton';
 import { EditorScreen } from '../editing/EditorScreen';
-import { MAX_NAME_LENGTH } from '../editing/rules';
 import { useEditor } from '../editing/useEditor';
 import { competitorSchema, toCompetitorValues } from './competitorSchema';
 
-const MAX_RACE_NUMBER_DIGITS = 4;
 const nameInputProps = {
   autoCapitalize: 'words',
   autoCorrect: false,

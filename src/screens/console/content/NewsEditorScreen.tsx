@@ -12,6 +12,7 @@ import {
   useUpdateNewsItemMutation,
   type NewsItemRead,
 } from '../../../api/generated/endpoints';
+import { MAX_NAME_LENGTH } from '../../../api/limits';
 import { SwitchField, TextField } from '../../../components/form';
 import { ImageField, toImageValue } from '../../../components/media/ImageField';
 import { RichTextField } from '../../../components/richText/RichTextField';
@@ -21,7 +22,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { DeleteButton } from '../editing/DeleteButton';
 import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
-import { MAX_NAME_LENGTH, requiredText, uploadedImage } from '../editing/rules';
+import { requiredText, uploadedImage } from '../editing/rules';
 import { useEditor } from '../editing/useEditor';
 
 const schema = z.object({

@@ -10,6 +10,7 @@ import {
   useUpdateStreamMutation,
   type StreamRead,
 } from '../../../api/generated/endpoints';
+import { MAX_NAME_LENGTH } from '../../../api/limits';
 import { SwitchField, TextField } from '../../../components/form';
 import { ImageField, toImageValue } from '../../../components/media/ImageField';
 import { Button } from '../../../components/ui';
@@ -20,7 +21,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { DeleteButton } from '../editing/DeleteButton';
 import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
-import { MAX_NAME_LENGTH, requiredText, uploadedImage } from '../editing/rules';
+import { requiredText, uploadedImage } from '../editing/rules';
 import { selectItem } from '../editing/selectItem';
 import { useEditor } from '../editing/useEditor';
 import { StageField } from './StageField';

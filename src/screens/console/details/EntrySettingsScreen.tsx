@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useUpdateEventMutation, type EventRead } from '../../../api/generated/endpoints';
+import { MAX_MULTILINE_TEXT_LENGTH } from '../../../api/limits';
 import {
   FieldRow,
   MoneyField,
@@ -13,7 +14,7 @@ import {
 import type { RootScreenProps } from '../../../navigation/types';
 import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
-import { MAX_TEXT_LENGTH, money, toMoneyValue } from '../editing/rules';
+import { money, toMoneyValue } from '../editing/rules';
 import { useEditor } from '../editing/useEditor';
 import { useConsoleEvent } from '../useConsoleEvent';
 import { CURRENCY_CODES } from './currencies';
@@ -82,7 +83,7 @@ function EntrySettingsForm({ event }: { event: EventRead }) {
         label={t('fields.paymentInstructions')}
         hint={t('entrySettings.instructionsHint')}
         multiline
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_MULTILINE_TEXT_LENGTH}
       />
     </EditorScreen>
   );

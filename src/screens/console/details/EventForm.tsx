@@ -10,6 +10,7 @@ import {
   type EventRead,
   type SeriesRead,
 } from '../../../api/generated/endpoints';
+import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH } from '../../../api/limits';
 import {
   ChoiceField,
   DateField,
@@ -21,11 +22,8 @@ import {
 import { ImageField } from '../../../components/media/ImageField';
 import { DeleteButton } from '../editing/DeleteButton';
 import { EditorScreen } from '../editing/EditorScreen';
-import { MAX_NAME_LENGTH } from '../editing/rules';
 import { useEditor } from '../editing/useEditor';
 import { EVENT_STATUSES, eventSchema, toEventValues } from './eventSchema';
-
-const MAX_PHONE_LENGTH = 32;
 
 interface EventFormProps {
   event?: EventRead;

@@ -2,10 +2,6 @@ import { z } from 'zod';
 
 import { i18n } from '../../../i18n/i18n';
 
-/** The server's limits on a single-line and a multiline text. */
-export const MAX_NAME_LENGTH = 120;
-export const MAX_TEXT_LENGTH = 4000;
-
 const required = { error: () => i18n.t('console:validation.required') };
 
 export const requiredText = z.string().trim().min(1, required);

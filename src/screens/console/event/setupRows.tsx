@@ -30,7 +30,7 @@ export function EntrySettingsRow({ event }: ConsoleEntryProps) {
       title={t('entrySettings.title')}
       subtitle={joinDetails(
         t(event.registrationOpen ? 'entrySettings.open' : 'entrySettings.closed'),
-        event.entryFee > 0 ? format.money(event.entryFee, event.currency) : t('free'),
+        format.price(event.entryFee, event.currency),
       )}
       onPress={() => navigation.navigate('EntrySettings', { eventId: event.id })}
     />

@@ -8,12 +8,13 @@ import {
   useUpdateSeriesMutation,
   type SeriesRead,
 } from '../../../api/generated/endpoints';
+import { MAX_NAME_LENGTH } from '../../../api/limits';
 import { TextField } from '../../../components/form';
 import type { RootScreenProps } from '../../../navigation/types';
 import { DeleteButton } from '../editing/DeleteButton';
 import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
-import { MAX_NAME_LENGTH, requiredText } from '../editing/rules';
+import { requiredText } from '../editing/rules';
 import { selectItem } from '../editing/selectItem';
 import { useEditor } from '../editing/useEditor';
 

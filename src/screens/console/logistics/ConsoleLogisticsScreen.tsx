@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { combineQueries } from '../../../api/combineQueries';
 import { useListLogisticsOptionsQuery } from '../../../api/generated/endpoints';
 import { ListGroup, ListRow } from '../../../components/ui';
@@ -9,7 +7,6 @@ import { ItemListScreen } from '../editing/ItemListScreen';
 import { useConsoleEvent } from '../useConsoleEvent';
 
 export function ConsoleLogisticsScreen({ route, navigation }: RootScreenProps<'ConsoleLogistics'>) {
-  const { t } = useTranslation('console');
   const format = useFormatters();
   const { eventId } = route.params;
   const eventQuery = useConsoleEvent(eventId);
@@ -32,7 +29,7 @@ export function ConsoleLogisticsScreen({ route, navigation }: RootScreenProps<'C
               key={id}
               title={name}
               subtitle={description}
-              value={price > 0 ? format.money(price, event.currency) : t('free')}
+              value={format.price(price, event.currency)}
               onPress={() =>
                 navigation.navigate('LogisticsOptionEditor', { eventId, optionId: id })
               }

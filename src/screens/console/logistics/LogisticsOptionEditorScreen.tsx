@@ -10,18 +10,13 @@ import {
   type EventRead,
   type LogisticsOptionRead,
 } from '../../../api/generated/endpoints';
+import { MAX_MULTILINE_TEXT_LENGTH, MAX_NAME_LENGTH } from '../../../api/limits';
 import { MoneyField, TextField } from '../../../components/form';
 import type { RootScreenProps } from '../../../navigation/types';
 import { DeleteButton } from '../editing/DeleteButton';
 import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
-import {
-  MAX_NAME_LENGTH,
-  MAX_TEXT_LENGTH,
-  money,
-  requiredText,
-  toMoneyValue,
-} from '../editing/rules';
+import { money, requiredText, toMoneyValue } from '../editing/rules';
 import { selectItem } from '../editing/selectItem';
 import { useEditor } from '../editing/useEditor';
 import { useConsoleEvent } from '../useConsoleEvent';
@@ -92,7 +87,7 @@ function OptionForm({ title, event, option }: OptionFormProps) {
         name="description"
         label={t('fields.description')}
         multiline
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_MULTILINE_TEXT_LENGTH}
       />
       {option && (
         <DeleteButton

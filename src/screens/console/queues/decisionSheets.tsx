@@ -9,13 +9,13 @@ import {
   useRecordExternalPaymentMutation,
   useRejectRegistrationMutation,
 } from '../../../api/generated/endpoints';
+import { MAX_NAME_LENGTH, MAX_RACE_NUMBER_DIGITS } from '../../../api/limits';
 import { NumberField, TextField } from '../../../components/form';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { Notice, Text } from '../../../components/ui';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { isZeroAmount } from '../../../utils/money';
-import { MAX_RACE_NUMBER_LENGTH } from '../../registration/flow/entryRules';
-import { MAX_NAME_LENGTH, requiredNumber, requiredText } from '../editing/rules';
+import { requiredNumber, requiredText } from '../editing/rules';
 
 export const MAX_REASON_LENGTH = 1000;
 
@@ -53,7 +53,7 @@ export function ApprovalSheet({ registration, ...sheetProps }: DecisionSheetProp
         name="raceNumber"
         label={t('approval.raceNumber')}
         hint={t('approval.hint')}
-        maxLength={MAX_RACE_NUMBER_LENGTH}
+        maxLength={MAX_RACE_NUMBER_DIGITS}
       />
     </FormSheet>
   );

@@ -10,6 +10,7 @@ import {
   type EventRead,
   type ScheduleItemRead,
 } from '../../../api/generated/endpoints';
+import { MAX_NAME_LENGTH } from '../../../api/limits';
 import { DateField, FieldRow, TextField, TimeField } from '../../../components/form';
 import { Text } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -17,7 +18,7 @@ import { dropSeconds, getTimeZoneCity } from '../../../utils/format';
 import { DeleteButton } from '../editing/DeleteButton';
 import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
-import { MAX_NAME_LENGTH, requiredText } from '../editing/rules';
+import { requiredText } from '../editing/rules';
 import { selectItem } from '../editing/selectItem';
 import { useEditor } from '../editing/useEditor';
 import { useConsoleEvent } from '../useConsoleEvent';

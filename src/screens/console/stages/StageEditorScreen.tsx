@@ -11,6 +11,7 @@ import {
   type EventRead,
   type StageRead,
 } from '../../../api/generated/endpoints';
+import { MAX_NAME_LENGTH } from '../../../api/limits';
 import { DateField, FieldRow, NumberField, TextField } from '../../../components/form';
 import { Notice } from '../../../components/ui';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -18,7 +19,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { DeleteButton } from '../editing/DeleteButton';
 import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
-import { MAX_NAME_LENGTH, requiredNumber, requiredText } from '../editing/rules';
+import { requiredNumber, requiredText } from '../editing/rules';
 import { selectItem } from '../editing/selectItem';
 import { useEditor } from '../editing/useEditor';
 import { useConsoleEvent } from '../useConsoleEvent';

@@ -6,7 +6,6 @@ import { FieldError } from '../../../components/form/FieldFrame';
 import { Fact, FactCard } from '../../../components/registration/FactCard';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
-import { isZeroAmount } from '../../../utils/money';
 import { OptionCard } from './OptionCard';
 import type { StepProps } from './types';
 
@@ -14,9 +13,7 @@ export function CategoryStep({ control, context: { event, categories } }: StepPr
   const { t } = useTranslation('registration');
   const format = useFormatters();
   const { field, fieldState } = useController({ control, name: 'categoryId' });
-  const fee = isZeroAmount(event.entryFee)
-    ? t('price.free')
-    : format.money(event.entryFee, event.currency);
+  const fee = format.price(event.entryFee, event.currency);
 
   return (
     <>

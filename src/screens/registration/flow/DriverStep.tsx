@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH } from '../../../api/limits';
 import {
   ChoiceField,
   CountryField,
@@ -10,7 +11,7 @@ import {
 import { ImageField } from '../../../components/media/ImageField';
 import { useBloodTypeLabel } from '../../../components/registration/entryFacts';
 import { SectionLabel } from '../../../components/ui';
-import { BLOOD_TYPES, MAX_PHONE_LENGTH, MAX_TEXT_LENGTH } from './entryRules';
+import { BLOOD_TYPES } from './entryRules';
 import type { StepProps } from './types';
 
 const INITIAL_BIRTH_DATE = '1990-01-01';
@@ -18,7 +19,7 @@ const INITIAL_BIRTH_DATE = '1990-01-01';
 const nameProps = {
   autoCapitalize: 'words',
   autoCorrect: false,
-  maxLength: MAX_TEXT_LENGTH,
+  maxLength: MAX_NAME_LENGTH,
 } as const;
 
 interface DriverStepProps extends StepProps {
@@ -53,7 +54,7 @@ export function DriverStep({ control, context: { event }, onUploadingChange }: D
           label={t('fields.licenceNo')}
           autoCapitalize="characters"
           autoCorrect={false}
-          maxLength={MAX_TEXT_LENGTH}
+          maxLength={MAX_NAME_LENGTH}
         />
       </FieldRow>
       <ChoiceField

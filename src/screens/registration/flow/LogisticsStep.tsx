@@ -6,7 +6,6 @@ import { Fact } from '../../../components/registration/FactCard';
 import { Notice } from '../../../components/ui';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
-import { isZeroAmount } from '../../../utils/money';
 import { computePrice } from './entryValues';
 import { OptionCard } from './OptionCard';
 import type { StepProps } from './types';
@@ -33,7 +32,7 @@ export function LogisticsStep({ control, context }: StepProps) {
             role="checkbox"
             title={name}
             description={description}
-            price={isZeroAmount(price) ? t('price.free') : format.money(price, event.currency)}
+            price={format.price(price, event.currency)}
             isChecked={optionIds.includes(id)}
             onPress={() => toggleOption(id)}
           />

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useGetRaceNumberAvailabilityQuery } from '../../../api/generated/endpoints';
+import { MAX_NAME_LENGTH, MAX_RACE_NUMBER_DIGITS } from '../../../api/limits';
 import { FieldRow, NumberField, TextField } from '../../../components/form';
 import { Card, Notice, NumberPlate, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
-import { MAX_RACE_NUMBER_LENGTH, MAX_TEXT_LENGTH, MAX_VEHICLE_NAME_LENGTH } from './entryRules';
+import { MAX_VEHICLE_NAME_LENGTH } from './entryRules';
 import type { StepProps } from './types';
 
 const nameProps = {
@@ -66,14 +67,14 @@ export function VehicleStep({ control, context }: StepProps) {
         hint={t('vehicle.plateHint')}
         autoCapitalize="characters"
         autoCorrect={false}
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_NAME_LENGTH}
       />
       <NumberField
         control={control}
         name="requestedNumber"
         label={t('fields.requestedNumber')}
         hint={t('vehicle.numberHint')}
-        maxLength={MAX_RACE_NUMBER_LENGTH}
+        maxLength={MAX_RACE_NUMBER_DIGITS}
       />
       <NumberAvailability control={control} context={context} />
     </>

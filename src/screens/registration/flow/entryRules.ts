@@ -7,10 +7,7 @@ import { type EntryValues, entryValuesSchema } from '../../../store/registration
 
 export const STEPS = ['category', 'driver', 'vehicle', 'logistics', 'review'] as const;
 export const BLOOD_TYPES = ['O+', 'O-', 'A+', 'A-', 'B+', 'B-', 'AB+', 'AB-', '?'] as const;
-export const MAX_TEXT_LENGTH = 120;
 export const MAX_VEHICLE_NAME_LENGTH = 59;
-export const MAX_PHONE_LENGTH = 32;
-export const MAX_RACE_NUMBER_LENGTH = 4;
 const MIN_DRIVER_AGE = 18;
 
 export type Step = (typeof STEPS)[number];

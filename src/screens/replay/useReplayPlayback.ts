@@ -25,7 +25,7 @@ interface PlaybackOptions {
 }
 
 /** The replay's clock, and the tracks around its time. The clock waits while they load. */
-export function usePlayback({ stageId, durationS, alignedIds }: PlaybackOptions) {
+export function useReplayPlayback({ stageId, durationS, alignedIds }: PlaybackOptions) {
   const [timeS, setTimeS] = useState(0);
   const [speed, setSpeed] = useState<Speed>(120);
   const [isPaused, setIsPaused] = useState(true);
@@ -77,4 +77,4 @@ export function usePlayback({ stageId, durationS, alignedIds }: PlaybackOptions)
   };
 }
 
-export type Playback = ReturnType<typeof usePlayback>;
+export type Playback = ReturnType<typeof useReplayPlayback>;
