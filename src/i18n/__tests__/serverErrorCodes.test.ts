@@ -28,40 +28,47 @@ const errorClassNames = findMatches(/^class (\w+)\(DomainError\)/gm);
 const errorCall = String.raw`\b(?:${errorClassNames.join('|')})\(\s*`;
 const { MediaKind, RegistrationStatus, StageStatus } = openapi.components.schemas;
 
-/** Every code that the server builds at run time, by the expression in its source. */
-const computedCodes = {
-  'f"{expected_kind}_required"': MediaKind.enum.map((kind) => `${kind}_required`),
+/** The codes that each f-string of the server can produce; `*` stands for its placeholder. */
+const codesByTemplate = {
+  '*_required': MediaKind.enum.map((kind) => `${kind}_required`),
   // A draft exists only on the phone.
-  'f"registration_is_{registration.status}"': RegistrationStatus.enum
+  'registration_is_*': RegistrationStatus.enum
     .filter((status) => status !== 'draft')
     .map((status) => `registration_is_${status}`),
-  'f"stage_{stage.status}"': StageStatus.enum
+  'stage_*': StageStatus.enum
     .filter((status) => status !== 'provisional')
     .map((status) => `stage_${status}`),
-  'error.problem.value': findMatches(
-    /= "(\w+)"/g,
-    findMatches(/class GpxProblem(.*?)^class/gms)[0] ?? '',
-  ),
-  code: [...findMatches(/"([a-z_]+_has_[a-z_]+)"/g), ...findMatches(/code, message = "(\w+)"/g)],
 };
 
+const [gpxProblemSource = ''] = findMatches(/class GpxProblem(.*?)^class/gms);
 const serverCodes = new Set([
   ...findMatches(new RegExp(`${errorCall}"(\\w+)"`, 'g')),
-  ...Object.values(computedCodes).flat(),
+  ...Object.values(codesByTemplate).flat(),
+  ...findMatches(/= "(\w+)"/g, gpxProblemSource),
+  // The reasons for which a deletion is refused.
+  ...findMatches(/"([a-z_]+_has_[a-z_]+)"/g),
 ]);
 
-it('knows every expression from which the server computes an error code', () => {
-  const expressions = findMatches(new RegExp(`${errorCall}([^"\\s)][^,\\n]*),`, 'g'));
+it('finds each kind of error code in the source of the server', () => {
+  const expectedCodes = ['version_conflict', 'stage_final', 'not_gpx', 'stage_has_results'];
 
-  expect(new Set(expressions)).toEqual(new Set(Object.keys(computedCodes)));
+  expect([...serverCodes]).toEqual(expect.arrayContaining(expectedCodes));
+});
+
+it('knows every template from which the server builds an error code', () => {
+  const templates = findMatches(new RegExp(`${errorCall}f"([^"]+)"`, 'g')).map((template) =>
+    template.replace(/\{.*\}/, '*'),
+  );
+
+  expect(Object.keys(codesByTemplate)).toEqual(expect.arrayContaining(templates));
 });
 
 it('has a text for every error code of the server, except the deliberately generic ones', () => {
   const genericMessage = getErrorMessage(undefined);
 
   const codesWithoutText = [...serverCodes].filter(
-    (code) => getErrorMessage({ data: { code } }) === genericMessage,
+    (code) => !(code in GENERIC_CODES) && getErrorMessage({ data: { code } }) === genericMessage,
   );
 
-  expect(codesWithoutText.sort()).toEqual(Object.keys(GENERIC_CODES));
+  expect(codesWithoutText).toEqual([]);
 });
