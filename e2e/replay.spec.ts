@@ -1,6 +1,10 @@
 import type { Locator } from '@playwright/test';
 
-import type { CompetitorRead, TrackerKey } from '../src/api/generated/endpoints';
+import type {
+  CompetitorProgress,
+  CompetitorRead,
+  TrackerKey,
+} from '../src/api/generated/endpoints';
 import type { ApiClient } from './support/ApiClient';
 import { createCompetitor, createRally, getDateAfter } from './support/builders';
 import { expect, test } from './support/fixtures';
@@ -20,6 +24,13 @@ async function driveRoute(organizer: ApiClient, competitor: CompetitorRead, star
   }
 }
 
+async function waitUntilFinished(organizer: ApiClient, competitor: CompetitorRead) {
+  const path = `/competitors/${competitor.id}/stage-progress`;
+  const getPhase = async () => (await organizer.get<CompetitorProgress>(path)).progress?.phase;
+  // The splits job runs every 10 s.
+  await expect.poll(getPhase, { timeout: 30_000 }).toBe('finished');
+}
+
 async function measureVerticalDistance(first: Locator, second: Locator): Promise<number> {
   const [firstY = NaN, secondY = NaN] = (
     await Promise.all([first.boundingBox(), second.boundingBox()])
@@ -35,9 +46,10 @@ test('a finished stage replays from start to finish', async ({ page, organizer }
   await createRoute(organizer, stage);
   const crew = await createCompetitor(organizer, event, { categoryId: category.id, raceNumber: 7 });
   await driveRoute(organizer, crew, startTime);
+  await waitUntilFinished(organizer, crew);
   await organizer.patch(`/events/${event.id}`, { status: 'finished' });
   await page.goto(`/events/${event.id}?tab=results`);
-  await page.getByRole('button', { name: /^(Stage 1|SS ?1)/ }).click();
+  await page.getByRole('button', { name: 'Stage 1' }).click();
   await page.getByRole('button', { name: 'Replay this stage' }).click();
   const vehicle = page.getByRole('button', { name: /Driver 7/ });
   const getDistanceTo = (name: RegExp) =>

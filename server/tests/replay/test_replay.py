@@ -61,6 +61,16 @@ async def test_replay_leaves_out_the_liaison_after_the_finish(context, client, s
     assert (await client.get(f"/stages/{stage.id}/replay")).json()["durationS"] == 260
 
 
+async def test_a_retired_crew_does_not_prolong_the_replay(context, client, factory, event, stage):
+    await create_route(context, stage)
+    retired_crew = await factory.create_competitor(event)
+    await store_fixes(context, retired_crew, build_trail(list_positions(2500)))
+    await store_fixes(context, retired_crew, build_trail([2500], delay_s=8 * 3600))
+    await update_splits(context)
+
+    assert (await client.get(f"/stages/{stage.id}/replay")).json()["durationS"] == 100
+
+
 async def test_a_window_has_one_fix_on_either_side(competitors, list_times):
     assert await list_times(competitors[1], fromS=75, spanS=20) == [70, 80, 90, 100]
 

@@ -22,6 +22,8 @@ MAX_WINDOW_SAMPLE_COUNT = 24_000
 MIN_STEP_S = 5
 # Keeps the fix before an interpolated start time.
 START_MARGIN = timedelta(minutes=1)
+# A crew that retires may share its position until the next day.
+RETIREMENT_MARGIN = timedelta(minutes=30)
 
 _SELECT_TRAIL_BOUNDS = text("""
     SELECT run.competitor_id, trail.first_at, trail.last_at
@@ -73,6 +75,12 @@ class Trail(NamedTuple):
     last_fix_at: datetime
 
 
+def _find_end_time(run: StageRun) -> datetime | None:
+    if run.phase == RunPhase.FINISHED:
+        return run.last_fix_at
+    return min(run.advanced_at + RETIREMENT_MARGIN, run.window_end) if run.advanced_at else None
+
+
 async def list_trails(session: AsyncSession, stage: Stage) -> list[Trail]:
     """Return each competitor's time on the stage, without the liaisons where the run is known."""
     schedule = await load_schedule(session, await get_entity(session, Event, stage.event_id))
@@ -90,7 +98,7 @@ async def list_trails(session: AsyncSession, stage: Stage) -> list[Trail]:
             continue
         start, end = schedule.get_window(stage, competitor_id)
         started_at = run.started_at if run else None
-        ended_at = run.last_fix_at if run and run.phase == RunPhase.FINISHED else None
+        ended_at = _find_end_time(run) if run else None
         ranges[competitor_id] = (
             started_at - START_MARGIN if started_at else start,
             ended_at or end,

@@ -42,8 +42,10 @@ class Leg:
         self.duration_s = end.time_s - start.time_s
         self.length_m = measure_distance_m(start.point, end.point)
         self.is_gap = self.duration_s > MAX_CONTINUOUS_INTERVAL_S
-        reported_mps = max(start.speed_kmh or 0, end.speed_kmh or 0) / 3.6
-        speed_mps = MAX_SPEED_MPS if self.is_gap else reported_mps
+        if self.is_gap or start.speed_kmh is None or end.speed_kmh is None:
+            speed_mps: float = MAX_SPEED_MPS
+        else:
+            speed_mps = max(start.speed_kmh, end.speed_kmh) / 3.6
         self.max_path_m = DETOUR_FACTOR * max(self.length_m, speed_mps * self.duration_s)
 
     def interpolate_time(self, fraction: float) -> float:

@@ -44,6 +44,7 @@ class StageRun(Base):
     route_offset_m: Mapped[int | None]
     started_at: Mapped[datetime | None]
     moved_at: Mapped[datetime | None]
+    advanced_at: Mapped[datetime | None]
 
 
 class SplitsVersion(Base):

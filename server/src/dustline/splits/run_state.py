@@ -47,6 +47,8 @@ class RunState(BaseModel):
     offset_m: float = 0
     joined_along_m: float = 0
     furthest_along_m: float = 0
+    # When the vehicle last drove beyond `furthest_along_m`.
+    advanced_s: float | None = None
     driven_m: float = 0
     # The longest path that it can have driven since it was last on the route.
     unlocated_m: float = 0
@@ -152,5 +154,7 @@ def advance_run(course: Course, state: RunState, fix: TrackPoint) -> None:
             _record_encounters(course, state, leg, *sorted((previous_m, along_m)))
             _estimate_passages(course, state, previous_m, along_m, fix.time_s)
         state.along_m, state.located_s, state.unlocated_m = along_m, fix.time_s, 0
+        if along_m > state.furthest_along_m and state.moved_fix == fix:
+            state.advanced_s = fix.time_s
         state.furthest_along_m = max(state.furthest_along_m, along_m)
     _update_phase(course, state)

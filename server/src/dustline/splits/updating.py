@@ -60,6 +60,7 @@ def _store_state(run: StageRun, state: RunState, course: Course) -> None:
     run.distance_km = round((state.along_m or 0) / 1000, 1)
     run.route_offset_m = round(state.offset_m) if course.has_line else None
     run.started_at = _convert_to_instant(state.started_s)
+    run.advanced_at = _convert_to_instant(state.advanced_s)
     run.moved_at = _convert_to_instant(state.moved_fix.time_s if state.moved_fix else None)
 
 
