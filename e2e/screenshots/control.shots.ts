@@ -34,6 +34,7 @@ test('replay', async ({ page, demo, organizer, capture }) => {
 
 test('splits', async ({ page, demo, organizer, capture }) => {
   await page.goto(`/events/${demo.live.id}?tab=results`);
+  await page.getByRole('button', { name: 'Stage 3' }).click();
   await page.getByRole('tab', { name: 'Splits' }).click();
   await expect(page.getByText('Virtual leader').first()).toBeVisible(SPLITS_TIMEOUT);
   await capture('splits');

@@ -715,6 +715,7 @@ def upgrade() -> None:
         sa.Column("route_offset_m", sa.Integer(), nullable=True),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("moved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("advanced_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["competitor_id"],
             ["competitors.id"],

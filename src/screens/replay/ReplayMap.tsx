@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import type { ReplayTrack, StageRead } from '../../api/generated/endpoints';
 import { ClusterMarker } from '../../components/map/ClusterMarker';
@@ -15,6 +15,8 @@ import { interpolateTrack } from './interpolateTrack';
 
 const PADDING = { top: 80, right: 44, bottom: 44, left: 44 };
 const ZOOM_STEP = 2;
+/** Close enough to separate crews that are half a minute apart. */
+const FOLLOW_ZOOM = 11;
 
 interface ReplayMapProps {
   stage: StageRead;
@@ -49,6 +51,14 @@ export function ReplayMap({ stage, entrants, tracks, timeS, isClustered }: Repla
     setFirstPositions(vehicles.map(({ position }) => position));
   }
 
+  const followed = vehicles.find(({ competitor }) => competitor.id === selectedId)?.position;
+  const [followedLat, followedLng] = [followed?.lat, followed?.lng];
+  useEffect(() => {
+    if (followedLat === undefined || followedLng === undefined) return;
+    const zoom = Math.max(mapRef.current?.getZoom() ?? 0, FOLLOW_ZOOM);
+    mapRef.current?.centerOn({ lat: followedLat, lng: followedLng }, zoom);
+  }, [followedLat, followedLng]);
+
   // Read through a ref, so that a parked cluster does not render on every frame.
   const vehiclesRef = useRef(vehicles);
   useLayoutEffect(() => {
@@ -66,6 +76,7 @@ export function ReplayMap({ stage, entrants, tracks, timeS, isClustered }: Repla
       padding={PADDING}
       onCameraChange={(camera, size) => setViewport({ camera, size })}
       onPress={() => setSelectedId(undefined)}
+      onPan={() => setSelectedId(undefined)}
     >
       <RouteLine segments={route.segments} isDashed={!route.hasLine} />
       <RouteEndMarkers points={route.points} />

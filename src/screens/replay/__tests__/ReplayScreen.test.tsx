@@ -51,6 +51,15 @@ it('aligns the chosen competitors and lasts as long as the slowest', async () =>
   await waitFor(() => expect(api.getRequests(WINDOW_ROUTE)[1]?.query.alignedIds).toBe('c204,c31'));
 });
 
+it('follows the vehicle that was tapped', async () => {
+  const { adapters } = await renderReplay();
+  await fireEvent.press(await screen.findByLabelText(/Inés Carvallo/));
+
+  await fireEvent(screen.getByLabelText('Replay time'), 'slidingComplete', 300);
+
+  expect(adapters.map.cameraCommands.at(-1)?.center.lat).toBeCloseTo(36.5, 1);
+});
+
 it('offers Retry when a window fails', async () => {
   await renderReplay({ [WINDOW_ROUTE]: respondWithError(500, 'internal_error') });
 
