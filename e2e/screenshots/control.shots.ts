@@ -36,7 +36,7 @@ test('splits', async ({ page, demo, organizer, capture }) => {
   await page.goto(`/events/${demo.live.id}?tab=results`);
   await page.getByRole('button', { name: 'Stage 3' }).click();
   await page.getByRole('tab', { name: 'Splits' }).click();
-  await expect(page.getByText('Virtual leader').first()).toBeVisible(SPLITS_TIMEOUT);
+  await expect(page.getByRole('button', { name: /^8th/ }).first()).toBeVisible(SPLITS_TIMEOUT);
   await capture('splits');
 
   const competitors = await organizer.get<CompetitorRead[]>(`/events/${demo.live.id}/competitors`);

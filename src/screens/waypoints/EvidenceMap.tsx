@@ -22,7 +22,7 @@ import { useRouteOverview } from '../map/useRouteOverview';
 /** Long enough to reach both ends of a gap in the trail. */
 const TRAIL_MARGIN_MS = 30 * 60_000;
 /** The fixes on each side of the closest approach that are drawn as dots. */
-const MARKED_FIX_COUNT = 5;
+const MARKED_FIX_COUNT = 3;
 const DOT_SIZE = 12;
 
 interface EvidenceMapProps {
