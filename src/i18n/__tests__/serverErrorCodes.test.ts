@@ -13,6 +13,7 @@ const GENERIC_CODES = {
   invalid_input: 'refuses a zero penalty, which the form refuses first',
   pack_not_ready: 'answers an archive download, whose failures the pack words itself',
   too_many_rooms: 'answers a join, which no user makes by hand',
+  unknown_event: 'answers a socket message that the app never sends',
 };
 
 const serverSource = readdirSync(SERVER_SOURCE_DIRECTORY, { recursive: true, encoding: 'utf8' })
