@@ -4,7 +4,7 @@ import type { DatabaseAdapter, SqlValue } from '../src/adapters/database';
 
 /** Real SQLite, so that tests run the statements that the phone runs. */
 export class InMemoryDatabase implements DatabaseAdapter {
-  private readonly connection = new Database();
+  private connection = new Database();
 
   async execute(sql: string, parameters: SqlValue[] = []) {
     return this.connection.run(sql, parameters).changes;
@@ -12,5 +12,10 @@ export class InMemoryDatabase implements DatabaseAdapter {
 
   async selectRows<Row>(sql: string, parameters: SqlValue[] = []) {
     return this.connection.all(sql, parameters) as Row[];
+  }
+
+  deleteFile() {
+    this.connection.close();
+    this.connection = new Database();
   }
 }

@@ -77,6 +77,7 @@ export function buildPack(route: RouteRead, overrides: Partial<PackRead> = {}) {
     tileSize: 256,
     maxZoom: 14,
     attribution: 'Survey Office',
+    restrictedUntil: null,
     ...overrides,
   };
   return { pack, archive };

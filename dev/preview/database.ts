@@ -5,10 +5,13 @@ import type { DatabaseAdapter, SqlValue } from '../../src/adapters/database';
 const STORAGE_KEY = 'preview.database';
 
 /** SQLite as WebAssembly. The file lives in localStorage, so it survives a reload. */
-const connection = initSqlJs().then(({ Database }) => {
+async function openDatabase() {
+  const { Database } = await initSqlJs();
   const file = localStorage.getItem(STORAGE_KEY) ?? '';
   return new Database(Uint8Array.from(atob(file), (character) => character.charCodeAt(0)));
-});
+}
+
+let connection = openDatabase();
 
 export const previewDatabase: DatabaseAdapter = {
   async execute(sql, parameters) {
@@ -25,5 +28,10 @@ export const previewDatabase: DatabaseAdapter = {
     while (statement.step()) rows.push(statement.getAsObject() as Row);
     statement.free();
     return rows;
+  },
+
+  deleteFile() {
+    localStorage.removeItem(STORAGE_KEY);
+    connection = openDatabase();
   },
 };

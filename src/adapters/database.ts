@@ -5,4 +5,6 @@ export interface DatabaseAdapter {
   /** Resolves to the number of rows that the statement changed. */
   execute(sql: string, parameters?: SqlValue[]): Promise<number>;
   selectRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  /** Deletes the database file. The next statement runs on an empty one. */
+  deleteFile(): void;
 }

@@ -32,9 +32,20 @@ export function createResponseCache(
   const enqueue = createTaskQueue();
   const getRowKey = (cacheKey: string) => `response:${cacheKey}`;
 
+  async function readIndex() {
+    return parseStoredJson(await storage.getItem(INDEX_KEY), indexSchema) ?? [];
+  }
+
+  async function read(cacheKey: string) {
+    // clear() cannot find a row that a corrupt index has lost, so such a row must stay unread.
+    const isIndexed = (await readIndex()).some(([indexedKey]) => indexedKey === cacheKey);
+    if (!isIndexed) return null;
+    return parseStoredJson(await storage.getItem(getRowKey(cacheKey)), responseSchema);
+  }
+
   /** Applies `edit` to the index, then evicts the oldest entries until the limits hold. */
   async function updateIndex(edit: (lengths: Map<string, number>) => void) {
-    const entries = parseStoredJson(await storage.getItem(INDEX_KEY), indexSchema) ?? [];
+    const entries = await readIndex();
     const lengths = new Map(entries);
     edit(lengths);
 
@@ -69,11 +80,7 @@ export function createResponseCache(
   }
 
   return {
-    read: (cacheKey) =>
-      enqueue(() => storage.getItem(getRowKey(cacheKey))).then(
-        (text) => parseStoredJson(text, responseSchema),
-        () => null,
-      ),
+    read: (cacheKey) => enqueue(() => read(cacheKey)).catch(() => null),
     write: (cacheKey, response) => enqueueUpdate(() => write(cacheKey, response)),
     remove: (cacheKey) => enqueueUpdate(() => updateIndex((lengths) => lengths.delete(cacheKey))),
     clear: () => enqueueUpdate(() => updateIndex((lengths) => lengths.clear())),

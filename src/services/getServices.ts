@@ -5,6 +5,7 @@ import { createTransport } from './http/createTransport';
 import { createOfflinePacks } from './packs/createOfflinePacks';
 import { createConnection } from './realtime/createConnection';
 import { createRealtime } from './realtime/createRealtime';
+import { createServerClock } from './realtime/createServerClock';
 import { createSession } from './session/createSession';
 import { createCredentialStore } from './session/credentials';
 import { createRaceServices } from './sharing/createRaceServices';
@@ -15,7 +16,8 @@ function createServices(adapters: Adapters) {
   const transport = createTransport(adapters);
   const session = createSession(createCredentialStore(adapters.secureStorage), transport);
   const http = createHttpClient(transport, session);
-  const realtime = createRealtime(createConnection(adapters, session));
+  const serverClock = createServerClock(adapters.storage);
+  const realtime = createRealtime(createConnection(adapters, session), serverClock);
   const responseCache = createResponseCache(adapters.storage);
   // Not in the store: a session can also expire in the headless task, which has none.
   session.subscribe((event) => {
@@ -24,7 +26,7 @@ function createServices(adapters: Adapters) {
   const offlinePacks = createOfflinePacks(adapters, http);
   const raceServices = createRaceServices(adapters, { session, http, realtime });
 
-  return { session, http, realtime, responseCache, offlinePacks, ...raceServices };
+  return { session, http, realtime, serverClock, responseCache, offlinePacks, ...raceServices };
 }
 
 const servicesByAdapters = new WeakMap<Adapters, Services>();

@@ -1,10 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { createStoredListSchema } from '../utils/storedCollections';
+
 /** Bounds the persisted list. Beyond it, the oldest favourite is dropped. */
 export const MAX_FAVOURITE_COUNT = 2000;
 
-export const favouritesSchema = z.object({ competitorIds: z.array(z.string()) });
+export const favouritesSchema = z.object({ competitorIds: createStoredListSchema(z.string()) });
 
 const initialState: z.infer<typeof favouritesSchema> = { competitorIds: [] };
 

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { createStoredListSchema } from '../utils/storedCollections';
 import { signedIn, signedOut } from './sessionSlice';
 
 /** The form's values as typed, valid or not. */
@@ -32,7 +33,7 @@ const draftSchema = z.object({
 
 export const registrationDraftsSchema = z.object({
   ownerId: z.string().nullable(),
-  drafts: z.array(draftSchema),
+  drafts: createStoredListSchema(draftSchema),
 });
 
 export type EntryValues = z.infer<typeof entryValuesSchema>;

@@ -4,10 +4,12 @@ import type { Adapters } from '../adapters/types';
 import { getServices } from '../services/getServices';
 import type { AppStore } from './createStore';
 
-/** Reads the persisted slices and the session, and starts persisting changes. */
+/** Reads the persisted slices, the session and the clock offset, and starts persisting changes. */
 export async function restoreState(store: AppStore, adapters: Adapters): Promise<void> {
+  const { session, serverClock } = getServices(adapters);
   await Promise.all([
     new Promise<void>((resolve) => persistStore(store, null, resolve)),
-    getServices(adapters).session.restore(),
+    session.restore(),
+    serverClock.restore(),
   ]);
 }

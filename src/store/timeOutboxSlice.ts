@@ -1,6 +1,8 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { createStoredListSchema } from '../utils/storedCollections';
+
 const entrySchema = z.object({
   id: z.string(),
   /** Only this account sends the entry, so that the change log names its real author. */
@@ -15,7 +17,7 @@ const entrySchema = z.object({
   errorCode: z.string().optional(),
 });
 
-export const timeOutboxSchema = z.object({ entries: z.array(entrySchema) });
+export const timeOutboxSchema = z.object({ entries: createStoredListSchema(entrySchema) });
 
 export type OutboxEntry = z.infer<typeof entrySchema>;
 

@@ -1,7 +1,7 @@
 import hashlib
 import io
 import json
-from datetime import timedelta
+from datetime import datetime, timedelta
 from zipfile import ZipFile
 
 import pytest
@@ -211,3 +211,19 @@ async def test_an_unreleased_pack_is_for_organizers(
         "code"
     ] == "route_not_released"
     assert (await organizer_client.request(method, path.format(**pack))).status_code == 200
+
+
+async def test_a_pack_is_restricted_until_its_route_is_released(
+    build_pack, organizer_client, clock
+):
+    pack = await build_pack()
+    release_at = clock() + timedelta(minutes=5)
+    body = {"releaseAt": release_at.isoformat()}
+    await organizer_client.patch(f"/routes/{pack['routeId']}", json=body)
+
+    restricted_pack = (await organizer_client.get(f"/packs/{pack['id']}")).json()
+    clock.advance(minutes=5)
+    released_pack = (await organizer_client.get(f"/packs/{pack['id']}")).json()
+
+    assert datetime.fromisoformat(restricted_pack["restrictedUntil"]) == release_at
+    assert released_pack["restrictedUntil"] is None

@@ -1,12 +1,14 @@
-import { openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseSync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { DatabaseAdapter } from '../database';
+
+const DATABASE_NAME = 'dustline.db';
 
 let connection: SQLiteDatabase | undefined;
 
 /** Opens on first use, so that a failure rejects one call and does not abort the app's start. */
 function getConnection(): SQLiteDatabase {
-  connection ??= openDatabaseSync('dustline.db');
+  connection ??= openDatabaseSync(DATABASE_NAME);
   return connection;
 }
 
@@ -17,4 +19,11 @@ export const nativeDatabase: DatabaseAdapter = {
   },
 
   selectRows: async (sql, parameters = []) => getConnection().getAllAsync(sql, parameters),
+
+  deleteFile() {
+    // expo-sqlite refuses to delete an open database.
+    connection?.closeSync();
+    connection = undefined;
+    deleteDatabaseSync(DATABASE_NAME);
+  },
 };

@@ -33,8 +33,15 @@ export function createTransport(adapters: Pick<Adapters, 'apiUrl' | 'fetch'>): T
   });
 
   return async <Data>(request: HttpRequest): Promise<HttpResult<Data>> => {
+    // For an aborted signal fetchBaseQuery calls AbortSignal.abort, which React Native lacks.
+    if (request.signal?.aborted) return { error: { status: 'FETCH_ERROR', error: 'Aborted' } };
+
     // fetchBaseQuery only forwards its second argument to prepareHeaders, so it needs no store.
     const { data, error, meta } = await baseQuery(request, {} as BaseQueryApi, {});
+    // fetch resolves at the headers, so a connection that drops after them fails the body's parsing.
+    if (error?.status === 'PARSING_ERROR' && error.data === '') {
+      return { error: { status: 'FETCH_ERROR', error: error.error } };
+    }
     if (error) return { error };
     const isNoStore = meta?.response?.headers.get('Cache-Control')?.includes('no-store');
     return { data: data as Data, meta: isNoStore ? { isNoStore } : undefined };

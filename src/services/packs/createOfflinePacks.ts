@@ -23,10 +23,11 @@ export interface OfflinePacksState {
 }
 
 function buildStoredPack(stage: PackStage, pack: ReadyPack, directory: string): StoredPack {
-  const { routeRevision, sizeBytes, maxZoom, tileSize, attribution } = pack;
+  const { routeRevision, restrictedUntil = null, sizeBytes, maxZoom, tileSize, attribution } = pack;
   const hasTiles = maxZoom !== null && tileSize !== null;
   const tiles = hasTiles ? { maxZoom, tileSize, attribution: attribution ?? '' } : null;
-  return { ...stage, routeRevision, directory, downloadedAt: Date.now(), sizeBytes, tiles };
+  const downloadedAt = Date.now();
+  return { ...stage, routeRevision, restrictedUntil, directory, downloadedAt, sizeBytes, tiles };
 }
 
 function logStorageError(error: unknown) {

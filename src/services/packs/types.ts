@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createStoredRecordSchema } from '../../utils/storedCollections';
+
 /** What names a pack on screen, so that it can be listed and opened with no network. */
 const packStageSchema = z.object({
   eventId: z.string(),
@@ -16,6 +18,8 @@ const storedPackSchema = packStageSchema.extend({
   directory: z.string(),
   downloadedAt: z.number(),
   sizeBytes: z.number(),
+  /** The route's release time, when an organizer downloaded the pack before it. */
+  restrictedUntil: z.string().nullable(),
   /** Null when the server had no map for the route. */
   tiles: z
     .object({ maxZoom: z.number(), tileSize: z.number(), attribution: z.string() })
@@ -24,9 +28,9 @@ const storedPackSchema = packStageSchema.extend({
 
 /** Both records are keyed by stage id. */
 export const manifestSchema = z.object({
-  packs: z.record(z.string(), storedPackSchema),
+  packs: createStoredRecordSchema(storedPackSchema),
   /** Downloads that have started and not finished. After a restart they count as failed. */
-  unfinished: z.record(z.string(), packStageSchema),
+  unfinished: createStoredRecordSchema(packStageSchema),
 });
 
 export type PackStage = z.infer<typeof packStageSchema>;

@@ -1,6 +1,7 @@
 import type { PositionFix } from '../../api/generated/endpoints';
 import { createEmitter } from '../../utils/createEmitter';
 import type { Connection } from './createConnection';
+import type { ServerClock } from './createServerClock';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
@@ -25,12 +26,13 @@ export interface Realtime extends Omit<Connection, 'socket'> {
   subscribeToClockSync(listener: () => void): () => void;
 }
 
-export function createRealtime({ socket, ...connection }: Connection): Realtime {
+export function createRealtime(
+  { socket, ...connection }: Connection,
+  serverClock: ServerClock,
+): Realtime {
   const referenceCounts = new Map<string, number>();
   const reconnects = createEmitter<[]>();
-  const clockSyncs = createEmitter<[]>();
   let positionListenerCount = 0;
-  let clockOffsetMs = 0;
   let hasMissedMessages = false;
 
   async function emitWithAck<Acknowledgement>(name: string, payload: unknown) {
@@ -45,8 +47,7 @@ export function createRealtime({ socket, ...connection }: Connection): Realtime 
     const result = await emitWithAck<JoinResult>('join', eventId).catch(() => null);
 
     if (result?.ok) {
-      clockOffsetMs = Date.parse(result.serverTime) - (sentAt + Date.now()) / 2;
-      clockSyncs.emit();
+      serverClock.setOffset(Date.parse(result.serverTime) - (sentAt + Date.now()) / 2);
     } else if (result && TOKEN_ERROR_CODES.includes(result.code)) {
       await connection.reauthenticate();
     } else if (!result || result.code === 'service_unavailable') {
@@ -106,7 +107,7 @@ export function createRealtime({ socket, ...connection }: Connection): Realtime 
     subscribeToPositions,
     subscribeToReconnect: reconnects.subscribe,
     emitWithAck,
-    getServerTime: () => Math.round(Date.now() + clockOffsetMs),
-    subscribeToClockSync: clockSyncs.subscribe,
+    getServerTime: serverClock.getTime,
+    subscribeToClockSync: serverClock.subscribe,
   };
 }

@@ -2,6 +2,7 @@ import type { Adapters } from '../../adapters/types';
 import { getServices } from '../../services/getServices';
 import type { AppStore } from '../createStore';
 import { syncConnectivity } from './syncConnectivity';
+import { syncPackAccess } from './syncPackAccess';
 import { syncRace } from './syncRace';
 import { syncRealtime } from './syncRealtime';
 import { syncSession } from './syncSession';
@@ -15,6 +16,7 @@ export function syncStore(store: AppStore, adapters: Adapters): () => void {
     syncSession(dispatch, services),
     syncRealtime(dispatch, services.realtime),
     syncConnectivity(dispatch, adapters.network, services.realtime),
+    syncPackAccess(services),
     syncRace(services, adapters.network),
     syncTimeOutbox(store),
   ];

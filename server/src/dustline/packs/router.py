@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -13,6 +14,7 @@ from dustline.packs import service
 from dustline.packs.models import Pack, PackState
 from dustline.packs.schemas import PackRead
 from dustline.routes.access import ReadableRoute, get_readable_route
+from dustline.routes.models import Route
 
 # A whole bivouac can share one IP address: 300 phones with 14 stages each.
 REQUEST_LIMIT = "5000/10 minutes"
@@ -36,6 +38,11 @@ async def get_basemap_version(context: Context) -> str:
     return source.version if source else ""
 
 
+def build_pack_read(pack: Pack, route: Route, now: datetime) -> PackRead:
+    restricted_until = None if route.is_released(now) else route.release_at
+    return PackRead.model_validate(pack).model_copy(update={"restricted_until": restricted_until})
+
+
 ReadablePack = Annotated[Pack, Depends(load_readable_pack)]
 BasemapVersion = Annotated[str, Depends(get_basemap_version)]
 
@@ -57,12 +64,13 @@ async def request_pack(
     )
     if pack.state != PackState.READY:
         response.status_code = 202
-    return PackRead.model_validate(pack)
+    return build_pack_read(pack, route, context.get_time())
 
 
 @router.get("/packs/{packId}")
-async def get_pack(pack: ReadablePack) -> PackRead:
-    return PackRead.model_validate(pack)
+async def get_pack(pack: ReadablePack, context: Context, session: Session) -> PackRead:
+    route = await get_entity(session, Route, pack.route_id)
+    return build_pack_read(pack, route, context.get_time())
 
 
 @router.get("/packs/{packId}/archive", response_class=FileResponse)

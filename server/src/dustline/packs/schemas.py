@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from pydantic import Field
@@ -21,3 +22,8 @@ class PackRead(ApiModel):
     tile_size: int | None
     max_zoom: int | None
     attribution: str | None
+    restricted_until: datetime | None = Field(
+        default=None,
+        description="The route's release time while it is in the future. Until then the pack "
+        "must stay on organizers' phones only.",
+    )

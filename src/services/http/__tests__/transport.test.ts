@@ -21,3 +21,25 @@ it('aborts a request that gets no response', async () => {
   expect((await result).error?.status).toBe('TIMEOUT_ERROR');
   jest.useRealTimers();
 });
+
+it('reports a connection that drops during the body as a network error', async () => {
+  const body = new ReadableStream({ pull: (controller) => controller.error(new Error('reset')) });
+  const transport = createTransport({
+    apiUrl: 'http://localhost',
+    fetch: async () => new Response(body),
+  });
+
+  expect((await transport({ url: '/events' })).error?.status).toBe('FETCH_ERROR');
+});
+
+it('does not send a request whose signal is already aborted', async () => {
+  const fetch = jest.fn();
+  const controller = new AbortController();
+  controller.abort();
+  const transport = createTransport({ apiUrl: 'http://localhost', fetch });
+
+  const { error } = await transport({ url: '/events', signal: controller.signal });
+
+  expect(error?.status).toBe('FETCH_ERROR');
+  expect(fetch).not.toHaveBeenCalled();
+});
