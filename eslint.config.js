@@ -30,6 +30,7 @@ const importZones = [
 const barrelImports = [
   { name: 'date-fns', message: "Import by subpath, such as 'date-fns/format'." },
   { name: 'date-fns/locale', message: "Import by subpath, such as 'date-fns/locale/es'." },
+  { name: 'zod', message: "Import 'zod/v3'. Version 4 brings every locale: 0.5 MB more." },
   { name: '@expo/vector-icons', message: "Import '@expo/vector-icons/Ionicons'." },
   { name: '@expo-google-fonts/barlow', message: 'Import each weight by its subpath.' },
 ];

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const requestErrorSchema = z.object({ status: z.union([z.number(), z.string()]) });
 

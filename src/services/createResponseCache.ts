@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { KeyValueStorage } from '../adapters/storage';
 import { createTaskQueue } from '../utils/createTaskQueue';

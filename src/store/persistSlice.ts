@@ -1,8 +1,8 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { type PersistedState, persistReducer } from 'redux-persist';
-import type { ZodType } from 'zod';
 
 import type { KeyValueStorage } from '../adapters/storage';
+import type { StoredSchema } from '../utils/parseStoredJson';
 
 /**
  * Persists `slice` under a storage key of its own. Stored state that fails `schema` is discarded,
@@ -10,7 +10,7 @@ import type { KeyValueStorage } from '../adapters/storage';
  */
 export function persistSlice<State extends object>(
   slice: { name: string; reducer: Reducer<State> },
-  schema: ZodType<Partial<State>>,
+  schema: StoredSchema<Partial<State>>,
   storage: KeyValueStorage,
 ): Reducer<State> {
   const reducer = persistReducer<State>(

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),

@@ -1,83 +1,120 @@
-import { RenderHTML, type MixedStyleDeclaration } from '@native-html/render';
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { fonts, MAX_FONT_SCALE, spacing, textVariants, useTheme, type Colors } from '../../theme';
+import { createStyles, fonts, spacing, type TextVariant } from '../../theme';
+import { parseRichText, type RichTextBlock, type TextSpan } from '../../utils/richText/parseRichText';
+import { Divider, Text } from '../ui';
 
-const FONT_FAMILIES = Object.values(fonts);
-const TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALE };
+const HEADING_VARIANTS: Record<number, TextVariant> = { 1: 'title', 2: 'heading' };
 
-/** Weight and slant come from the font family, so the renderer's own defaults are reset. */
-function createHeadingStyle(variant: 'title' | 'heading' | 'subheading'): MixedStyleDeclaration {
-  const { fontFamily, fontSize, lineHeight } = textVariants[variant];
-  const margins = { marginTop: spacing.md, marginBottom: spacing.sm };
-  return { fontFamily, fontSize, lineHeight, fontWeight: 'normal', ...margins };
+interface SpansProps {
+  spans: TextSpan[];
+  variant: TextVariant;
 }
 
-function createHtmlStyles(colors: Colors) {
-  const { fontFamily, fontSize } = textVariants.bodyLarge;
-  const block = { marginTop: 0, marginBottom: spacing.md };
-  const list = { ...block, paddingLeft: spacing.xxl };
-  const bold = { fontFamily: fonts.bold, fontWeight: 'normal' } as const;
-  const italic = { fontFamily: fonts.italic, fontStyle: 'normal' } as const;
-  const baseStyle: MixedStyleDeclaration = {
-    fontFamily,
-    fontSize,
-    lineHeight: 26,
-    color: colors.text,
-    // Cancels the last block's bottom margin.
-    marginBottom: -spacing.md,
-  };
-  const tagsStyles: Record<string, MixedStyleDeclaration> = {
-    p: block,
-    ul: list,
-    ol: list,
-    li: { paddingLeft: spacing.xs },
-    h1: createHeadingStyle('title'),
-    h2: createHeadingStyle('heading'),
-    h3: createHeadingStyle('subheading'),
-    h4: createHeadingStyle('subheading'),
-    strong: bold,
-    b: bold,
-    em: italic,
-    i: italic,
-    a: { color: colors.accent, textDecorationColor: colors.accent },
-    hr: { ...block, backgroundColor: colors.border },
-    blockquote: {
-      ...block,
-      ...italic,
-      marginHorizontal: 0,
-      paddingTop: spacing.md,
-      paddingHorizontal: spacing.lg,
-      borderLeftWidth: 3,
-      borderLeftColor: colors.action,
-      backgroundColor: colors.surface,
-    },
-  };
-  return { baseStyle, tagsStyles };
+function Spans({ spans, variant }: SpansProps) {
+  const styles = useStyles();
+  const openLink = useOpenLink();
+
+  return spans.map(({ text, isBold, isItalic, url }, index) => {
+    if (!isBold && !isItalic && !url) return text;
+    return (
+      <Text
+        key={index}
+        variant={variant}
+        color={url ? 'accent' : 'text'}
+        accessibilityRole={url ? 'link' : undefined}
+        onPress={url ? () => openLink(url) : undefined}
+        style={[
+          variant === 'bodyLarge' && styles.paragraph,
+          isItalic && styles.italic,
+          isBold && styles.bold,
+          url !== undefined && styles.link,
+        ]}
+      >
+        {text}
+      </Text>
+    );
+  });
+}
+
+function Block({ block }: { block: RichTextBlock }) {
+  const styles = useStyles();
+
+  switch (block.kind) {
+    case 'paragraph':
+      return (
+        <Text variant="bodyLarge" style={styles.paragraph}>
+          <Spans spans={block.spans} variant="bodyLarge" />
+        </Text>
+      );
+    case 'heading': {
+      const variant = HEADING_VARIANTS[block.level] ?? 'subheading';
+      return (
+        <Text variant={variant} accessibilityRole="header" style={styles.heading}>
+          <Spans spans={block.spans} variant={variant} />
+        </Text>
+      );
+    }
+    case 'list':
+      return (
+        <View style={styles.list}>
+          {block.items.map(({ marker, blocks }, index) => (
+            <View key={index} style={styles.item}>
+              <Text variant="bodyLarge" align="right" style={[styles.paragraph, styles.marker]}>
+                {marker}
+              </Text>
+              <View style={[styles.list, styles.itemContent]}>
+                <Blocks blocks={blocks} />
+              </View>
+            </View>
+          ))}
+        </View>
+      );
+    case 'quote':
+      return (
+        <View style={[styles.blocks, styles.quote]}>
+          <Blocks blocks={block.blocks} />
+        </View>
+      );
+    case 'rule':
+      return <Divider />;
+  }
+}
+
+function Blocks({ blocks }: { blocks: RichTextBlock[] }) {
+  return blocks.map((block, index) => <Block key={index} block={block} />);
 }
 
 /** Renders the server's sanitized HTML as native text. */
 export function RichText({ html }: { html: string }) {
-  const { colors } = useTheme();
-  const { width } = useWindowDimensions();
-  const openLink = useOpenLink();
-  // The renderer rebuilds its engine whenever one of these objects changes identity.
-  const styles = useMemo(() => createHtmlStyles(colors), [colors]);
-  const source = useMemo(() => ({ html }), [html]);
-  const renderersProps = useMemo(
-    () => ({ a: { onPress: (_: unknown, url: string) => openLink(url) } }),
-    [openLink],
-  );
+  const styles = useStyles();
+  const blocks = useMemo(() => parseRichText(html), [html]);
+
   return (
-    <RenderHTML
-      {...styles}
-      source={source}
-      contentWidth={width}
-      systemFonts={FONT_FAMILIES}
-      defaultTextProps={TEXT_PROPS}
-      renderersProps={renderersProps}
-    />
+    <View style={styles.blocks}>
+      <Blocks blocks={blocks} />
+    </View>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  blocks: { gap: spacing.md },
+  paragraph: { lineHeight: 26 },
+  heading: { marginTop: spacing.sm },
+  bold: { fontFamily: fonts.bold },
+  italic: { fontFamily: fonts.italic },
+  link: { textDecorationLine: 'underline' },
+  list: { gap: spacing.xs },
+  item: { flexDirection: 'row', gap: spacing.sm },
+  marker: { minWidth: spacing.xl },
+  itemContent: { flex: 1 },
+  quote: {
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 3,
+    borderLeftColor: colors.action,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getErrorCode } from '../../api/errors';
 import { useRequestCodeMutation } from '../../api/generated/endpoints';
@@ -13,6 +13,9 @@ import { SignInLayout } from './SignInLayout';
 
 const MAX_EMAIL_LENGTH = 254;
 
+// zod's own pattern refuses addresses with accents, which the server accepts.
+const EMAIL_PATTERN = /^[^\s@"]{1,64}@[^\s@]{1,255}$/;
+
 interface EmailStepProps {
   initialEmail: string;
   onCodeSent: (email: string) => void;
@@ -22,11 +25,10 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   const { t } = useTranslation('account');
   const [requestCode] = useRequestCodeMutation();
   const invalidMessage = t('signIn.invalidEmail');
-  // The default pattern refuses addresses with accents, which the server accepts.
-  const emailSchema = z.email({ pattern: z.regexes.unicodeEmail, error: invalidMessage });
+  const emailSchema = z.string().trim().toLowerCase().regex(EMAIL_PATTERN, invalidMessage);
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { email: initialEmail },
-    resolver: zodResolver(z.object({ email: z.string().trim().toLowerCase().pipe(emailSchema) })),
+    resolver: zodResolver(z.object({ email: emailSchema })),
   });
 
   const submitEmail = handleSubmit(async ({ email }) => {

@@ -167,6 +167,7 @@ export function LiveMap({ event, isActive, competitorId, competitors, categories
           event={event}
           entrant={selectedEntrant}
           position={selectedVehicle?.position}
+          isActive={isActive}
           isFollowing={focus.isFollowing}
           onFollowChange={setIsFollowing}
           onHeightChange={focus.setSheetHeight}

@@ -1,24 +1,24 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { EventRead, PositionFix } from '../../api/generated/endpoints';
 import { FavouriteButton } from '../../components/competitor';
 import { StageProgressStat } from '../../components/competitor/StageProgressStat';
-import { useBottomInset } from '../../components/layout';
 import { Button, IconButton, Notice, NumberPlate, Stat, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServerTime } from '../../hooks/useServerTime';
-import { createStyles, radius, shadows, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { getStaleMinutes } from '../../utils/positions';
+import { DraggableSheet } from './DraggableSheet';
 import { describeVehicle, type Entrant } from './vehicles';
 
 interface VehicleSheetProps {
   event: EventRead;
   entrant: Entrant;
   position: PositionFix | undefined;
+  isActive: boolean;
   isFollowing: boolean;
   onFollowChange: (isFollowing: boolean) => void;
   onHeightChange: (height: number) => void;
@@ -27,7 +27,6 @@ interface VehicleSheetProps {
 
 function PositionStats({ event, position }: { event: EventRead; position: PositionFix }) {
   const { t } = useTranslation('map');
-  const styles = useStyles();
   const format = useFormatters();
   const staleMinutes = getStaleMinutes(position, useServerTime(5000));
   const speed = position.speedKmh === null ? { value: '–' } : format.speedParts(position.speedKmh);
@@ -57,24 +56,10 @@ export const VehicleSheet = memo(function VehicleSheet(props: VehicleSheetProps)
   const { event, entrant, position, isFollowing, onFollowChange, onHeightChange, onClose } = props;
   const { competitor, category } = entrant;
   const { t } = useTranslation('map');
-  const styles = useStyles();
   const navigation = useNavigation();
-  const bottomInset = useBottomInset();
 
   return (
-    <BottomSheet
-      // An accessible container would hide its buttons from VoiceOver.
-      accessible={false}
-      enablePanDownToClose
-      onClose={onClose}
-      handleComponent={null}
-      backgroundStyle={styles.background}
-    >
-      <BottomSheetView
-        style={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
-        onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
-      >
-        <View style={styles.handle} />
+    <DraggableSheet isActive={props.isActive} onHeightChange={onHeightChange} onClose={onClose}>
         <View style={styles.header}>
           <NumberPlate raceNumber={competitor.raceNumber} color={category?.colour} size="large" />
           <View style={styles.identity}>
@@ -122,29 +107,13 @@ export const VehicleSheet = memo(function VehicleSheet(props: VehicleSheetProps)
             style={styles.button}
           />
         </View>
-      </BottomSheetView>
-    </BottomSheet>
+</DraggableSheet>
   );
 });
 
-const useStyles = createStyles(({ colors }) => ({
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: 24,
-    borderTopRightRadius: 24,
-    backgroundColor: colors.card,
-    ...shadows.floating,
-  },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    borderRadius: radius.pill,
-    backgroundColor: colors.borderStrong,
-  },
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   identity: { flex: 1, marginLeft: spacing.md },
   row: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },
-}));
+});

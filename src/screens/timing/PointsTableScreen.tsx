@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   useGetPointsTableQuery,
@@ -24,7 +24,7 @@ function createPointsSchema(t: TFunction<'timing'>) {
   const rankPoints = z
     .number()
     .nullable()
-    .pipe(z.number(t('points.required')));
+    .pipe(z.number({ message: t('points.required') }));
   return z.object({
     points: z.array(rankPoints).superRefine((points, context) =>
       points.forEach((value, index) => {

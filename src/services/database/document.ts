@@ -1,13 +1,11 @@
-import type { z } from 'zod';
-
 import type { DatabaseAdapter } from '../../adapters/database';
-import { parseStoredJson } from '../../utils/parseStoredJson';
+import { parseStoredJson, type StoredSchema } from '../../utils/parseStoredJson';
 
 /** A JSON value in SQLite, for state that the headless task needs without the Redux store. */
 export function createDocument<Value>(
   database: DatabaseAdapter,
   key: string,
-  schema: z.ZodType<Value>,
+  schema: StoredSchema<Value>,
 ) {
   return {
     /** Resolves to null when the value is absent or corrupt. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { LocationReading } from '../../adapters/location';
 import type { KeyValueStorage } from '../../adapters/storage';

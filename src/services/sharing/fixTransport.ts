@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getErrorCode } from '../../api/errors';
 import type { FixBatch, FixInput } from '../../api/generated/endpoints';

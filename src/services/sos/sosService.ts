@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { DatabaseAdapter } from '../../adapters/database';
 import type { LocationReading } from '../../adapters/location';

@@ -1,15 +1,15 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { CategoryRead, CompetitorRead } from '../../../api/generated/endpoints';
 import { toImageValue } from '../../../components/media/ImageField';
 import { i18n } from '../../../i18n/i18n';
-import { requiredNumber, requiredText, uploadedImage } from '../editing/rules';
+import { createErrorOptions, requiredNumber, requiredText, uploadedImage } from '../editing/rules';
 
 export const competitorSchema = z
   .object({
     raceNumber: requiredNumber,
     name: requiredText,
-    categoryId: z.string().min(1, { error: () => i18n.t('console:validation.chooseCategory') }),
+    categoryId: z.string(createErrorOptions(() => i18n.t('console:validation.chooseCategory'))).min(1),
     nationality: z.string().nullable(),
     coDriverName: z.string(),
     team: z.string(),

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   useCreateStreamMutation,
@@ -31,9 +31,9 @@ const MAX_URL_LENGTH = 2000;
 const schema = z.object({
   title: requiredText,
   hlsUrl: z
-    .string()
+    .string(createErrorOptions(() => i18n.t('console:errors.https_required')))
     .trim()
-    .regex(/^https?:\/\/\S+$/i, { error: () => i18n.t('console:errors.https_required') }),
+    .regex(/^https?:\/\/\S+$/i),
   stageId: z.string().nullable(),
   poster: uploadedImage,
   isLive: z.boolean(),

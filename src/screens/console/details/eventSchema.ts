@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { EventRead } from '../../../api/generated/endpoints';
 import { toImageValue } from '../../../components/media/ImageField';
@@ -19,10 +19,10 @@ export const eventSchema = z
     emergencyPhone: z.string().transform((phone) => phone.trim() || null),
     cover: uploadedImage,
   })
-  .refine(({ startDate, endDate }) => endDate >= startDate, {
+  .refine(({ startDate, endDate }) => endDate >= startDate, () => ({
     path: ['endDate'],
-    error: () => i18n.t('console:errors.end_before_start'),
-  })
+    message: i18n.t('console:errors.end_before_start'),
+  }))
   .transform(({ cover, ...fields }) => ({ ...fields, coverMediaId: cover?.id ?? null }));
 
 export function toEventValues(event: EventRead | undefined): z.input<typeof eventSchema> {

@@ -1,17 +1,22 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { i18n } from '../../../i18n/i18n';
 
-const required = { error: () => i18n.t('console:validation.required') };
+/** Returns schema options whose message is translated during validation, in the current language. */
+export function createErrorOptions(getMessage: () => string) {
+  return { errorMap: () => ({ message: getMessage() }) };
+}
 
-export const requiredText = z.string().trim().min(1, required);
+const required = createErrorOptions(() => i18n.t('console:validation.required'));
+
+export const requiredText = z.string(required).trim().min(1);
 
 export const requiredNumber = z.number().nullable().pipe(z.number(required));
 
 /** An empty amount is zero. */
 export const money = z
-  .string()
-  .regex(/^(\d{1,10}(\.\d{0,2})?|\.\d{1,2})?$/, { error: () => i18n.t('console:validation.money') })
+  .string(createErrorOptions(() => i18n.t('console:validation.money')))
+  .regex(/^(\d{1,10}(\.\d{0,2})?|\.\d{1,2})?$/)
   .transform(Number);
 
 export function toMoneyValue(amount: number | undefined): string {

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { getErrorCode, getFieldErrors } from '../../../api/errors';
 import { showErrorToast } from '../../../components/feedback/toast';
@@ -10,7 +10,7 @@ import { useLeaveAfterSave } from '../../../components/layout';
 import { areEqual, mergeEdits } from './mergeEdits';
 
 interface EditorOptions<Values, Output, Saved> {
-  schema: z.ZodType<Output, Values>;
+  schema: z.ZodType<Output, z.ZodTypeDef, Values>;
   /** The values on the server, or the defaults of a new item. */
   savedValues: Values;
   /** The version of `savedValues`; undefined for a new item. */

@@ -1,5 +1,4 @@
-import { isPossiblePhoneNumber } from 'libphonenumber-js/min';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { CategoryRead } from '../../../api/generated/endpoints';
 import { i18n } from '../../../i18n/i18n';
@@ -16,6 +15,11 @@ export type Step = (typeof STEPS)[number];
 export function isAdultOn(birthDate: string, date: string): boolean {
   const adultYear = Number(birthDate.slice(0, 4)) + MIN_DRIVER_AGE;
   return `${adultYear}${birthDate.slice(4)}` <= date;
+}
+
+/** Checks the E.164 form. The server also checks the country code and that country's lengths. */
+function isInternationalPhoneNumber(text: string): boolean {
+  return /^\+[1-9]\d{6,14}$/.test(text.replace(/[\s().-]/g, ''));
 }
 
 /** Returns the step that has the request's field `fieldName`. */
@@ -36,9 +40,9 @@ interface RuleContext {
 export function createStepSchema(
   step: Step,
   { categories, startDate, formattedStartDate }: RuleContext,
-): z.ZodType<EntryValues, EntryValues> {
+): z.ZodType<EntryValues> {
   const t = i18n.getFixedT(null, 'registration', 'validation');
-  const requireText = (error: string) => z.string().trim().min(1, { error, abort: true });
+  const requireText = (message: string) => z.string().trim().min(1, message);
 
   switch (step) {
     case 'category':
@@ -61,7 +65,7 @@ export function createStepSchema(
         emergencyPhone: z
           .string()
           .trim()
-          .refine((phoneNumber) => isPossiblePhoneNumber(phoneNumber), t('emergencyPhone')),
+          .refine(isInternationalPhoneNumber, t('emergencyPhone')),
       });
     case 'vehicle':
       return entryValuesSchema.extend({

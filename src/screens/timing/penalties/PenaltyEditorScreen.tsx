@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useCreatePenaltyMutation, useGetCompetitorQuery } from '../../../api/generated/endpoints';
 import { ChoiceField, NumberField, TextField } from '../../../components/form';
