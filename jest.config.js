@@ -12,9 +12,10 @@ const transformedPackages = [
   'immer',
   'marked',
   'react-redux',
-  'stringify-entities',
-  'character-entities',
 ];
+
+// These match the list above but are published as plain CommonJS.
+const compiledPackages = ['gesture-handler', 'keyboard-controller', 'screens', 'svg'];
 
 const createProject = (platform) => ({
   displayName: platform,
@@ -26,6 +27,7 @@ const createProject = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${transformedPackages.join('|')})`,
+    `/node_modules/react-native-(${compiledPackages.join('|')})/lib/commonjs/`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
@@ -33,6 +35,8 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // userEvent waits in real time, so the default of one idle core is not needed.
+  maxWorkers: '100%',
   // The first render in a file transforms React Native's modules, which is slow on a cold cache.
   testTimeout: 60_000,
 };

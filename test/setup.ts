@@ -1,3 +1,12 @@
+// React creates an Error for every element, and Reanimated for every worklet. Capturing Jest's
+// default of 100 frames for each of them is a large part of a screen test's time.
+Error.stackTraceLimit = 12;
+
+// Testing Library lets timers run between the end of a test and its cleanup. An update that
+// arrives then concerns no assertion, so React must not ask for `act` around it.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: true }));
+afterEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -1,5 +1,7 @@
 /** Rules of the finish-line keypad. Digits fill `h:mm:ss` from the right, as on a timer. */
 
+import { getDateTimeFormat } from './format/intlFormats';
+
 const SECOND_MS = 1_000;
 const MINUTE_MS = 60 * SECOND_MS;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -39,14 +41,7 @@ export function parseTimeDigits(text: string): number | null {
 
 /** Returns the keypad digits (`143208`) of the time of day that `instant` is in `timeZone`. */
 export function toClockDigits(instant: string | number, timeZone: string): string {
-  const part = '2-digit';
-  return new Intl.DateTimeFormat('en-GB', {
-    timeZone,
-    hour: part,
-    minute: part,
-    second: part,
-    hourCycle: 'h23',
-  })
+  return getDateTimeFormat({ tag: 'en-GB', timeZone, second: '2-digit' })
     .format(new Date(instant))
     .replace(/\D/g, '');
 }

@@ -3,7 +3,11 @@ import { View } from 'react-native';
 
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { createStyles, fonts, spacing, type TextVariant } from '../../theme';
-import { parseRichText, type RichTextBlock, type TextSpan } from '../../utils/richText/parseRichText';
+import {
+  parseRichText,
+  type RichTextBlock,
+  type TextSpan,
+} from '../../utils/richText/parseRichText';
 import { Divider, Text } from '../ui';
 
 const HEADING_VARIANTS: Record<number, TextVariant> = { 1: 'title', 2: 'heading' };

@@ -13,22 +13,37 @@ import { useSosSummary } from './useSosSummary';
 const POLL_INTERVAL_MS = 20_000;
 const VIBRATION_PATTERN_MS = [0, 600, 300, 600, 3000];
 
-function AlarmBar({ alert, otherCount }: { alert: SosAlertRead; otherCount: number }) {
+interface SosAlarmProps {
+  /** For a second copy of the bar, which must not start or stop the vibration. */
+  isSilent?: boolean;
+  onOpen?: () => void;
+}
+
+interface AlarmBarProps extends SosAlarmProps {
+  alert: SosAlertRead;
+  otherCount: number;
+}
+
+function AlarmBar({ alert, otherCount, isSilent, onOpen }: AlarmBarProps) {
   const { t } = useTranslation('sos');
   const styles = useStyles();
   const navigation = useNavigation();
   const { title, details } = useSosSummary(alert);
 
   useEffect(() => {
+    if (isSilent) return;
     AccessibilityInfo.announceForAccessibility(title);
     Vibration.vibrate(VIBRATION_PATTERN_MS, true);
     return () => Vibration.cancel();
-  }, [title]);
+  }, [title, isSilent]);
 
   return (
     <Touchable
       accessibilityLabel={t('alarm.label', { title })}
-      onPress={() => navigation.navigate('SosAlert', { alertId: alert.id })}
+      onPress={() => {
+        onOpen?.();
+        navigation.navigate('SosAlert', { alertId: alert.id });
+      }}
       style={styles.bar}
     >
       <Icon name={sosIcons[alert.kind]} size={26} color="onDanger" />
@@ -46,14 +61,14 @@ function AlarmBar({ alert, otherCount }: { alert: SosAlertRead; otherCount: numb
 }
 
 /** Rings on an organizer's phone until every SOS is acknowledged: medical first, then the oldest. */
-export function SosAlarm() {
+export function SosAlarm(props: SosAlarmProps) {
   const { currentData } = useListActiveSosAlertsQuery(undefined, {
     pollingInterval: POLL_INTERVAL_MS,
   });
   const openAlerts = (currentData ?? []).filter(({ status }) => status === 'open').reverse();
   const alert = openAlerts.find(({ kind }) => kind !== 'mechanical') ?? openAlerts[0];
 
-  return alert ? <AlarmBar alert={alert} otherCount={openAlerts.length - 1} /> : null;
+  return alert ? <AlarmBar {...props} alert={alert} otherCount={openAlerts.length - 1} /> : null;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,8 +1,16 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use, useEffect } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { createStyles } from '../../theme';
+
+const FADE_TIMING = { duration: 150 };
+
+/** A native modal covers the whole app, so it draws the app's toasts and alarm again, on top. */
+export const OverlayNoticesContext = createContext<(dismissOverlay: () => void) => ReactNode>(
+  () => null,
+);
 
 interface OverlayProps {
   onDismiss: () => void;
@@ -13,26 +21,38 @@ interface OverlayProps {
 /** The modal layer of sheets and dialogs. Its backdrop and Android's back button dismiss it. */
 export function Overlay({ onDismiss, alignment, children }: OverlayProps) {
   const styles = useStyles();
+  const renderNotices = use(OverlayNoticesContext);
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => opacity.set(withTiming(1, FADE_TIMING)), [opacity]);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS refuses the next dialog, picker or share sheet while a modal is still animating out.
+      animationType="none"
+      // The default is portrait only, and the photo viewer and the player rotate.
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}
     >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
       <KeyboardAvoidingView
         behavior="padding"
         onAccessibilityEscape={onDismiss}
-        style={[styles.backdrop, { justifyContent: alignment }]}
+        style={[styles.content, { justifyContent: alignment }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
         {children}
       </KeyboardAvoidingView>
+      {renderNotices(onDismiss)}
     </Modal>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  backdrop: { backgroundColor: colors.backdrop },
+  content: { flex: 1 },
 }));

@@ -13,6 +13,7 @@ export { ListGroup, ListRow, SwitchRow } from './List';
 export { Logo } from './Logo';
 export { Banner, Notice } from './Notice';
 export { NumberPlate } from './NumberPlate';
+export { OverlayNoticesContext } from './Overlay';
 export { ProgressBar, StepProgress } from './Progress';
 export { SearchField } from './SearchField';
 export { SectionLabel } from './SectionLabel';

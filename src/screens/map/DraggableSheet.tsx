@@ -24,7 +24,12 @@ interface DraggableSheetProps {
 }
 
 /** A sheet that leaves the map usable. A drag downwards or Android's back button closes it. */
-export function DraggableSheet({ isActive, onHeightChange, onClose, children }: DraggableSheetProps) {
+export function DraggableSheet({
+  isActive,
+  onHeightChange,
+  onClose,
+  children,
+}: DraggableSheetProps) {
   const styles = useStyles();
   const paddingBottom = useBottomInset() + spacing.lg;
   const offset = useSharedValue(ENTRY_OFFSET);
@@ -50,7 +55,8 @@ export function DraggableSheet({ isActive, onHeightChange, onClose, children }: 
         .activeOffsetY(MIN_DRAG_DISTANCE)
         .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
         .onEnd(({ translationY, velocityY }) => {
-          if (translationY > CLOSING_DISTANCE || velocityY > CLOSING_VELOCITY) scheduleOnRN(onClose);
+          if (translationY > CLOSING_DISTANCE || velocityY > CLOSING_VELOCITY)
+            scheduleOnRN(onClose);
           else offset.set(withTiming(0, SLIDE_TIMING));
         }),
     [offset, onClose],

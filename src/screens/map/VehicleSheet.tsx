@@ -60,54 +60,49 @@ export const VehicleSheet = memo(function VehicleSheet(props: VehicleSheetProps)
 
   return (
     <DraggableSheet isActive={props.isActive} onHeightChange={onHeightChange} onClose={onClose}>
-        <View style={styles.header}>
-          <NumberPlate raceNumber={competitor.raceNumber} color={category?.colour} size="large" />
-          <View style={styles.identity}>
-            <Text variant="heading" accessibilityRole="header" numberOfLines={2}>
-              {competitor.name}
-              <Text
-                variant="captionStrong"
-                color="textSecondary"
-              >{` ${competitor.nationality}`}</Text>
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {describeVehicle(entrant)}
-            </Text>
-          </View>
-          <FavouriteButton competitorId={competitor.id} name={competitor.name} />
-          <IconButton
-            icon="close"
-            color="textSecondary"
-            label={t('sheet.close')}
-            onPress={onClose}
-          />
+      <View style={styles.header}>
+        <NumberPlate raceNumber={competitor.raceNumber} color={category?.colour} size="large" />
+        <View style={styles.identity}>
+          <Text variant="heading" accessibilityRole="header" numberOfLines={2}>
+            {competitor.name}
+            <Text
+              variant="captionStrong"
+              color="textSecondary"
+            >{` ${competitor.nationality}`}</Text>
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {describeVehicle(entrant)}
+          </Text>
         </View>
-        {position ? (
-          <PositionStats event={event} position={position} />
-        ) : (
-          <Notice tone="neutral" icon="locate-outline" message={t('sheet.noPosition')} />
-        )}
-        <View style={styles.row}>
-          <Button
-            label={t(isFollowing ? 'sheet.following' : 'sheet.follow')}
-            icon={isFollowing ? 'checkmark' : 'locate'}
-            variant={isFollowing ? 'secondary' : 'primary'}
-            disabled={!position}
-            onPress={() => onFollowChange(!isFollowing)}
-            style={styles.button}
-          />
-          <Button
-            label={t('sheet.profile')}
-            variant="secondary"
-            onPress={() =>
-              navigation.navigate('CompetitorProfile', {
-                competitorId: competitor.id,
-              })
-            }
-            style={styles.button}
-          />
-        </View>
-</DraggableSheet>
+        <FavouriteButton competitorId={competitor.id} name={competitor.name} />
+        <IconButton icon="close" color="textSecondary" label={t('sheet.close')} onPress={onClose} />
+      </View>
+      {position ? (
+        <PositionStats event={event} position={position} />
+      ) : (
+        <Notice tone="neutral" icon="locate-outline" message={t('sheet.noPosition')} />
+      )}
+      <View style={styles.row}>
+        <Button
+          label={t(isFollowing ? 'sheet.following' : 'sheet.follow')}
+          icon={isFollowing ? 'checkmark' : 'locate'}
+          variant={isFollowing ? 'secondary' : 'primary'}
+          disabled={!position}
+          onPress={() => onFollowChange(!isFollowing)}
+          style={styles.button}
+        />
+        <Button
+          label={t('sheet.profile')}
+          variant="secondary"
+          onPress={() =>
+            navigation.navigate('CompetitorProfile', {
+              competitorId: competitor.id,
+            })
+          }
+          style={styles.button}
+        />
+      </View>
+    </DraggableSheet>
   );
 });
 

@@ -31,7 +31,10 @@ export function WaypointSheet({ waypoint, onApply, onClose }: WaypointSheetProps
   });
   const schema = z.object({
     name: z.string().trim().min(1, t('editor.waypoint.nameRequired')),
-    radiusM: z.number(radiusError).min(MIN_RADIUS_M, radiusError).max(MAX_RADIUS_M, radiusError),
+    radiusM: z
+      .number({ message: radiusError })
+      .min(MIN_RADIUS_M, radiusError)
+      .max(MAX_RADIUS_M, radiusError),
   });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),

@@ -1,6 +1,8 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
+import { toIntlTimeZone } from '../../utils/format/timeZoneAliases';
+
 /** A release time as the organizer sees it: on the event's clock. */
 export interface ReleaseValues {
   isScheduled: boolean;
@@ -16,7 +18,7 @@ export function toReleaseValues(
   timeZone: string,
 ): ReleaseValues {
   if (!releaseAt) return { isScheduled: false, date: stageDate, time: DEFAULT_TIME };
-  const localTime = new TZDate(releaseAt, timeZone);
+  const localTime = new TZDate(releaseAt, toIntlTimeZone(timeZone));
   return {
     isScheduled: true,
     date: format(localTime, 'yyyy-MM-dd'),
@@ -32,6 +34,6 @@ export function toReleaseAt(
   const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
   const [hours = 0, minutes = 0] = time.split(':').map(Number);
   return new Date(
-    new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime(),
+    new TZDate(year, month - 1, day, hours, minutes, toIntlTimeZone(timeZone)).getTime(),
   ).toISOString();
 }

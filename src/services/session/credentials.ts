@@ -8,14 +8,16 @@ import { parseStoredJson } from '../../utils/parseStoredJson';
 const STORAGE_KEY = 'session';
 
 // The user is kept with the tokens, so that the role is known after an offline start.
-const userSchema = z.object({
-  id: z.string(),
-  email: z.string(),
-  displayName: z.string(),
-  role: z.enum(['spectator', 'participant', 'press', 'organizer']),
-  pressApproved: z.boolean(),
-  deletionRequestedAt: z.string().nullable(),
-}).passthrough();
+const userSchema = z
+  .object({
+    id: z.string(),
+    email: z.string(),
+    displayName: z.string(),
+    role: z.enum(['spectator', 'participant', 'press', 'organizer']),
+    pressApproved: z.boolean(),
+    deletionRequestedAt: z.string().nullable(),
+  })
+  .passthrough();
 
 const credentialsSchema = z.object({
   accessToken: z.string(),

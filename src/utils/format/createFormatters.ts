@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { formatCalendarDate, formatDateRange, type DateStyle } from './calendarDate';
 import { englishCountryNames } from './countryNames';
+import { getDateTimeFormat, getNumberFormat } from './intlFormats';
 
 const KM_PER_MILE = 1.609344;
 const FEET_PER_MILE = 5280;
@@ -27,32 +28,6 @@ interface FormatterSettings {
 function joinQuantity({ value, unit }: Quantity): string {
   return `${value} ${unit}`;
 }
-
-/** Constructing an Intl formatter is slow on Hermes, so each set of options is built once. */
-function memoizeByOptions<Options, Formatter>(createFormatter: (options: Options) => Formatter) {
-  const formatters = new Map<string, Formatter>();
-  return (options: Options): Formatter => {
-    const key = JSON.stringify(options);
-    const formatter = formatters.get(key) ?? createFormatter(options);
-    formatters.set(key, formatter);
-    return formatter;
-  };
-}
-
-const getNumberFormat = memoizeByOptions(
-  ({ tag, ...options }: Intl.NumberFormatOptions & { tag: string }) =>
-    new Intl.NumberFormat(tag, options),
-);
-
-const getDateTimeFormat = memoizeByOptions(
-  ({ tag, ...options }: Intl.DateTimeFormatOptions & { tag: string }) =>
-    new Intl.DateTimeFormat(tag, {
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-      ...options,
-    }),
-);
 
 export function createFormatters({ language, units, t }: FormatterSettings) {
   const { tag, dates: locale, countryNames } = localesByLanguage[language] ?? englishLocale;

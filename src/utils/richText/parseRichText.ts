@@ -85,7 +85,8 @@ function parseBlocks(nodes: HtmlNode[], format: SpanFormat): RichTextBlock[] {
   const inlineNodes: HtmlNode[] = [];
   for (const node of nodes) {
     const elementBlocks = parseBlockElement(node, format);
-    if (elementBlocks) blocks.push(...parseParagraph(inlineNodes.splice(0), format), ...elementBlocks);
+    if (elementBlocks)
+      blocks.push(...parseParagraph(inlineNodes.splice(0), format), ...elementBlocks);
     else inlineNodes.push(node);
   }
   return [...blocks, ...parseParagraph(inlineNodes, format)];

@@ -9,7 +9,9 @@ export const competitorSchema = z
   .object({
     raceNumber: requiredNumber,
     name: requiredText,
-    categoryId: z.string(createErrorOptions(() => i18n.t('console:validation.chooseCategory'))).min(1),
+    categoryId: z
+      .string(createErrorOptions(() => i18n.t('console:validation.chooseCategory')))
+      .min(1),
     nationality: z.string().nullable(),
     coDriverName: z.string(),
     team: z.string(),

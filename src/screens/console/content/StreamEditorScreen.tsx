@@ -21,7 +21,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { DeleteButton } from '../editing/DeleteButton';
 import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
-import { requiredText, uploadedImage } from '../editing/rules';
+import { createErrorOptions, requiredText, uploadedImage } from '../editing/rules';
 import { selectItem } from '../editing/selectItem';
 import { useEditor } from '../editing/useEditor';
 import { StageField } from './StageField';

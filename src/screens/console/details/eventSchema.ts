@@ -19,10 +19,13 @@ export const eventSchema = z
     emergencyPhone: z.string().transform((phone) => phone.trim() || null),
     cover: uploadedImage,
   })
-  .refine(({ startDate, endDate }) => endDate >= startDate, () => ({
-    path: ['endDate'],
-    message: i18n.t('console:errors.end_before_start'),
-  }))
+  .refine(
+    ({ startDate, endDate }) => endDate >= startDate,
+    () => ({
+      path: ['endDate'],
+      message: i18n.t('console:errors.end_before_start'),
+    }),
+  )
   .transform(({ cover, ...fields }) => ({ ...fields, coverMediaId: cover?.id ?? null }));
 
 export function toEventValues(event: EventRead | undefined): z.input<typeof eventSchema> {

@@ -62,10 +62,7 @@ export function createStepSchema(
         licenceNo: requireText(t('licenceNo')),
         bloodType: requireText(t('bloodType')),
         emergencyName: requireText(t('emergencyName')),
-        emergencyPhone: z
-          .string()
-          .trim()
-          .refine(isInternationalPhoneNumber, t('emergencyPhone')),
+        emergencyPhone: z.string().trim().refine(isInternationalPhoneNumber, t('emergencyPhone')),
       });
     case 'vehicle':
       return entryValuesSchema.extend({

@@ -68,6 +68,7 @@ function createSimulation() {
       createSocket: () => socket as never,
       fetch: guard(fakes.fetch),
       database: {
+        deleteFile: jest.fn(),
         execute: guard(fakes.database.execute.bind(fakes.database)),
         selectRows: guard(fakes.database.selectRows.bind(fakes.database)) as never,
       },
