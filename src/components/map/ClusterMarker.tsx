@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,10 +40,14 @@ export const ClusterMarker = memo(function ClusterMarker(props: ClusterMarkerPro
   const { map } = useAdapters();
   const format = useFormatters();
   const age = staleMinutes === null ? null : format.age(staleMinutes * 60_000);
-  const label =
-    age === null
-      ? t('marker.cluster', { count: vehicleCount })
-      : t('marker.staleCluster', { vehicleCount, age });
+  // Most renders only move the marker, and translating is the larger part of one.
+  const label = useMemo(
+    () =>
+      age === null
+        ? t('marker.cluster', { count: vehicleCount })
+        : t('marker.staleCluster', { vehicleCount, age }),
+    [t, vehicleCount, age],
+  );
 
   return (
     <map.Marker

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,7 +33,11 @@ export const VehicleMarker = memo(function VehicleMarker(props: VehicleMarkerPro
   const isStale = staleMinutes !== null;
   const age = isStale ? format.age(staleMinutes * 60_000) : '';
   const colour = isStale ? undefined : props.colour;
-  const label = t(isStale ? 'marker.staleLabel' : 'marker.label', { raceNumber, name, age });
+  // Most renders only move the marker, and translating is the larger part of one.
+  const label = useMemo(
+    () => t(age ? 'marker.staleLabel' : 'marker.label', { raceNumber, name, age }),
+    [t, raceNumber, name, age],
+  );
   const unlabelledSize = isSelected ? SELECTED_MARKER_SIZE : MARKER_SIZE;
   const unselectedZIndex = isStale ? 1 : 3;
 

@@ -20,7 +20,7 @@ function OpenSheet() {
 const getModal = () => within(screen.UNSAFE_getByType(Modal));
 
 async function renderWithAlarm() {
-  const responses = { 'GET /sos/active': [buildSosAlert()] };
+  const responses = { 'GET /sos': [buildSosAlert()] };
   await renderWithProviders(<OpenSheet />, { user: buildUser({ role: 'organizer' }), responses });
   return getModal().findByLabelText(/SOS/);
 }
