@@ -2550,6 +2550,8 @@ export type PackRead = {
   tileSize: number | null;
   maxZoom: number | null;
   attribution: string | null;
+  /** The route's release time while it is in the future. Until then the pack must stay on organizers' phones only. */
+  restrictedUntil?: string | null;
 };
 export type PaymentOptions = {
   canPayInApp: boolean;
