@@ -3,4 +3,3 @@
 ORGANIZER_EMAIL = "organizer@example.com"
 CREW_EMAIL = "crew@example.com"
 PRESS_EMAIL = "press@example.com"
-SPECTATOR_EMAIL = "spectator@example.com"

@@ -102,6 +102,15 @@ async def test_sixth_request_for_one_address_is_rate_limited(client, request_cod
     assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
 
 
+async def test_codes_that_were_used_do_not_count_towards_the_limit(client, request_code):
+    for _ in range(5):
+        await verify_code(client, await request_code())
+
+    response = await client.post("/auth/request", json={"email": EMAIL})
+
+    assert response.status_code == 204
+
+
 async def test_300_addresses_behind_one_ip_address_all_get_a_code(client, mailer):
     await asyncio.gather(
         *(

@@ -3,7 +3,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from dustline.routes.geometry import GeoPoint, RouteLine
-from dustline.routes.waypoints import Waypoint, place_in_sequence, place_on_line
+from dustline.routes.waypoints import Waypoint, measure_in_sequence, project_on_line
 from dustline.splits.course import Course
 from dustline.splits.legs import TrackPoint
 from dustline.splits.models import RunPhase
@@ -17,7 +17,7 @@ LOOP = [(0, 0), (3000, 0), (3000, 3000), (0, 3000), (0, 10)]
 
 def build_course(corners, waypoints=()):
     segments = [[build_point(*corner) for corner in corners]]
-    return Course(segments, place_on_line(waypoints, RouteLine(segments)), has_line=True)
+    return Course(segments, project_on_line(waypoints, RouteLine(segments)), has_line=True)
 
 
 def follow_points(course, points, interval_s=10):
@@ -82,7 +82,7 @@ def test_a_five_minute_tracker_gets_a_time_interpolated_along_the_route():
 
 
 def test_a_route_without_a_line_times_a_crew_that_takes_its_own_way():
-    waypoints = place_in_sequence([build_waypoint("W", east_m) for east_m in (0, 4000, 8000)])
+    waypoints = measure_in_sequence([build_waypoint("W", east_m) for east_m in (0, 4000, 8000)])
     course = Course([[each.point for each in waypoints]], waypoints, has_line=False)
     points = [build_point(east_m, 1000 - abs(east_m - 2000) / 2) for east_m in range(0, 4500, 250)]
 
@@ -91,7 +91,7 @@ def test_a_route_without_a_line_times_a_crew_that_takes_its_own_way():
 
 def test_a_route_across_longitude_180_is_timed():
     segments = [[GeoPoint(0, 179.98), GeoPoint(0, -179.98)]]
-    waypoints = place_on_line([Waypoint("Date line", 0, 180)], RouteLine(segments))
+    waypoints = project_on_line([Waypoint("Date line", 0, 180)], RouteLine(segments))
 
     state = follow_line(Course(segments, waypoints, has_line=True), range(0, 3000, 250))
 

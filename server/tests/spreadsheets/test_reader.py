@@ -7,9 +7,10 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 from openpyxl import Workbook
 
-from dustline.spreadsheets.headers import RACE_NUMBER_COLUMN, Column
+from dustline.spreadsheets.headers import Column
 from dustline.spreadsheets.limits import MAX_FILE_BYTES, MAX_ROW_COUNT, MAX_UNCOMPRESSED_BYTES
 from dustline.spreadsheets.problems import Problem, SpreadsheetError
+from dustline.spreadsheets.race_numbers import RACE_NUMBER_COLUMN
 from dustline.spreadsheets.reader import read_table
 
 COLUMNS = [RACE_NUMBER_COLUMN, Column("name", ("Name",), required=True), Column("time", ("Time",))]

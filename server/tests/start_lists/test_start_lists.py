@@ -66,3 +66,11 @@ async def test_edit_from_a_stale_list_is_refused(rally):
     await generate(rally, version=0)
 
     assert (await set_start_time(rally, 1, startTime="09:00", version=0)).status_code == 409
+
+
+async def test_start_time_with_a_utc_offset_is_refused(rally):
+    plan = {"order": "race_number", "firstStartTime": "08:00:00+02:00", "intervalS": 60}
+
+    response = await rally.api.put(f"{rally.get_stage_path()}/start-list", json=plan)
+
+    assert response.json()["fields"] == {"firstStartTime": "timezone_naive"}

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import type { EntryProblem } from '../../api/generated/endpoints';
+import type { ImportProblem } from '../../api/generated/endpoints';
 import { joinDetails } from '../../utils/format';
 import { ListGroup, ListRow, Notice } from '../ui';
 
 interface ImportProblemsProps {
-  problems: EntryProblem[];
+  problems: ImportProblem[];
   /** Words a cause that is particular to the kind of file. File-level causes are worded here. */
-  describeCause: (problem: EntryProblem) => string;
+  describeCause: (problem: ImportProblem) => string;
 }
 
 /** Lists why a CSV or XLSX file was refused, by row and column. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { EntryProblem } from '../../api/generated/endpoints';
+import type { ImportProblem } from '../../api/generated/endpoints';
 import { Screen } from '../layout';
 import { PickerTarget } from '../media/PickerTarget';
 import { UploadProgress } from '../media/UploadProgress';
@@ -14,7 +14,7 @@ interface SpreadsheetImportScreenProps<Report> extends SpreadsheetImportOptions<
   header: ReactNode;
   /** Explains the expected columns, until a file without problems has been chosen. */
   columnGuide: ReactNode;
-  describeCause: (problem: EntryProblem) => string;
+  describeCause: (problem: ImportProblem) => string;
   countChanges: (report: Report) => number;
   getConfirmLabel: (changeCount: number) => string;
   /** Renders the list of changes, with `filePicker` at its top. */
@@ -22,7 +22,7 @@ interface SpreadsheetImportScreenProps<Report> extends SpreadsheetImportOptions<
 }
 
 /** Takes a CSV or XLSX file, shows its problems or its changes, and imports it on confirmation. */
-export function SpreadsheetImportScreen<Report extends { problems: EntryProblem[] }>(
+export function SpreadsheetImportScreen<Report extends { problems: ImportProblem[] }>(
   props: SpreadsheetImportScreenProps<Report>,
 ) {
   const { header, columnGuide, describeCause, countChanges, getConfirmLabel, renderPreview } =

@@ -40,6 +40,10 @@ class User(Entity):
             self.role = Role.PRESS if is_approved else Role.SPECTATOR
 
 
+def is_organizer(viewer: User | None) -> bool:
+    return viewer is not None and viewer.is_organizer
+
+
 class SignInCode(Base):
     """The newest code sent to an address, which need not have an account yet."""
 

@@ -12,6 +12,7 @@ from dustline.auth.schemas import (
 )
 from dustline.core.dependencies import NO_STORE, ClientAddress, Context, Session
 
+# A sign-in resets these, so that race control can use one address on many phones.
 ADDRESS_REQUEST_LIMITS = ("5/10 minutes", "30/day")
 # A whole bivouac can share one IP address: 300 phones with five tries each.
 CLIENT_REQUEST_LIMIT = "1500/10 minutes"
@@ -36,6 +37,9 @@ async def verify_code(
     """Exchange a code for tokens. The first sign-in creates the account."""
     await context.rate_limiter.count_request(CLIENT_REQUEST_LIMIT, "verify-client", client_address)
     code_hash = await codes.check_code(context, email=body.email, code=body.code)
+    address_digest = codes.compute_keyed_digest(context, body.email)
+    for limit in ADDRESS_REQUEST_LIMITS:
+        await context.rate_limiter.reset_counter(limit, "code-address", address_digest)
     await codes.consume_code(session, email=body.email, code_hash=code_hash)
     user = await service.get_or_create_user(session, email=body.email)
     return await service.start_session(context, session, user=user)

@@ -1,6 +1,5 @@
 """Reads MBTiles and PMTiles files."""
 
-import html
 import sqlite3
 import zlib
 from collections.abc import Iterator
@@ -8,11 +7,11 @@ from contextlib import closing, contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
-import nh3
 from pmtiles.reader import MmapSource, Reader, all_tiles
 from pmtiles.tile import SpecVersionUnsupported, TileType
 
 from dustline.basemap.tiles import MAX_ZOOM, TileAddress
+from dustline.media.html import extract_text
 
 MAX_ATTRIBUTION_LENGTH = 200
 
@@ -32,8 +31,7 @@ class TileArchive:
 
 
 def _convert_to_text(attribution_html: object) -> str:
-    text = html.unescape(nh3.clean(str(attribution_html or ""), tags=set()))
-    return " ".join(text.split())[:MAX_ATTRIBUTION_LENGTH]
+    return extract_text(str(attribution_html or ""))[:MAX_ATTRIBUTION_LENGTH]
 
 
 def _read_mbtiles_rows(connection: sqlite3.Connection) -> Iterator[tuple[TileAddress, bytes]]:

@@ -1,21 +1,17 @@
-"""Converts an entry list file to entries, and competitors to such a file. No database access."""
+"""Converts an entry list file to entries. No database access."""
 
-import re
-from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, field
 from enum import StrEnum
-from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
 
-from dustline.competitors.models import Competitor
 from dustline.competitors.nationality import parse_nationality
 from dustline.core.field_types import MAX_RACE_NUMBER
 from dustline.core.schemas import ShortText
-from dustline.spreadsheets.headers import RACE_NUMBER_COLUMN, Column
-from dustline.spreadsheets.problems import FileCause, Problem, SpreadsheetError
+from dustline.spreadsheets.headers import Column
+from dustline.spreadsheets.problems import CellError, FileCause, Problem, SpreadsheetError
+from dustline.spreadsheets.race_numbers import RACE_NUMBER_COLUMN, read_race_number
 from dustline.spreadsheets.reader import Row, Table, read_table
-from dustline.spreadsheets.writer import write_csv
 
 COLUMNS = (
     RACE_NUMBER_COLUMN,
@@ -49,7 +45,6 @@ COLUMN_GROUPS_BY_FIELD = {
     "vehicle": (("vehicle",), ("make", "model"), ("make",), ("model",)),
     "nationality": (("nationality",),),
 }
-EXPORT_HEADER = ("Number", "Name", "Co-driver", "Category", "Team", "Vehicle", "Nationality")
 
 _short_text = TypeAdapter(ShortText)
 
@@ -63,13 +58,6 @@ class EntryCause(StrEnum):
     MISSING_CATEGORY = "missing_category"
     UNKNOWN_COUNTRY = "unknown_country"
     INVALID_TEXT = "invalid_text"
-
-
-class _CellError(Exception):
-    def __init__(self, key: str, cause: EntryCause) -> None:
-        super().__init__(f"{cause} in column key={key!r}")
-        self.key = key
-        self.cause = cause
 
 
 @dataclass(frozen=True)
@@ -104,8 +92,8 @@ def parse_entry_list(content: bytes) -> EntryList:
         try:
             entry = _parse_row(row, keys_by_field)
             if entries.setdefault(entry.race_number, entry) is not entry:
-                raise _CellError(RACE_NUMBER_COLUMN.key, EntryCause.DUPLICATE_NUMBER)
-        except _CellError as error:
+                raise CellError(RACE_NUMBER_COLUMN.key, EntryCause.DUPLICATE_NUMBER)
+        except CellError as error:
             problems.append(table.describe_problem(row, error.key, error.cause))
     used_keys = {RACE_NUMBER_COLUMN.key}.union(*keys_by_field.values())
     unused_headers = [header for key, header in table.headers.items() if key not in used_keys]
@@ -122,27 +110,27 @@ def _select_columns(table: Table) -> dict[str, list[str]]:
 
 
 def _parse_row(row: Row, keys_by_field: dict[str, list[str]]) -> Entry:
-    race_number = _parse_race_number(row.cells[RACE_NUMBER_COLUMN.key])
+    race_number = _parse_race_number(row)
     fields = {
         name: text for name, keys in keys_by_field.items() if (text := _join_cells(row, keys))
     }
     if "name" not in fields:
-        raise _CellError(keys_by_field["name"][0], EntryCause.MISSING_NAME)
+        raise CellError(keys_by_field["name"][0], EntryCause.MISSING_NAME)
     if "nationality" in fields:
         country_code = parse_nationality(fields["nationality"])
         if country_code is None:
-            raise _CellError("nationality", EntryCause.UNKNOWN_COUNTRY)
+            raise CellError("nationality", EntryCause.UNKNOWN_COUNTRY)
         fields["nationality"] = country_code
     return Entry(row.number, race_number, fields.pop("category", ""), fields)
 
 
-def _parse_race_number(text: str) -> int:
-    if not text:
-        raise _CellError(RACE_NUMBER_COLUMN.key, EntryCause.MISSING_NUMBER)
-    match = re.fullmatch(r"#? ?(\d{1,9})(?:[.,]0{1,2})?", text)
-    if match is None or int(match[1]) > MAX_RACE_NUMBER:
-        raise _CellError(RACE_NUMBER_COLUMN.key, EntryCause.INVALID_NUMBER)
-    return int(match[1])
+def _parse_race_number(row: Row) -> int:
+    if not row.cells[RACE_NUMBER_COLUMN.key]:
+        raise CellError(RACE_NUMBER_COLUMN.key, EntryCause.MISSING_NUMBER)
+    race_number = read_race_number(row)
+    if race_number is None or race_number > MAX_RACE_NUMBER:
+        raise CellError(RACE_NUMBER_COLUMN.key, EntryCause.INVALID_NUMBER)
+    return race_number
 
 
 def _join_cells(row: Row, keys: list[str]) -> str:
@@ -151,17 +139,4 @@ def _join_cells(row: Row, keys: list[str]) -> str:
     try:
         return _short_text.validate_python(" ".join(texts))
     except ValidationError as error:
-        raise _CellError(keys[0], EntryCause.INVALID_TEXT) from error
-
-
-def write_entry_list(
-    competitors: Iterable[Competitor], category_names: Mapping[UUID, str]
-) -> bytes:
-    return write_csv(
-        EXPORT_HEADER,
-        (
-            (c.race_number, c.name, c.co_driver_name, category_names[c.category_id], c.team,
-             c.vehicle, c.nationality)
-            for c in competitors
-        ),
-    )  # fmt: skip
+        raise CellError(keys[0], EntryCause.INVALID_TEXT) from error

@@ -13,12 +13,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dustline.categories.service import MAX_CATEGORY_COUNT, list_categories
 from dustline.competitors.entry_list import Entry, EntryCause, EntryList, parse_entry_list
 from dustline.competitors.models import Competitor
-from dustline.competitors.schemas import EntryAction, EntryChange, EntryImportReport, EntryProblem
+from dustline.competitors.schemas import EntryAction, EntryChange, EntryImportReport
 from dustline.competitors.service import MAX_COMPETITOR_COUNT, list_competitors
 from dustline.core.errors import InvalidInputError
 from dustline.events.editing import announce_change, check_capacity, lock_event
 from dustline.events.models import Category
 from dustline.spreadsheets.problems import Problem
+from dustline.spreadsheets.schemas import ImportProblem
 
 MAX_REPORTED_PROBLEM_COUNT = 100
 NEW_CATEGORY_COLOURS = ("#c2410c", "#1d4ed8", "#7c3aed", "#0f766e", "#be185d", "#4d7c0f")
@@ -105,7 +106,7 @@ async def import_entry_list(
     problems = sorted(entry_list.problems + plan.problems, key=lambda problem: problem.row or 0)
     report = EntryImportReport(
         changes=plan.changes,
-        problems=[EntryProblem.model_validate(p) for p in problems[:MAX_REPORTED_PROBLEM_COUNT]],
+        problems=[ImportProblem.model_validate(p) for p in problems[:MAX_REPORTED_PROBLEM_COUNT]],
         new_category_names=[category.name for category in plan.new_categories],
         ignored_headers=entry_list.ignored_headers,
     )

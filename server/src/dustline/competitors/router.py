@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Response, UploadFile
 from dustline.categories.service import list_categories
 from dustline.competitors import service
 from dustline.competitors.dependencies import ManagedCompetitor, VisibleCompetitor
-from dustline.competitors.entry_list import write_entry_list
+from dustline.competitors.export import write_entry_list
 from dustline.competitors.importing import import_entry_list
 from dustline.competitors.schemas import (
     CompetitorCreate,

@@ -8,6 +8,7 @@ from dustline.core.field_types import RaceNumber, WebUrl
 from dustline.core.schemas import ApiModel, Name, ShortText
 from dustline.events.editing import VersionedUpdate
 from dustline.media.links import reconcile_file_fields
+from dustline.spreadsheets.schemas import ImportProblem
 
 # An ISO 3166-1 alpha-2 code, or "" when unknown.
 Nationality = Annotated[str, StringConstraints(to_upper=True, pattern=r"^([A-Za-z]{2})?$")]
@@ -81,15 +82,8 @@ class EntryChange(ApiModel):
     category_colour: str
 
 
-class EntryProblem(ApiModel):
-    cause: str
-    row: int | None
-    column: str | None
-    value: str | None
-
-
 class EntryImportReport(ApiModel):
     changes: list[EntryChange]
-    problems: list[EntryProblem]
+    problems: list[ImportProblem]
     new_category_names: list[str]
     ignored_headers: list[str]

@@ -5,10 +5,11 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.auth.models import User
+from dustline.categories.references import check_category_reference
 from dustline.competitors.models import Competitor
 from dustline.competitors.schemas import CompetitorCreate, CompetitorRead, CompetitorUpdate
 from dustline.core.database import get_entity
-from dustline.core.errors import ConflictError, InvalidInputError
+from dustline.core.errors import ConflictError
 from dustline.core.settings import Settings
 from dustline.events.editing import (
     announce_change,
@@ -18,7 +19,6 @@ from dustline.events.editing import (
     delete_unless_referenced,
     lock_event,
 )
-from dustline.events.models import Category
 from dustline.media.models import MediaKind
 from dustline.media.service import get_media_of_kind
 from dustline.media.storage import PublicFile, get_media_url
@@ -116,12 +116,6 @@ async def _check_references(
     session: AsyncSession, event_id: UUID, body: CompetitorCreate | CompetitorUpdate
 ) -> None:
     if body.category_id:
-        category = await session.get(Category, body.category_id)
-        if category is None or category.event_id != event_id:
-            raise InvalidInputError(
-                "validation_failed",
-                f"category_id={body.category_id} is not a category of event_id={event_id}",
-                fields={"categoryId": "unknown_category"},
-            )
+        await check_category_reference(session, event_id, body.category_id)
     if body.photo_media_id:
         await get_media_of_kind(session, body.photo_media_id, MediaKind.IMAGE, field="photoMediaId")

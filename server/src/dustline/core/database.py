@@ -56,9 +56,13 @@ async def get_entity(
 
 
 def check_version(entity: VersionedEntity, expected_version: int | None) -> None:
+    compare_versions(entity.version, expected_version)
+
+
+def compare_versions(current_version: int, expected_version: int | None) -> None:
     """Refuse an edit that was made from an older version. `None` skips the check."""
-    if expected_version is not None and expected_version != entity.version:
+    if expected_version not in (None, current_version):
         raise ConflictError(
             "version_conflict",
-            f"version={expected_version} is stale; the current version is {entity.version}",
+            f"version={expected_version} is stale; the current version is {current_version}",
         )

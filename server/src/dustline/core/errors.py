@@ -50,6 +50,13 @@ class InvalidInputError(DomainError):
     status_code = 422
 
 
+class InvalidFieldError(InvalidInputError):
+    """A rule that needs stored data failed. It is reported like a failed schema rule."""
+
+    def __init__(self, field: str, field_code: str, message: str) -> None:
+        super().__init__("validation_failed", message, fields={field: field_code})
+
+
 class RateLimitError(DomainError):
     status_code = 429
 

@@ -1,6 +1,7 @@
 """Request counters: in Redis when `REDIS_URL` is set, otherwise in this process."""
 
 import time
+from contextlib import suppress
 
 import limits
 import structlog
@@ -56,6 +57,11 @@ class RateLimiter:
         if is_allowed is None:
             is_allowed = await self._local_limiter.hit(limits.parse(limit), *key)
         _raise_unless_allowed(is_allowed, limit)
+
+    async def reset_counter(self, limit: str, *key: str) -> None:
+        """While Redis is unavailable, the counter stays and expires by itself."""
+        with suppress(StorageError):
+            await self._shared_limiter.clear(limits.parse(limit), *key)
 
     async def _hit_shared_counter(self, limit: str, *key: str) -> bool | None:
         """Return whether the request is within `limit`, or None when Redis is unavailable."""

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dustline.auth.models import User
+from dustline.auth.models import User, is_organizer
 from dustline.core.database import get_entity
 from dustline.core.errors import NotFoundError
 from dustline.events.models import Event, EventChild, EventStatus
@@ -15,7 +15,7 @@ EventChildT = TypeVar("EventChildT", bound=EventChild)
 
 async def get_visible_event(session: AsyncSession, viewer: User | None, event_id: UUID) -> Event:
     event = await get_entity(session, Event, event_id)
-    if event.status == EventStatus.DRAFT and not (viewer and viewer.is_organizer):
+    if event.status == EventStatus.DRAFT and not is_organizer(viewer):
         raise NotFoundError("not_found", f"Event id={event_id} does not exist")
     return event
 

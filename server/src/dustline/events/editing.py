@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.core.columns import Entity, VersionedEntity
 from dustline.core.database import check_version, get_entity
-from dustline.core.errors import ConflictError, InvalidInputError
+from dustline.core.errors import ConflictError, InvalidFieldError
 from dustline.core.schemas import ApiModel, Version
 from dustline.events.models import Event, EventChild
 from dustline.events.results_version import mark_results_changed
@@ -30,9 +30,7 @@ def apply_update(
     for name in update.model_fields_set - {"version", *excluded_fields}:
         value = getattr(update, name)
         if value is None and not entity.__table__.c[name].nullable:
-            raise InvalidInputError(
-                "validation_failed", f"{name} cannot be null", fields={to_camel(name): "missing"}
-            )
+            raise InvalidFieldError(to_camel(name), "missing", f"{name} cannot be null")
         setattr(entity, name, value)
 
 

@@ -3,6 +3,7 @@ from enum import Enum
 from fastapi import APIRouter
 
 from dustline.auth.dependencies import Organizer, Viewer
+from dustline.auth.models import is_organizer
 from dustline.core.dependencies import Context, Session
 from dustline.events import queries, service
 from dustline.events.dependencies import ManagedEvent, VisibleEvent
@@ -18,8 +19,7 @@ router = APIRouter(tags=["events"])
 @router.get("/events", tags=SUMMARY_TAGS)
 async def list_events(context: Context, session: Session, viewer: Viewer) -> list[EventSummary]:
     """Newest first. Drafts are listed for organizers only."""
-    is_organizer = viewer is not None and viewer.is_organizer
-    return await queries.list_events(context, session, include_drafts=is_organizer)
+    return await queries.list_events(context, session, include_drafts=is_organizer(viewer))
 
 
 @router.post("/events", status_code=201)

@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dustline.core.errors import InvalidInputError
+from dustline.core.errors import InvalidFieldError
 from dustline.events.editing import announce_change, apply_update, delete_unless_referenced
 from dustline.events.models import Event, EventStatus, Series
 from dustline.events.schemas import EventCreate, EventUpdate
@@ -67,20 +67,14 @@ def _record_status_change(event: Event, now: datetime) -> None:
 
 def _check_date_order(event: Event) -> None:
     if event.end_date < event.start_date:
-        raise InvalidInputError(
-            "validation_failed",
-            f"end_date={event.end_date} is before start_date={event.start_date}",
-            fields={"endDate": "end_before_start"},
-        )
+        message = f"end_date={event.end_date} is before start_date={event.start_date}"
+        raise InvalidFieldError("endDate", "end_before_start", message)
 
 
 async def _check_references(session: AsyncSession, body: EventCreate | EventUpdate) -> None:
     if body.series_id and await session.get(Series, body.series_id) is None:
-        raise InvalidInputError(
-            "validation_failed",
-            f"series_id={body.series_id} does not exist",
-            fields={"seriesId": "unknown_series"},
-        )
+        message = f"series_id={body.series_id} does not exist"
+        raise InvalidFieldError("seriesId", "unknown_series", message)
     if body.cover_media_id:
         await get_media_of_kind(session, body.cover_media_id, MediaKind.IMAGE, field="coverMediaId")
     if body.rulebook_media_id:

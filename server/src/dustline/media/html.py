@@ -31,9 +31,9 @@ def sanitize_html(markup: str) -> str:
     return _html_cleaner.clean(markup)
 
 
-def extract_text(sanitized_html: str) -> str:
+def extract_text(markup: str) -> str:
     """Return the text on one line, with a space wherever a block or a line ended."""
-    spaced_html = re.sub(rf"</?(?:br|{'|'.join(_BLOCK_TAGS)})\b", r" \g<0>", sanitized_html)
+    spaced_html = re.sub(rf"</?(?:br|{'|'.join(_BLOCK_TAGS)})\b", r" \g<0>", markup)
     return " ".join(html.unescape(nh3.clean(spaced_html, tags=set())).split())
 
 

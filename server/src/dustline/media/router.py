@@ -10,7 +10,7 @@ from starlette.requests import ClientDisconnect
 from dustline.auth.dependencies import DetachedUser
 from dustline.auth.models import User
 from dustline.core.dependencies import Context
-from dustline.core.errors import InvalidInputError, UnavailableError
+from dustline.core.errors import InvalidFieldError, InvalidInputError, UnavailableError
 from dustline.media.models import MediaKind
 from dustline.media.responses import create_file_response
 from dustline.media.schemas import MediaRead, describe_media
@@ -50,9 +50,7 @@ async def upload_media(
         async with request.form(max_files=1, max_fields=10) as form:
             upload = form.get("file")
             if not isinstance(upload, UploadFile):
-                raise InvalidInputError(
-                    "validation_failed", "file: a file is required", fields={"file": "missing"}
-                )
+                raise InvalidFieldError("file", "missing", "file: a file is required")
             media = await store_upload(
                 context, uploader=uploader, file=upload.file, expected_kind=kind
             )

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
-from dustline.auth.models import User
+from dustline.auth.models import User, is_organizer
 from dustline.core.context import AppContext
 from dustline.core.errors import NotFoundError
 from dustline.core.pagination import PageInfo, PageRange, load_page
@@ -38,7 +38,7 @@ async def get_visible_news_item(
     session: AsyncSession, *, viewer: User | None, news_id: UUID
 ) -> NewsItem:
     item = await get_visible_child(session, viewer, NewsItem, news_id)
-    if item.published_at is None and not (viewer and viewer.is_organizer):
+    if item.published_at is None and not is_organizer(viewer):
         raise NotFoundError("not_found", f"NewsItem id={news_id} does not exist")
     return item
 

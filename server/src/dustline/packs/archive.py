@@ -25,7 +25,7 @@ ProgressCallback = Callable[[float], Awaitable[None]]
 
 
 @dataclass(frozen=True)
-class ArchiveFacts:
+class ArchiveMetadata:
     size_bytes: int
     sha256: str
     tile_count: int
@@ -90,11 +90,11 @@ async def _add_tiles(
     return added
 
 
-def _describe_archive(path: Path, tiles: list[TileAddress]) -> ArchiveFacts:
+def _describe_archive(path: Path, tiles: list[TileAddress]) -> ArchiveMetadata:
     with path.open("rb") as file:
         sha256 = hashlib.file_digest(file, "sha256").hexdigest()
     max_zoom = max((tile.zoom for tile in tiles), default=None)
-    return ArchiveFacts(path.stat().st_size, sha256, len(tiles), max_zoom)
+    return ArchiveMetadata(path.stat().st_size, sha256, len(tiles), max_zoom)
 
 
 async def write_archive(
@@ -104,7 +104,7 @@ async def write_archive(
     segments: Sequence[Segment],
     reader: TileReader | None,
     report_progress: ProgressCallback,
-) -> ArchiveFacts:
+) -> ArchiveMetadata:
     path.parent.mkdir(parents=True, exist_ok=True)
     with ZipFile(path, "w") as archive:
         archive.writestr("route.json", route_json, compress_type=ZIP_DEFLATED)

@@ -46,23 +46,23 @@ async def _start_attempt(context: AppContext, pack_id: UUID) -> Route | None:
 
 async def _write_pack(context: AppContext, pack_id: UUID, route: Route) -> None:
     async with open_tile_reader(context) as reader:
-        facts = await write_archive(
+        metadata = await write_archive(
             get_archive_path(context.settings, pack_id),
             route_json=serialize_route(route),
             segments=route.decode_segments(),
             reader=reader,
             report_progress=lambda progress: _update_pack(context, pack_id, progress=progress),
         )
-    source = reader.source if reader and facts.tile_count else None
+    source = reader.source if reader and metadata.tile_count else None
     await _update_pack(
         context,
         pack_id,
         state=PackState.READY,
         progress=1,
-        size_bytes=facts.size_bytes,
-        sha256=facts.sha256,
-        tile_count=facts.tile_count,
-        max_zoom=facts.max_zoom,
+        size_bytes=metadata.size_bytes,
+        sha256=metadata.sha256,
+        tile_count=metadata.tile_count,
+        max_zoom=metadata.max_zoom,
         tile_size=source and source.tile_size,
         attribution=source and source.attribution,
     )

@@ -4,11 +4,12 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.auth.models import User
+from dustline.categories.references import check_category_reference
 from dustline.core.context import AppContext
 from dustline.core.database import get_entity
-from dustline.core.errors import ConflictError, InvalidInputError
+from dustline.core.errors import ConflictError, InvalidFieldError
 from dustline.events.editing import check_capacity
-from dustline.events.models import Category, Event
+from dustline.events.models import Event
 from dustline.logistics.service import list_logistics_options
 from dustline.media.models import MediaKind
 from dustline.media.service import delete_unused_media, get_media_of_kind
@@ -26,10 +27,6 @@ MAX_REGISTRATION_COUNT = 5_000
 DEFAULT_DRIVER_NAME = "Unnamed driver"
 
 
-def _create_field_error(field: str, code: str, message: str) -> InvalidInputError:
-    return InvalidInputError("validation_failed", message, fields={field: code})
-
-
 async def _check_entry(
     session: AsyncSession, event: Event, user: User, body: RegistrationCreate
 ) -> None:
@@ -39,11 +36,8 @@ async def _check_entry(
         raise ConflictError("deletion_pending", f"user_id={user.id} is about to be deleted")
     if compute_age(body.birth_date, event.start_date) < MIN_DRIVER_AGE:
         message = f"birth_date gives an age below {MIN_DRIVER_AGE} on {event.start_date}"
-        raise _create_field_error("birthDate", "under_age", message)
-    category = await session.get(Category, body.category_id)
-    if category is None or category.event_id != event.id:
-        message = f"category_id={body.category_id} is not a category of event_id={event.id}"
-        raise _create_field_error("categoryId", "unknown_category", message)
+        raise InvalidFieldError("birthDate", "under_age", message)
+    await check_category_reference(session, event.id, body.category_id)
     if body.photo_media_id:
         await get_media_of_kind(
             session, body.photo_media_id, MediaKind.IMAGE, field="photoMediaId", uploader=user
@@ -57,7 +51,7 @@ async def _price_logistics(
     chosen_options = [option for option in options if option.id in body.logistics_options]
     if len(chosen_options) != len(set(body.logistics_options)):
         message = f"logistics_options has an id that is not an option of event_id={event.id}"
-        raise _create_field_error("logisticsOptions", "unknown_option", message)
+        raise InvalidFieldError("logisticsOptions", "unknown_option", message)
     # Strings, because a JSON number would be read back as a float.
     return [
         {"id": str(option.id), "name": option.name, "price": str(option.price)}
@@ -65,7 +59,7 @@ async def _price_logistics(
     ]
 
 
-async def _submit(
+async def _submit_entry(
     context: AppContext,
     session: AsyncSession,
     registration: Registration,
@@ -107,7 +101,7 @@ async def create_registration(
         )
     await _check_entry(session, event, user, body)
     registration = Registration(event_id=event.id, user_id=user.id, amount_paid=0)
-    await _submit(context, session, registration, event, user, body)
+    await _submit_entry(context, session, registration, event, user, body)
     user.display_name = user.display_name or body.name or ""
     await session.refresh(registration)
     return registration
@@ -131,5 +125,5 @@ async def correct_registration(
             f"the payment is in {registration.currency} and the event is in {event.currency}",
         )
     previous_photo_id = registration.photo_media_id
-    await _submit(context, session, registration, event, user, body)
+    await _submit_entry(context, session, registration, event, user, body)
     await delete_unused_media(context, session, [previous_photo_id])

@@ -8,7 +8,7 @@ from fastapi import Depends, Path
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.auth.dependencies import Organizer, Viewer
-from dustline.auth.models import User
+from dustline.auth.models import User, is_organizer
 from dustline.core.database import get_entity
 from dustline.core.dependencies import Context, Session
 from dustline.core.errors import ForbiddenError
@@ -20,7 +20,7 @@ RouteId = Annotated[UUID, Path(alias="routeId")]
 
 
 def can_read_route(route: Route, viewer: User | None, now: datetime) -> bool:
-    return route.is_released(now) or (viewer is not None and viewer.is_organizer)
+    return route.is_released(now) or is_organizer(viewer)
 
 
 async def get_readable_route(

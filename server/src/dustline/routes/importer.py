@@ -9,7 +9,12 @@ import numpy as np
 from dustline.routes.geometry import COORDINATE_TYPE, GeoPoint, RouteLine, Segment
 from dustline.routes.gpx import GpxDocument, GpxError, GpxLine, GpxProblem, parse_gpx
 from dustline.routes.simplification import simplify_segments
-from dustline.routes.waypoints import MAX_NAME_LENGTH, Waypoint, place_in_sequence, place_on_line
+from dustline.routes.waypoints import (
+    MAX_NAME_LENGTH,
+    Waypoint,
+    measure_in_sequence,
+    project_on_line,
+)
 
 MAX_TRACK_COUNT = 200
 MAX_WAYPOINT_COUNT = 2_000
@@ -68,7 +73,9 @@ def build_route_content(segments: Sequence[Segment], waypoints: Sequence[Waypoin
         message = f"length_km={length_km} exceeds the maximum of {MAX_LENGTH_KM}"
         raise GpxError(GpxProblem.TOO_LONG, message)
 
-    placed = place_on_line(waypoints, line) if has_line else place_in_sequence(waypoints)
+    ordered_waypoints = (
+        project_on_line(waypoints, line) if has_line else measure_in_sequence(waypoints)
+    )
     overview = simplify_segments(segments, OVERVIEW_POINT_COUNT)
     return RouteContent(
         coordinates=np.concatenate(segments).astype(COORDINATE_TYPE).tobytes(),
@@ -77,7 +84,7 @@ def build_route_content(segments: Sequence[Segment], waypoints: Sequence[Waypoin
         length_km=length_km,
         waypoints=[
             replace(waypoint, name=_normalize_name(waypoint.name) or f"WP {number}")
-            for number, waypoint in enumerate(placed, start=1)
+            for number, waypoint in enumerate(ordered_waypoints, start=1)
         ],
         overview=overview,
         outline=simplify_segments(overview, OUTLINE_POINT_COUNT),

@@ -11,7 +11,7 @@ from dustline.routes.importer import GpxImport
 from dustline.routes.models import Route
 from dustline.routes.schemas import (
     ImportedRoute,
-    RouteFacts,
+    RouteMetadata,
     RouteOverview,
     RoutePoint,
     RoutePreview,
@@ -24,8 +24,8 @@ from dustline.routes.schemas import (
 from dustline.routes.waypoints import Waypoint, WaypointGuidance
 
 
-def _build_facts(route: Route) -> dict[str, Any]:
-    return dict(RouteFacts.model_validate(route))
+def _build_metadata(route: Route) -> dict[str, Any]:
+    return dict(RouteMetadata.model_validate(route))
 
 
 def _build_segments(segments: Sequence[Sequence[Sequence[float]]]) -> list[list[RoutePoint]]:
@@ -41,23 +41,23 @@ def _build_waypoints(waypoints: Sequence[Waypoint]) -> list[WaypointRead]:
 
 def build_summary(route: Route, *, is_released: bool, has_access: bool) -> RouteSummary:
     outline = _build_segments(route.outline) if has_access else []
-    return RouteSummary(**_build_facts(route), is_released=is_released, outline=outline)
+    return RouteSummary(**_build_metadata(route), is_released=is_released, outline=outline)
 
 
-def build_overview(route: Route, *, has_hidden_waypoints: bool) -> RouteOverview:
+def build_overview(route: Route, *, include_hidden_waypoints: bool) -> RouteOverview:
     waypoints = [
         waypoint
         for waypoint in _build_waypoints(route.decode_waypoints())
-        if has_hidden_waypoints or waypoint.guidance == WaypointGuidance.ALWAYS
+        if include_hidden_waypoints or waypoint.guidance == WaypointGuidance.ALWAYS
     ]
     segments = _build_segments(route.overview)
-    return RouteOverview(**_build_facts(route), segments=segments, waypoints=waypoints)
+    return RouteOverview(**_build_metadata(route), segments=segments, waypoints=waypoints)
 
 
 def serialize_route(route: Route) -> bytes:
     """Return a `RouteRead` as JSON. The points skip Pydantic, for speed."""
     document = RouteRead(
-        **_build_facts(route),
+        **_build_metadata(route),
         points=[],
         segment_start_indexes=route.segment_start_indexes,
         waypoints=_build_waypoints(route.decode_waypoints()),

@@ -4,6 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Response
 
 from dustline.auth.dependencies import DetachedOrganizer, Viewer
+from dustline.auth.models import is_organizer
 from dustline.core.database import get_entity
 from dustline.core.dependencies import Context, Session
 from dustline.core.schemas import Version
@@ -50,9 +51,10 @@ async def get_route(route: ReadableRoute, session: Session) -> Response:
 
 @router.get("/routes/{routeId}/overview", response_model=RouteOverview, tags=["routes"])
 async def get_route_overview(route: ReadableRoute, viewer: Viewer, session: Session) -> Response:
-    is_organizer = viewer is not None and viewer.is_organizer
     return _respond_with_json(
-        await service.get_overview_json(session, route, has_hidden_waypoints=is_organizer)
+        await service.get_overview_json(
+            session, route, include_hidden_waypoints=is_organizer(viewer)
+        )
     )
 
 
@@ -87,7 +89,7 @@ async def update_route(
 ) -> RouteOverview:
     await service.update_route(session, route=route, changes=body, now=context.get_time())
     await service.load_route_columns(session, route, ["overview"])
-    return presentation.build_overview(route, has_hidden_waypoints=True)
+    return presentation.build_overview(route, include_hidden_waypoints=True)
 
 
 @router.delete("/routes/{routeId}", status_code=204, tags=["routes", "stages", "console"])

@@ -34,7 +34,7 @@ class WaypointRead(RoutePoint):
     along_m: float
 
 
-class RouteFacts(ApiModel):
+class RouteMetadata(ApiModel):
     id: UUID
     stage_id: UUID
     version: int
@@ -46,21 +46,21 @@ class RouteFacts(ApiModel):
     waypoint_count: int
 
 
-class RouteSummary(RouteFacts):
+class RouteSummary(RouteMetadata):
     """`outline` is empty when the route is not released to the caller."""
 
     is_released: bool
     outline: list[list[RoutePoint]]
 
 
-class RouteOverview(RouteFacts):
+class RouteOverview(RouteMetadata):
     """A simplified line for maps. Only organizers get the waypoints that crews must search for."""
 
     segments: list[list[RoutePoint]]
     waypoints: list[WaypointRead]
 
 
-class RouteRead(RouteFacts):
+class RouteRead(RouteMetadata):
     """No line connects the point at a `segmentStartIndexes` entry to the point before it."""
 
     points: list[RoutePoint]

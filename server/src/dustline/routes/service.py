@@ -47,13 +47,13 @@ async def get_route_json(session: AsyncSession, route: Route) -> bytes:
 
 
 async def get_overview_json(
-    session: AsyncSession, route: Route, *, has_hidden_waypoints: bool
+    session: AsyncSession, route: Route, *, include_hidden_waypoints: bool
 ) -> bytes:
-    key = (route.id, route.version, "overview", has_hidden_waypoints)
+    key = (route.id, route.version, "overview", include_hidden_waypoints)
     content = _json_cache.get(key)
     if content is None:
         await load_route_columns(session, route, ["overview", "waypoint_rows"])
-        overview = build_overview(route, has_hidden_waypoints=has_hidden_waypoints)
+        overview = build_overview(route, include_hidden_waypoints=include_hidden_waypoints)
         content = _json_cache[key] = overview.model_dump_json().encode()
     return content
 

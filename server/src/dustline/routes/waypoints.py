@@ -1,4 +1,4 @@
-"""Waypoint types, and the placement of waypoints along a line."""
+"""Waypoint types, and the order of waypoints along a line."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
@@ -61,7 +61,7 @@ class Waypoint:
     # OpenRally's DZ and FZ.
     starts_speed_zone: bool = False
     ends_speed_zone: bool = False
-    # Distance from the start of the route; set by the placement functions below.
+    # Distance from the start of the route; set by the functions below.
     along_m: float = 0
 
     @property
@@ -86,7 +86,7 @@ def _match_file_order(passes_by_waypoint: Sequence[Sequence[LinePosition]]) -> l
     return alongs_m
 
 
-def place_on_line(waypoints: Sequence[Waypoint], line: RouteLine) -> list[Waypoint]:
+def project_on_line(waypoints: Sequence[Waypoint], line: RouteLine) -> list[Waypoint]:
     """Return the waypoints within `MAX_OFFSET_M` of `line`, in driving order.
 
     The file's order decides between the passes of a loop or a crossing. When it cannot be
@@ -100,14 +100,14 @@ def place_on_line(waypoints: Sequence[Waypoint], line: RouteLine) -> list[Waypoi
     alongs_m = _match_file_order([passes for _, passes in nearby]) or [
         passes[0].along_m for _, passes in nearby
     ]
-    placed = [
+    projected = [
         replace(waypoint, along_m=round(along_m, 1))
         for (waypoint, _), along_m in zip(nearby, alongs_m, strict=True)
     ]
-    return sorted(placed, key=lambda waypoint: waypoint.along_m)
+    return sorted(projected, key=lambda waypoint: waypoint.along_m)
 
 
-def place_in_sequence(waypoints: Sequence[Waypoint]) -> list[Waypoint]:
+def measure_in_sequence(waypoints: Sequence[Waypoint]) -> list[Waypoint]:
     """Return the waypoints of a route that has no line, measured from one to the next."""
     legs_m = (measure_distance_m(start.point, end.point) for start, end in pairwise(waypoints))
     return [

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from dustline.auth.dependencies import Organizer, Viewer
+from dustline.auth.models import is_organizer
 from dustline.core.dependencies import Session
 from dustline.series import service
 from dustline.series.schemas import SeriesCreate, SeriesRead, SeriesUpdate
@@ -15,8 +16,7 @@ router = APIRouter(tags=["series"])
 
 @router.get("/series", tags=["events"])
 async def list_series(session: Session, viewer: Viewer) -> list[SeriesRead]:
-    is_organizer = viewer is not None and viewer.is_organizer
-    return await service.list_series(session, include_unpublished=is_organizer)
+    return await service.list_series(session, include_unpublished=is_organizer(viewer))
 
 
 @router.post("/series", status_code=201)

@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from dustline.core.schemas import ApiModel
+from dustline.results.schemas import CompetitorSummary
 from dustline.splits.models import RunPhase
 
 
@@ -31,14 +32,8 @@ class SplitPoint(ApiModel):
     distance_km: float
 
 
-class SplitRow(ApiModel):
+class SplitRow(CompetitorSummary):
     rank: int
-    competitor_id: UUID
-    race_number: int
-    name: str
-    vehicle: str
-    category_id: UUID
-    colour: str
     split_index: int
     elapsed_ms: int
     gap_ms: int

@@ -26,14 +26,6 @@ class Column:
     required: bool = False
 
 
-RACE_NUMBER_COLUMN = Column(
-    "race_number",
-    ("Number", "No", "Nr", "Num", "N°", "#", "Bib", "Bib no", "Bib number", "Race number",
-     "Race no", "Start number", "Start no", "Car no", "Car number", "Dorsal", "Dossard", "Numero"),
-    required=True,
-)  # fmt: skip
-
-
 @dataclass(frozen=True)
 class Header:
     row: RawRow

@@ -40,3 +40,12 @@ class SpreadsheetError(Exception):
     ) -> None:
         super().__init__(f"{cause}: row={row}, column={column!r}, value={value!r}")
         self.problem = Problem(cause, row, column, value)
+
+
+class CellError(Exception):
+    """The cell of the column `key` cannot be read. The other rows still can."""
+
+    def __init__(self, key: str, cause: str) -> None:
+        super().__init__(f"{cause} in column key={key!r}")
+        self.key = key
+        self.cause = cause

@@ -7,8 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.competitors.models import Competitor
-from dustline.core.database import get_entity
-from dustline.core.errors import ConflictError
+from dustline.core.database import compare_versions, get_entity
 from dustline.events.models import Category, Event
 from dustline.realtime.publishing import publish_change
 from dustline.results.snapshot import get_snapshot
@@ -90,12 +89,11 @@ async def set_start_time(
 
 async def _begin_edit(session: AsyncSession, stage: Stage, expected_version: int | None) -> None:
     """Lock the list by incrementing its version, and announce the change on commit."""
-    version = await session.scalar(
+    versions = await session.scalars(
         insert(StartList)
         .values(stage_id=stage.id, version=1)
         .on_conflict_do_update(index_elements=["stage_id"], set_={"version": StartList.version + 1})
         .returning(StartList.version)
     )
-    if expected_version is not None and version != expected_version + 1:
-        raise ConflictError("version_conflict", f"version={expected_version} is stale")
+    compare_versions(versions.one() - 1, expected_version)
     await publish_change(session, stage.event_id, "start_lists")

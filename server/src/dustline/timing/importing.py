@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.core.errors import ConflictError, InvalidInputError
 from dustline.spreadsheets.problems import Problem
+from dustline.spreadsheets.schemas import ImportProblem
 from dustline.stages.models import Stage
 from dustline.timing.durations import parse_time_of_day
 from dustline.timing.ledger import ChangeOrigin, StageLedger
@@ -16,13 +17,12 @@ from dustline.timing.publishing import publish_result
 from dustline.timing.queries import load_timing_sheet
 from dustline.timing.schemas import (
     TimeImportChange,
-    TimeImportProblem,
     TimeImportReport,
     TimeValue,
     TimingSheet,
     TimingSheetRow,
 )
-from dustline.timing.service import check_stage_editable, lock_stage, open_ledger
+from dustline.timing.service import begin_timing_edit, check_stage_editable, open_ledger
 from dustline.timing.timing_file import CellCause, TimingFile, TimingRow, parse_timing_file
 
 MAX_REPORTED_PROBLEMS = 200
@@ -47,7 +47,7 @@ async def apply_time_import(
 ) -> TimeImportReport:
     # Parsing comes before the lock, so that a large file never holds up the finish line.
     timing_file, competitors = await _read_file(session, stage, content)
-    event = await lock_stage(session, stage)
+    event = await begin_timing_edit(session, stage)
     check_stage_editable(stage)
     ledger = await open_ledger(session, stage, [c.competitor_id for c in competitors], origin)
     report = _build_report(timing_file, competitors, ledger)
@@ -103,7 +103,7 @@ def _build_report(
     ]
     return TimeImportReport(
         changes=changes,
-        problems=[TimeImportProblem.model_validate(p) for p in problems[:MAX_REPORTED_PROBLEMS]],
+        problems=[ImportProblem.model_validate(p) for p in problems[:MAX_REPORTED_PROBLEMS]],
         unchanged_count=len(compared_rows) - len(changes),
         skipped_count=timing_file.skipped_count,
         ignored_headers=list(timing_file.ignored_headers),

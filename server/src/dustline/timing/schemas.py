@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from dustline.core.schemas import ApiModel, Name, Version
+from dustline.spreadsheets.schemas import ImportProblem
 from dustline.stages.models import StageStatus
 from dustline.timing.limits import MAX_DURATION_MS
 from dustline.timing.models import ChangeKind
@@ -144,16 +145,9 @@ class TimeImportChange(ApiModel):
     new: TimeValue
 
 
-class TimeImportProblem(ApiModel):
-    cause: str
-    row: int | None
-    column: str | None
-    value: str | None
-
-
 class TimeImportReport(ApiModel):
     changes: list[TimeImportChange]
-    problems: list[TimeImportProblem]
+    problems: list[ImportProblem]
     unchanged_count: int
     skipped_count: int
     ignored_headers: list[str]

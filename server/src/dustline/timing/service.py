@@ -7,8 +7,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.competitors.models import Competitor
-from dustline.core.database import check_version, get_entity
-from dustline.core.errors import ConflictError, InvalidInputError, NotFoundError
+from dustline.core.database import check_version, compare_versions, get_entity
+from dustline.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from dustline.events.models import Event
 from dustline.events.results_version import mark_results_changed
 from dustline.realtime.publishing import publish_change
@@ -19,8 +19,8 @@ from dustline.timing.publishing import publish_result
 from dustline.timing.schemas import PenaltyCreate, StageStatusWrite, StageTimeRead, StageTimeWrite
 
 
-async def lock_stage(session: AsyncSession, stage: Stage) -> Event:
-    """Serialize the event's timing edits, and reload `stage` as it is once the lock is held."""
+async def begin_timing_edit(session: AsyncSession, stage: Stage) -> Event:
+    """Lock the event by incrementing its results version, then lock and reload `stage`."""
     await mark_results_changed(session, stage.event_id)
     await get_entity(session, Stage, stage.id, for_update=True)
     return await get_entity(session, Event, stage.event_id)
@@ -57,7 +57,7 @@ async def save_stage_time(
     values: StageTimeWrite,
     origin: ChangeOrigin,
 ) -> StageTimeRead:
-    event = await lock_stage(session, stage)
+    event = await begin_timing_edit(session, stage)
     await check_competitor_entered(session, stage, competitor_id)
     ledger = await open_ledger(session, stage, [competitor_id], origin)
     time = ledger.times.get(competitor_id)
@@ -66,7 +66,7 @@ async def save_stage_time(
         # A resend after a lost response, or a second official who agrees, is no conflict.
         return _describe_time(ledger, time)
     check_stage_editable(stage)
-    _check_time_version(time, values.version)
+    compare_versions(time.version if time else 0, values.version)
     time = ledger.set_time(competitor_id, values.status, values.time_ms)
     if values.penalty_ms is not None:
         await ledger.set_penalty_total(competitor_id, values.penalty_ms)
@@ -85,11 +85,11 @@ async def delete_stage_time(
     version: int | None,
     origin: ChangeOrigin,
 ) -> None:
-    event = await lock_stage(session, stage)
+    event = await begin_timing_edit(session, stage)
     check_stage_editable(stage)
     ledger = await open_ledger(session, stage, [competitor_id], origin)
     if competitor_id in ledger.times:
-        _check_time_version(ledger.times[competitor_id], version)
+        compare_versions(ledger.times[competitor_id].version, version)
         await ledger.remove_time(competitor_id)
         await publish_result(session, event, stage_id=stage.id)
 
@@ -98,10 +98,8 @@ async def create_penalty(
     session: AsyncSession, *, stage: Stage, values: PenaltyCreate, origin: ChangeOrigin
 ) -> Penalty:
     if values.duration_ms == 0:
-        raise InvalidInputError(
-            "invalid_input", "durationMs must not be 0", fields={"durationMs": "invalid"}
-        )
-    event = await lock_stage(session, stage)
+        raise InvalidFieldError("durationMs", "invalid", "durationMs must not be 0")
+    event = await begin_timing_edit(session, stage)
     await check_competitor_entered(session, stage, values.competitor_id)
     if values.id and (existing := await session.get(Penalty, values.id)):
         return existing
@@ -118,7 +116,7 @@ async def create_penalty(
 async def delete_penalty(
     session: AsyncSession, *, stage: Stage, penalty_id: UUID, origin: ChangeOrigin
 ) -> None:
-    event = await lock_stage(session, stage)
+    event = await begin_timing_edit(session, stage)
     check_stage_editable(stage)
     penalty = await get_entity(session, Penalty, penalty_id)
     if penalty.stage_id != stage.id:
@@ -142,20 +140,11 @@ async def list_penalties(session: AsyncSession, *, competitor_id: UUID) -> list[
 async def set_stage_status(
     session: AsyncSession, *, stage: Stage, values: StageStatusWrite, origin: ChangeOrigin
 ) -> None:
-    event = await lock_stage(session, stage)
+    event = await begin_timing_edit(session, stage)
     check_version(stage, values.version)
     StageLedger(session, stage, origin).set_stage_status(values.status)
     await publish_result(session, event, stage_id=stage.id)
     await publish_change(session, event.id, "stages")
-
-
-def _check_time_version(time: StageTime | None, expected_version: int | None) -> None:
-    current_version = time.version if time else 0
-    if expected_version not in (None, current_version):
-        raise ConflictError(
-            "version_conflict",
-            f"version={expected_version} is stale; the current version is {current_version}",
-        )
 
 
 def _describe_time(ledger: StageLedger, time: StageTime) -> StageTimeRead:

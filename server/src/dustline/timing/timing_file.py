@@ -5,8 +5,9 @@ from collections.abc import Callable, Collection, Mapping
 from dataclasses import dataclass
 from enum import StrEnum
 
-from dustline.spreadsheets.headers import RACE_NUMBER_COLUMN, Column, normalize_label
-from dustline.spreadsheets.problems import FileCause, Problem, SpreadsheetError
+from dustline.spreadsheets.headers import Column, normalize_label
+from dustline.spreadsheets.problems import CellError, FileCause, Problem, SpreadsheetError
+from dustline.spreadsheets.race_numbers import RACE_NUMBER_COLUMN, read_race_number
 from dustline.spreadsheets.reader import Row, Table, read_table
 from dustline.spreadsheets.writer import unescape_formula
 from dustline.timing.durations import (
@@ -51,13 +52,6 @@ class CellCause(StrEnum):
     MISSING_TIME = "missing_time"
     MISSING_START = "missing_start"
     CREDIT_EXCEEDS_TIME = "credit_exceeds_time"
-
-
-class CellError(Exception):
-    def __init__(self, key: str, cause: CellCause) -> None:
-        super().__init__(f"{cause} in column key={key!r}")
-        self.key = key
-        self.cause = cause
 
 
 @dataclass(frozen=True)
@@ -119,12 +113,12 @@ def _parse_table(
 
 
 def _parse_race_number(row: Row, race_numbers: Collection[int]) -> int:
-    match = re.fullmatch(r"#?\s*(\d{1,9})(?:[.,]0{1,2})?", row.cells[RACE_NUMBER_COLUMN.key])
-    if match is None:
+    race_number = read_race_number(row)
+    if race_number is None:
         raise CellError(RACE_NUMBER_COLUMN.key, CellCause.INVALID_NUMBER)
-    if int(match[1]) not in race_numbers:
+    if race_number not in race_numbers:
         raise CellError(RACE_NUMBER_COLUMN.key, CellCause.UNKNOWN_NUMBER)
-    return int(match[1])
+    return race_number
 
 
 def _parse_row(row: Row, race_number: int, listed_start_ms: int | None) -> TimingRow | None:

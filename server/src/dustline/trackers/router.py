@@ -64,7 +64,7 @@ async def issue_tracker_key(
 ) -> TrackerKey:
     """Revokes the previous key. Only a hash is stored, so the key is returned this once."""
     key = await keys.issue_key(session, competitor, settings, context.get_time())
-    base_url = str(context.settings.public_url).rstrip("/")
+    base_url = context.settings.public_url
     return TrackerKey(
         key=key, osmand_url=base_url + OSMAND_PATH, owntracks_url=base_url + OWNTRACKS_PATH
     )
