@@ -2284,7 +2284,7 @@ export type EntryChange = {
   categoryName: string;
   categoryColour: string;
 };
-export type EntryProblem = {
+export type ImportProblem = {
   cause: string;
   row: number | null;
   column: string | null;
@@ -2292,7 +2292,7 @@ export type EntryProblem = {
 };
 export type EntryImportReport = {
   changes: EntryChange[];
-  problems: EntryProblem[];
+  problems: ImportProblem[];
   newCategoryNames: string[];
   ignoredHeaders: string[];
 };
@@ -3001,13 +3001,13 @@ export type SplitPoint = {
   distanceKm: number;
 };
 export type SplitRow = {
-  rank: number;
   competitorId: string;
   raceNumber: number;
   name: string;
   vehicle: string;
   categoryId: string;
   colour: string;
+  rank: number;
   splitIndex: number;
   elapsedMs: number;
   gapMs: number;
@@ -3176,15 +3176,9 @@ export type TimeImportChange = {
   old: TimeValue | null;
   new: TimeValue;
 };
-export type TimeImportProblem = {
-  cause: string;
-  row: number | null;
-  column: string | null;
-  value: string | null;
-};
 export type TimeImportReport = {
   changes: TimeImportChange[];
-  problems: TimeImportProblem[];
+  problems: ImportProblem[];
   unchangedCount: number;
   skippedCount: number;
   ignoredHeaders: string[];
