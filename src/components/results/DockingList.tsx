@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { createStyles, shadows, spacing } from '../../theme';
 import { Refresher, useBottomInset } from '../layout';
@@ -34,6 +35,7 @@ export function DockingList<Row extends { competitorId: string }>({
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const reportScroll = useScrollReport();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Row>>(null);
   // Indexes, because FlashList reports nothing when rows change places without scrolling.
   const [viewableIndexes, setViewableIndexes] = useState<(number | null)[]>();
@@ -69,7 +71,7 @@ export function DockingList<Row extends { competitorId: string }>({
               void listRef.current?.scrollToIndex({
                 index: ownIndex,
                 viewPosition: 0.5,
-                animated: true,
+                animated: !isMotionReduced,
               })
             }
             style={styles.dockTarget}

@@ -139,6 +139,6 @@ function CardSkeletons() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.md },
+  content: { gap: spacing.md, padding: spacing.lg },
   header: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

@@ -28,17 +28,14 @@ export function ProfileStats({ event, competitorId, results }: ProfileStatsProps
   return (
     <Card style={styles.stats}>
       <Stat
-        style={styles.stat}
-        label={t('overall')}
+        label={t('profile.categoryRank')}
         value={rank ? format.ordinal(rank) : t(`statusCode.${status}`)}
       />
       <Stat
-        style={styles.stat}
         label={t('profile.totalTime')}
         value={totalMs ? formatDuration(totalMs, results.fractionDigits) : '–'}
       />
       <Stat
-        style={styles.stat}
         label={t(event.series ? 'profile.series' : 'columns.points')}
         value={standing?.points ?? '–'}
         unit={standing && t('standings.pointsUnit')}
@@ -49,6 +46,4 @@ export function ProfileStats({ event, competitorId, results }: ProfileStatsProps
 
 const styles = StyleSheet.create({
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  // Sized by content, because a total of many hours needs more than a third of the card.
-  stat: { flexBasis: 'auto' },
 });

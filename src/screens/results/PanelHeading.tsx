@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, IconButton, SearchField, Text, Touchable } from '../../components/ui';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { OptionSheet } from '../../components/form';
+import { Button, Icon, IconButton, SearchField, Text, Touchable } from '../../components/ui';
+import { spacing } from '../../theme';
+import { joinDetails } from '../../utils/format';
 import type { RowFilter } from './useRowFilter';
 
 interface PanelHeadingProps<Value> {
@@ -17,83 +19,96 @@ interface PanelHeadingProps<Value> {
   action: ReactNode;
 }
 
-export function PanelHeading<Value>({ filter, views, ...props }: PanelHeadingProps<Value>) {
+export function PanelHeading<Value extends string | null>(props: PanelHeadingProps<Value>) {
+  const { title, detail, views, view, filter } = props;
   const { t } = useTranslation(['results', 'ui']);
-  return (
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const viewLabel = views.find(({ value }) => value === view)?.label;
+
+  if (filter.searchText !== null) {
+    return (
+      <View style={styles.row}>
+        <SearchField
+          autoFocus
+          value={filter.searchText}
+          onChangeText={filter.setSearchText}
+          placeholder={t('search.placeholder')}
+          style={styles.main}
+        />
+        <Button
+          variant="ghost"
+          size="small"
+          label={t('ui:cancel')}
+          accessibilityLabel={t('search.close')}
+          onPress={() => filter.setSearchText(null)}
+        />
+      </View>
+    );
+  }
+
+  const hasChoice = views.length > 1;
+  const summary = (
     <>
-      <View style={styles.titleRow}>
-        <View style={styles.titles}>
-          <Text variant="heading" accessibilityRole="header" numberOfLines={1} style={styles.title}>
-            {props.title}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {props.detail}
-          </Text>
-        </View>
+      <Text variant="subheading" numberOfLines={1}>
+        {title}
+        {detail ? <Text variant="caption" color="textSecondary">{`  ${detail}`}</Text> : null}
+      </Text>
+      <View style={styles.status}>
+        {viewLabel ? (
+          <View style={styles.view}>
+            <Text variant="captionStrong" color={hasChoice ? 'accent' : 'textSecondary'}>
+              {viewLabel}
+            </Text>
+            {hasChoice && <Icon name="chevron-down" size={14} color="accent" />}
+          </View>
+        ) : null}
         {props.badge}
       </View>
-      {filter.searchText === null ? (
-        <View style={styles.toolbar}>
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} accessibilityRole="tablist">
-            {views.map(({ value, label }) => (
-              <Touchable
-                key={label}
-                haptic="selection"
-                accessibilityRole="tab"
-                aria-selected={value === props.view}
-                onPress={() => props.onViewChange(value)}
-                style={styles.view}
-              >
-                <Text
-                  variant={value === props.view ? 'bodyBold' : 'body'}
-                  color={value === props.view ? 'accent' : 'textSecondary'}
-                >
-                  {label}
-                </Text>
-              </Touchable>
-            ))}
-          </ScrollView>
-          <IconButton
-            icon="search"
-            color="textSecondary"
-            label={t('search.open')}
-            onPress={() => filter.setSearchText('')}
-          />
-          {props.action}
-        </View>
-      ) : (
-        <View style={styles.toolbar}>
-          <SearchField
-            autoFocus
-            value={filter.searchText}
-            onChangeText={filter.setSearchText}
-            placeholder={t('search.placeholder')}
-            style={styles.search}
-          />
-          <Button
-            variant="ghost"
-            size="small"
-            label={t('ui:cancel')}
-            accessibilityLabel={t('search.close')}
-            onPress={() => filter.setSearchText(null)}
-          />
-        </View>
-      )}
     </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {hasChoice ? (
+        <Touchable
+          haptic="selection"
+          accessibilityLabel={t('changeView', { title, view: viewLabel })}
+          onPress={() => setIsPickerOpen(true)}
+          style={styles.main}
+        >
+          {summary}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{summary}</View>
+      )}
+      <IconButton
+        icon="search"
+        color="textSecondary"
+        label={t('search.open')}
+        onPress={() => filter.setSearchText('')}
+      />
+      {props.action}
+      <OptionSheet
+        visible={isPickerOpen}
+        title={joinDetails(title, detail)}
+        options={views}
+        value={view}
+        onSelect={props.onViewChange}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  titleRow: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.sm,
   },
-  titles: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: 6 },
-  title: { flexShrink: 1 },
-  toolbar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
-  view: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.sm },
-  search: { flex: 1, marginLeft: spacing.sm, marginVertical: spacing.sm },
+  main: { flex: 1 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  view: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

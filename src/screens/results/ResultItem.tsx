@@ -12,7 +12,7 @@ import {
 } from '../../components/results/table';
 import { Text, Touchable } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
-import { MAX_INSTRUMENT_FONT_SCALE, MIN_TOUCH_SIZE } from '../../theme';
+import { MAX_INSTRUMENT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { formatDuration, formatGap, joinDetails } from '../../utils/format';
 
 interface ResultItemProps {
@@ -20,6 +20,8 @@ interface ResultItemProps {
   fractionDigits: number;
   isFinal: boolean;
   isOwn: boolean;
+  /** Moves the penalty under the time, which leaves its column to the name. */
+  isNarrow: boolean;
   /** Set while the row is highlighted after a live update. */
   liveRankChange: number | undefined;
   onPress: (competitorId: string) => void;
@@ -31,6 +33,7 @@ export const ResultItem = memo(function ResultItem({
   fractionDigits,
   isFinal,
   isOwn,
+  isNarrow,
   liveRankChange,
   onPress,
   onPenaltyPress,
@@ -57,6 +60,11 @@ export const ResultItem = memo(function ResultItem({
     isChanged && t('justUpdated'),
   ];
 
+  const valueCell = (
+    <ValueCell value={time} caption={status === 'pending' ? t('status.pending') : gap} />
+  );
+  const isValueInPenaltyButton = isNarrow && penaltyMs !== 0;
+
   return (
     <View
       style={[tableStyles.row, isOwn && tableStyles.ownRow, isChanged && tableStyles.changedRow]}
@@ -81,6 +89,7 @@ export const ResultItem = memo(function ResultItem({
           onPress={() => onPenaltyPress(row)}
           style={[styles.target, styles.penalty]}
         >
+          {isValueInPenaltyButton && valueCell}
           <Text
             variant="captionStrong"
             color={penaltyMs < 0 ? 'accent' : 'error'}
@@ -91,19 +100,21 @@ export const ResultItem = memo(function ResultItem({
         </Touchable>
       )}
       {/* A sibling of the penalty button, since nested buttons are unreachable by VoiceOver. */}
-      <Touchable
-        accessible={false}
-        accessibilityRole="none"
-        onPress={() => onPress(row.competitorId)}
-        style={styles.target}
-      >
-        <ValueCell value={time} caption={status === 'pending' ? t('status.pending') : gap} />
-      </Touchable>
+      {!isValueInPenaltyButton && (
+        <Touchable
+          accessible={false}
+          accessibilityRole="none"
+          onPress={() => onPress(row.competitorId)}
+          style={styles.target}
+        >
+          {valueCell}
+        </Touchable>
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   target: { alignSelf: 'stretch', justifyContent: 'center' },
-  penalty: { minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end' },
+  penalty: { minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end', paddingVertical: spacing.xs },
 });

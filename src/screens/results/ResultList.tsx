@@ -11,6 +11,7 @@ import { Podium, type PodiumEntry } from '../../components/results/Podium';
 import { TableHead } from '../../components/results/table';
 import { useChangedRows } from '../../components/results/useChangedRows';
 import { EmptyState, SkeletonList, Text } from '../../components/ui';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOwnCompetitorId } from '../../hooks/useOwnCompetitorId';
 import { spacing } from '../../theme';
 import { formatDuration, formatGap } from '../../utils/format';
@@ -73,6 +74,7 @@ function LoadedResultList({
   const { t } = useTranslation('results');
   const navigation = useNavigation();
   const ownId = useOwnCompetitorId(eventId);
+  const isNarrow = useIsNarrow();
   const changes = useChangedRows(table.rows, describeRow);
   const [penalizedRow, setPenalizedRow] = useState<ResultRow>();
   const openProfile = useCallback(
@@ -95,6 +97,7 @@ function LoadedResultList({
             fractionDigits={table.fractionDigits}
             isFinal={isFinal}
             isOwn={row.competitorId === ownId}
+            isNarrow={isNarrow}
             liveRankChange={changes.get(row.competitorId)}
             onPress={openProfile}
             onPenaltyPress={setPenalizedRow}
@@ -103,14 +106,14 @@ function LoadedResultList({
         onRefresh={query.refetch}
         ListHeaderComponent={
           <>
-            {isFinal && !filter.isNarrowed && (
+            {isOverall && isFinal && !filter.isNarrowed && (
               <Podium entries={listPodiumEntries(table)} onPress={openProfile} />
             )}
             <TableHead
               rank={t('columns.rank')}
               raceNumber={t('columns.raceNumber')}
               name={t('columns.name')}
-              detail={t('columns.penalty')}
+              detail={isNarrow ? undefined : t('columns.penalty')}
               value={t('columns.time')}
             />
           </>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   useGetStageResultsQuery,
@@ -13,7 +12,6 @@ import { ExportButton } from '../../components/results/ExportButton';
 import { StageStatusBadge } from '../../components/results/StageStatusBadge';
 import { Badge, EmptyState, IconButton } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
-import { spacing } from '../../theme';
 import { PanelHeading } from './PanelHeading';
 import { ResultList } from './ResultList';
 import { SplitsView } from './SplitsView';
@@ -55,22 +53,11 @@ export function StagePanel({ event, stage, hasTimes, filter }: StagePanelProps) 
         title={stage.name}
         detail={stage.lengthKm ? format.distance(stage.lengthKm) : undefined}
         badge={
-          <>
-            {view === 'splits' ? (
-              <Badge tone="warning" label={t('control:splits.unofficial')} />
-            ) : (
-              statusBadge
-            )}
-            {isOver && !isCancelled && (
-              <IconButton
-                icon="play-circle"
-                color="accent"
-                label={t('control:replay.open')}
-                onPress={() => navigation.navigate('Replay', { stageId: stage.id })}
-                style={styles.replay}
-              />
-            )}
-          </>
+          view === 'splits' ? (
+            <Badge tone="warning" label={t('control:splits.unofficial')} />
+          ) : (
+            statusBadge
+          )
         }
         views={(isCancelled ? [] : (Object.keys(stageViews) as StageView[])).map((value) => ({
           value,
@@ -80,15 +67,23 @@ export function StagePanel({ event, stage, hasTimes, filter }: StagePanelProps) 
         onViewChange={setChosenView}
         filter={filter}
         action={
-          view === 'times' &&
-          hasTimes &&
-          !isCancelled && (
-            <ExportButton
-              path={`/stages/${stage.id}/results`}
-              params={{ categoryId: filter.categoryId }}
-              nameParts={[event.name, getStageLabel(stage.number)]}
-            />
-          )
+          <>
+            {view === 'times' && hasTimes && !isCancelled && (
+              <ExportButton
+                path={`/stages/${stage.id}/results`}
+                params={{ categoryId: filter.categoryId }}
+                nameParts={[event.name, getStageLabel(stage.number)]}
+              />
+            )}
+            {isOver && !isCancelled && (
+              <IconButton
+                icon="play-circle"
+                color="accent"
+                label={t('control:replay.open')}
+                onPress={() => navigation.navigate('Replay', { stageId: stage.id })}
+              />
+            )}
+          </>
         }
       />
       {isCancelled ? (
@@ -109,7 +104,3 @@ function StageTimesView({ stage, filter }: StageViewProps) {
   const query = useGetStageResultsQuery({ stageId: stage.id, categoryId: filter.categoryId });
   return <ResultList eventId={stage.eventId} query={query} stages={[stage]} filter={filter} />;
 }
-
-const styles = StyleSheet.create({
-  replay: { marginVertical: -spacing.md, marginHorizontal: -spacing.sm },
-});

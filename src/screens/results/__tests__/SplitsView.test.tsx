@@ -24,7 +24,8 @@ async function openSplits(response: FakeResponses[string] = table) {
   const result = await renderWithProviders(<Panel />, {
     responses: { 'GET /stages/s1/splits': response },
   });
-  await fireEvent.press(screen.getByRole('tab', { name: 'Splits' }));
+  await fireEvent.press(screen.getByRole('button', { name: /^Change view/ }));
+  await fireEvent.press(screen.getByRole('radio', { name: 'Splits' }));
   return result;
 }
 
