@@ -10,7 +10,14 @@ interface FavouritesChipProps {
 
 export function FavouritesChip(props: FavouritesChipProps) {
   const { t } = useTranslation('events');
-  return <Chip {...props} label={t('favourites.filter')} icon="star" />;
+  return (
+    <Chip
+      {...props}
+      label={t('favourites.filter')}
+      icon={props.selected ? 'star' : 'star-outline'}
+      isLabelHidden
+    />
+  );
 }
 
 interface CategoryChipsProps {

@@ -2,6 +2,7 @@ import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { i18n } from '../../i18n/i18n';
+import { playHaptic } from '../ui/haptics';
 
 const ERROR_VISIBILITY_MS = 8_000;
 
@@ -18,6 +19,7 @@ export function repeatLastToast(): void {
 
 /** Shows `error`, which is either translated text or the error of a failed request. */
 export function showErrorToast(error: unknown, { onRetry }: { onRetry?: () => void } = {}): void {
+  playHaptic('error');
   showToast({
     type: 'error',
     text1: typeof error === 'string' ? error : getErrorMessage(error),
@@ -27,5 +29,6 @@ export function showErrorToast(error: unknown, { onRetry }: { onRetry?: () => vo
 }
 
 export function showSuccessToast(text: string): void {
+  playHaptic('success');
   showToast({ type: 'success', text1: text });
 }

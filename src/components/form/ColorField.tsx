@@ -27,9 +27,11 @@ export function ColorField<Values extends FieldValues>(props: FieldProps<Values>
               accessibilityLabel={t(`colors.${colorName}`)}
               aria-checked={color === value}
               onPress={() => setValue(color)}
-              style={[styles.ring, color === value && styles.selectedRing]}
+              style={styles.cell}
             >
-              <View style={[styles.swatch, { backgroundColor: color }]} />
+              <View style={[styles.ring, color === value && styles.selectedRing]}>
+                <View style={[styles.swatch, { backgroundColor: color }]} />
+              </View>
             </Touchable>
           );
         })}
@@ -39,7 +41,8 @@ export function ColorField<Values extends FieldValues>(props: FieldProps<Values>
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, maxWidth: 260 },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  cell: { width: '20%', alignItems: 'center' },
   ring: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

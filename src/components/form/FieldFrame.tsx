@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { CONTROL_HEIGHT, createStyles, radius, spacing } from '../../theme';
 import { Icon, Text } from '../ui';
 
@@ -46,12 +47,16 @@ export function FieldError({ message }: { message: string }) {
   );
 }
 
-/** Places fields side by side, and stacks them on a narrow phone. */
+/** Places fields side by side, and stacks them on a narrow phone or with large text. */
 export function FieldRow({ children }: { children: ReactNode }) {
   const styles = useFieldStyles();
+  const isNarrow = useIsNarrow();
   return (
-    <View style={styles.row}>
-      {Children.map(children, (field) => field && <View style={styles.column}>{field}</View>)}
+    <View style={[styles.fields, !isNarrow && styles.row]}>
+      {Children.map(
+        children,
+        (field) => field && <View style={!isNarrow && styles.fill}>{field}</View>,
+      )}
     </View>
   );
 }
@@ -60,8 +65,8 @@ export const useFieldStyles = createStyles(({ colors }) => ({
   frame: { gap: 6 },
   error: { flexDirection: 'row', gap: spacing.xs },
   fill: { flex: 1 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
-  column: { flexGrow: 1, flexBasis: 145 },
+  fields: { columnGap: spacing.md, rowGap: spacing.lg },
+  row: { flexDirection: 'row' },
   box: {
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',

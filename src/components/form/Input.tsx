@@ -47,6 +47,12 @@ export function Input({ label, error, hint, unit, style, onFocus, onBlur, ...pro
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minWidth: 0, paddingHorizontal: 0, paddingVertical: spacing.md },
-  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
+    alignSelf: 'stretch',
+  },
+  multiline: { minHeight: 112, paddingVertical: spacing.md, textAlignVertical: 'top' },
 });

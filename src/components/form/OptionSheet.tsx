@@ -39,7 +39,6 @@ export function OptionSheet<Value extends OptionValue>({
   function renderOption(option: Option<Value>) {
     return (
       <Touchable
-        key={option.value}
         haptic="selection"
         accessibilityRole="radio"
         aria-checked={option.value === value}
@@ -57,7 +56,11 @@ export function OptionSheet<Value extends OptionValue>({
             </Text>
           ) : null}
         </View>
-        {option.value === value && <Icon name="checkmark" color="accent" size={22} />}
+        <Icon
+          name={option.value === value ? 'checkmark-circle' : 'ellipse-outline'}
+          color={option.value === value ? 'accent' : 'borderStrong'}
+          size={24}
+        />
       </Touchable>
     );
   }
@@ -67,7 +70,14 @@ export function OptionSheet<Value extends OptionValue>({
       {isSearchable ? (
         <SearchableOptions options={options} renderOption={renderOption} />
       ) : (
-        <View>{options.map(renderOption)}</View>
+        <View>
+          {options.map((option) => (
+            <View key={option.value}>
+              <Divider />
+              {renderOption(option)}
+            </View>
+          ))}
+        </View>
       )}
     </Sheet>
   );
@@ -111,6 +121,11 @@ function SearchableOptions<Value extends OptionValue>({
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   list: { paddingHorizontal: spacing.lg },
-  option: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  option: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
   optionText: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, spacing } from '../../theme';
+import { createStyles, MAX_INSTRUMENT_FONT_SCALE, spacing } from '../../theme';
 import { IconButton, Text } from '../ui';
 
 interface HeaderProps {
@@ -47,12 +47,18 @@ export function Header({
           <Text
             variant={size === 'large' ? 'display' : 'subheading'}
             accessibilityRole="header"
+            maxFontSizeMultiplier={MAX_INSTRUMENT_FONT_SCALE}
             numberOfLines={1}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_INSTRUMENT_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}
@@ -77,5 +83,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   largeRow: { minHeight: 68, paddingVertical: spacing.sm },
   leading: { marginLeft: -spacing.md },
-  titles: { flex: 1 },
+  titles: { flex: 1, marginRight: spacing.xs },
 }));

@@ -49,7 +49,7 @@ export function ScrollableTabs<Key extends string>({
           }
           style={styles.tab}
         >
-          <Text variant="bodyStrong" color={key === activeKey ? 'text' : 'textSecondary'}>
+          <Text variant="captionStrong" color={key === activeKey ? 'text' : 'textSecondary'}>
             {label}
           </Text>
           {key === activeKey && <View style={styles.indicator} />}
@@ -61,8 +61,16 @@ export function ScrollableTabs<Key extends string>({
 
 const useStyles = createStyles(({ colors }) => ({
   tabs: { flexGrow: 0 },
-  content: { paddingHorizontal: spacing.xs },
-  tab: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.md },
+  content: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  // The hub's seven tabs fit a 390-point phone, so that the last one can be found.
+  tab: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 7,
+  },
   indicator: {
     position: 'absolute',
     left: spacing.xs,

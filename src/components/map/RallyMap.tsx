@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MapSurfaceHandle } from '../../adapters/map';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -69,6 +70,7 @@ export function RallyMap({
     fitCamera(points, { ...size, padding, maxZoom });
   const [camera, setCamera] = useState(() => getFittedCamera(initialPoints) ?? WORLD_CAMERA);
   const surfaceRef = useRef<MapSurfaceHandle>(null);
+  const isMotionReduced = useReducedMotion();
   const hasMovedRef = useRef(false);
 
   // A command that interrupts an animation continues to that animation's zoom.
@@ -84,7 +86,7 @@ export function RallyMap({
     if (!target) return;
     hasMovedRef.current = true;
     targetZoomRef.current = target.zoom;
-    surfaceRef.current?.setCamera(target, { isAnimated: true });
+    surfaceRef.current?.setCamera(target, { isAnimated: !isMotionReduced });
   }
 
   const showInitialPoints = useEffectEvent(() => {

@@ -9,6 +9,7 @@ import { usePositionWatcher } from '../../hooks/usePositionWatcher';
 import { useServices } from '../../hooks/useServices';
 import { getSosProgress, isFinal, type OutgoingSos } from '../../services/sos/outgoingSos';
 import { Button, HoldButton, Sheet } from '../ui';
+import { buttonHeights } from '../ui/Button';
 import { SosKindChoice } from './SosKindChoice';
 import { SosProgress } from './SosProgress';
 
@@ -47,9 +48,8 @@ export function SosButton({ eventId, style }: { eventId: string; style?: StylePr
         <Button
           label={t('statusLabel', { status: t(`progress.${getSosProgress(ownSos)}.title`) })}
           variant="danger"
-          size="large"
           onPress={() => setSheet('progress')}
-          style={style}
+          style={[{ minHeight: buttonHeights.large }, style]}
         />
       ) : (
         <HoldButton

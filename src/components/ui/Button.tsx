@@ -1,6 +1,8 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
+  MAX_FONT_SCALE,
+  MAX_INSTRUMENT_FONT_SCALE,
   CONTROL_HEIGHT,
   MIN_TOUCH_SIZE,
   radius,
@@ -76,6 +78,7 @@ export function Button({
       {icon && !isLoading && <Icon name={icon} size={18} color={foreground} />}
       <Text
         variant={size === 'large' ? 'heading' : 'bodyBold'}
+        maxFontSizeMultiplier={size === 'large' ? MAX_INSTRUMENT_FONT_SCALE : MAX_FONT_SCALE}
         color={foreground}
         align="center"
         style={styles.label}

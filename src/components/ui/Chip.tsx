@@ -13,12 +13,23 @@ interface ChipProps {
   onPress: () => void;
   dotColor?: string;
   icon?: IconName;
+  /** Shows only `icon`; screen readers still read `label`. */
+  isLabelHidden?: boolean;
   /** Adds a shadow, for a chip over a map. */
   isFloating?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, selected, onPress, dotColor, icon, isFloating, style }: ChipProps) {
+export function Chip({
+  label,
+  selected,
+  onPress,
+  dotColor,
+  icon,
+  isLabelHidden,
+  isFloating,
+  style,
+}: ChipProps) {
   const styles = useStyles();
   const foreground = selected ? 'textInverse' : 'text';
   return (
@@ -31,10 +42,12 @@ export function Chip({ label, selected, onPress, dotColor, icon, isFloating, sty
     >
       <View style={[styles.chip, selected && styles.selected, isFloating && shadows.floating]}>
         {dotColor ? <View style={[styles.dot, { backgroundColor: dotColor }]} /> : null}
-        {icon && <Icon name={icon} size={14} color={foreground} />}
-        <Text variant="captionStrong" color={foreground} numberOfLines={1} style={styles.label}>
-          {label}
-        </Text>
+        {icon && <Icon name={icon} size={isLabelHidden ? 16 : 14} color={foreground} />}
+        {!isLabelHidden && (
+          <Text variant="captionStrong" color={foreground} numberOfLines={1} style={styles.label}>
+            {label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

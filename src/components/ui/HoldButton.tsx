@@ -9,7 +9,14 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { applyOpacity, createStyles, radius, spacing } from '../../theme';
+import {
+  MAX_FONT_SCALE,
+  MAX_INSTRUMENT_FONT_SCALE,
+  applyOpacity,
+  createStyles,
+  radius,
+  spacing,
+} from '../../theme';
 
 import { buttonHeights } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -91,6 +98,7 @@ export function HoldButton({
         {icon && <Icon name={icon} color={foreground} />}
         <Text
           variant={size === 'large' ? 'heading' : 'bodyBold'}
+          maxFontSizeMultiplier={size === 'large' ? MAX_INSTRUMENT_FONT_SCALE : MAX_FONT_SCALE}
           color={foreground}
           align="center"
           selectable={false}
@@ -118,7 +126,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    borderRadius: radius.lg,
+    borderRadius: radius.md,
     overflow: 'hidden',
   },
   danger: { backgroundColor: colors.danger },

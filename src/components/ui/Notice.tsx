@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../../theme';
+import { MAX_INSTRUMENT_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../../theme';
 
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -30,7 +30,12 @@ export function Banner({ message, tone = 'warning', icon = toneIcons[tone], acti
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={18} color={foreground} />
-      <Text variant="captionStrong" color={foreground} style={styles.bannerMessage}>
+      <Text
+        variant="captionStrong"
+        color={foreground}
+        maxFontSizeMultiplier={MAX_INSTRUMENT_FONT_SCALE}
+        style={styles.bannerMessage}
+      >
         {message}
       </Text>
       {action && (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { GuidanceState } from '../../services/guidance/createGuidance';
 import { createStyles, MAX_INSTRUMENT_FONT_SCALE, radius, spacing } from '../../theme';
 
@@ -13,6 +14,7 @@ interface InstrumentProps {
 
 function Instrument({ label, quantity }: InstrumentProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View accessible style={styles.instrument}>
       <Text
@@ -23,7 +25,13 @@ function Instrument({ label, quantity }: InstrumentProps) {
       >
         {label}
       </Text>
-      <Text variant="instrument" color="panelText" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={isNarrow ? 'title' : 'instrument'}
+        maxFontSizeMultiplier={MAX_INSTRUMENT_FONT_SCALE}
+        color="panelText"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {quantity?.value ?? '–'}
         {quantity?.unit && (
           <Text

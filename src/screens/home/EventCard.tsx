@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { EventLeader, EventSummary } from '../../api/generated/endpoints';
 import { Card, EventStatusBadge, Icon, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStyles, MAX_INSTRUMENT_FONT_SCALE, radius, spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
-
-/** Below this window width, in points at normal text size, the badge moves under the name. */
-const MIN_INLINE_BADGE_WIDTH = 350;
 
 interface EventCardProps {
   event: EventSummary;
@@ -21,8 +19,7 @@ export function EventCard({ event, leader }: EventCardProps) {
   const styles = useStyles();
   const format = useFormatters();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+  const isBadgeInline = !useIsNarrow();
   const isAhead = event.status === 'upcoming' || event.status === 'live';
   const hasYear = Number(event.startDate.slice(0, 4)) !== new Date().getFullYear();
   const tileTextProps = {

@@ -62,7 +62,7 @@ export function EventListSkeleton() {
       accessibilityLabel={t('loading')}
       style={styles.content}
     >
-      <Skeleton width="70%" height={34} borderRadius={radius.pill} style={styles.section} />
+      <Skeleton width="70%" height={34} borderRadius={radius.pill} style={styles.filters} />
       <Skeleton height={272} borderRadius={radius.lg} />
       <Skeleton width={90} height={12} style={styles.section} />
       <Skeleton height={80} borderRadius={radius.lg} />
@@ -73,5 +73,6 @@ export function EventListSkeleton() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 10, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxxl },
+  filters: { marginTop: spacing.md },
   section: { marginTop: spacing.sm },
 });

@@ -5,6 +5,7 @@ import type { EventRead } from '../../api/generated/endpoints';
 import { Picture } from '../../components/media/Picture';
 import { Card, IconTile, Text, type IconName } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
 
@@ -38,6 +39,7 @@ export function EventFacts({ event }: { event: EventRead }) {
   const { t } = useTranslation('content');
   const values = useFactValues(event);
   const factNames = (Object.keys(FACT_ICONS) as FactName[]).filter((name) => values[name]);
+  const isNarrow = useIsNarrow();
   const { series } = event;
   return (
     <Card isPadded={false}>
@@ -56,7 +58,7 @@ export function EventFacts({ event }: { event: EventRead }) {
         </View>
         <View style={styles.facts}>
           {factNames.map((name) => (
-            <View key={name} accessible style={styles.fact}>
+            <View key={name} accessible style={[styles.fact, isNarrow && styles.wideFact]}>
               <IconTile icon={FACT_ICONS[name]} />
               <View style={styles.factTexts}>
                 <Text variant="caption" color="textSecondary">
@@ -83,5 +85,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
   },
+  wideFact: { flexBasis: '100%' },
   factTexts: { flex: 1 },
 });

@@ -35,12 +35,6 @@ export function InfoTab({ event }: Pick<HubTabProps, 'event'>) {
   return (
     <ScrollContent onRefresh={query.refetch}>
       <EventFacts event={event} />
-      {event.infoHtml ? (
-        <Card style={styles.about}>
-          <SectionLabel>{t('info.about')}</SectionLabel>
-          <RichText html={event.infoHtml} />
-        </Card>
-      ) : null}
       {event.rulebookUrl && (
         <ListGroup>
           <ListRow
@@ -51,6 +45,12 @@ export function InfoTab({ event }: Pick<HubTabProps, 'event'>) {
           />
         </ListGroup>
       )}
+      {event.infoHtml ? (
+        <Card style={styles.about}>
+          <SectionLabel>{t('info.about')}</SectionLabel>
+          <RichText html={event.infoHtml} />
+        </Card>
+      ) : null}
       <QueryView query={query} skeleton={<SkeletonList rowCount={4} />}>
         {({ scheduleItems, stages }) => (
           <>

@@ -18,17 +18,17 @@ export const MapFilters = memo(function MapFilters(props: MapFiltersProps) {
   const { t } = useTranslation('map');
   return (
     <ChipRow>
+      <FavouritesChip
+        isFloating
+        selected={filter.isFavouritesOnly}
+        onPress={() => onChange({ ...filter, isFavouritesOnly: !filter.isFavouritesOnly })}
+      />
       <CategoryChips
         isFloating
         categories={categories}
         allLabel={t('allCategories', { vehicleCount })}
         selectedId={filter.categoryId}
         onSelect={(categoryId) => onChange({ ...filter, categoryId })}
-      />
-      <FavouritesChip
-        isFloating
-        selected={filter.isFavouritesOnly}
-        onPress={() => onChange({ ...filter, isFavouritesOnly: !filter.isFavouritesOnly })}
       />
     </ChipRow>
   );

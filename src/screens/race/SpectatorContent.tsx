@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type EventSummary, useListEventsQuery } from '../../api/generated/endpoints';
+import { EventCover } from '../../components/event/EventCover';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Button, Card, EmptyState, EventStatusBadge, Notice, Text } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -19,15 +20,21 @@ function EventInvitation({ event }: { event: EventSummary }) {
   const isLive = event.status === 'live';
 
   return (
-    <Card style={styles.card}>
-      <EventStatusBadge status={event.status} />
-      <View>
-        <Text variant="display">{event.name}</Text>
-        <Text color="textSecondary">
-          {joinDetails(format.dateRange(event.startDate, event.endDate), event.location)}
-        </Text>
+    <Card isPadded={false}>
+      <View style={styles.cover}>
+        <EventCover uri={event.coverUrl} />
+        <EventStatusBadge status={event.status} />
+        <View>
+          <Text variant="display" color="onMedia">
+            {event.name}
+          </Text>
+          <Text color="onMedia">
+            {joinDetails(format.dateRange(event.startDate, event.endDate), event.location)}
+          </Text>
+        </View>
       </View>
       <Button
+        style={styles.button}
         label={isLive ? t('spectator.follow') : t('spectator.open')}
         icon={isLive ? 'map' : 'flag'}
         onPress={() => navigation.navigate('EventHub', { eventId: event.id })}
@@ -70,4 +77,12 @@ export function SpectatorContent() {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  cover: {
+    minHeight: 220,
+    justifyContent: 'space-between',
+    gap: spacing.xxxl,
+    padding: spacing.lg,
+  },
+  button: { margin: spacing.md },
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DateField, FieldRow, SwitchField, TimeField } from '../../components/form';
 import { Notice, Text } from '../../components/ui';
 import { useServerTime } from '../../hooks/useServerTime';
+import { getTimeZoneCity } from '../../utils/format';
 import { type ReleaseValues, toReleaseAt } from './releaseForm';
 
 const CLOCK_INTERVAL_MS = 30_000;
@@ -40,7 +41,7 @@ export function ReleaseFields({
             <TimeField control={control} name="time" label={t('editor.release.time')} />
           </FieldRow>
           <Text variant="caption" color="textSecondary">
-            {t('editor.release.timeZone', { timeZone: timeZone.replace(/_/g, ' ') })}
+            {t('editor.release.timeZone', { timeZone: getTimeZoneCity(timeZone) })}
           </Text>
           {Date.parse(releaseAt) <= nowMs && <Notice message={t('editor.release.passed')} />}
         </>

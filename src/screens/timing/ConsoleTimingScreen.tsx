@@ -6,7 +6,14 @@ import { QueryView } from '../../components/feedback/QueryView';
 import { Header, Screen } from '../../components/layout';
 import { ExportButton } from '../../components/results/ExportButton';
 import { StageStatusBadge } from '../../components/results/StageStatusBadge';
-import { EmptyState, ListGroup, ListRow, SkeletonList, Text } from '../../components/ui';
+import {
+  EmptyState,
+  EventStatusBadge,
+  ListGroup,
+  ListRow,
+  SkeletonList,
+  Text,
+} from '../../components/ui';
 import { useEventRoom } from '../../hooks/useEventRoom';
 import { useOwnOutboxEntries } from '../../hooks/useOwnOutboxEntries';
 import type { RootScreenProps } from '../../navigation/types';
@@ -52,13 +59,23 @@ export function ConsoleTimingScreen({ route, navigation }: RootScreenProps<'Cons
               {stages.map((stage) => {
                 const { stageId, status, timeCount } = stage;
                 const hasStatus = timeCount > 0 || status !== 'provisional';
+                const isRunning =
+                  event?.status === 'live' &&
+                  stageId === event.currentStage?.id &&
+                  status === 'provisional';
                 return (
                   <ListRow
                     key={stageId}
                     title={getStageTitle(stage)}
                     subtitle={timeCount > 0 ? t('progress', getEntryCounts(stage)) : t('noTimes')}
                     count={unsentEntries.filter((entry) => entry.stageId === stageId).length}
-                    trailing={hasStatus && <StageStatusBadge status={status} />}
+                    trailing={
+                      isRunning ? (
+                        <EventStatusBadge status="live" />
+                      ) : (
+                        hasStatus && <StageStatusBadge status={status} />
+                      )
+                    }
                     onPress={() => navigation.navigate('StageTiming', { stageId })}
                   />
                 );

@@ -44,7 +44,7 @@ export function ConsoleCompetitorsScreen({
 
   const exportButton = event && event.competitorCount > 0 && (
     <IconButton
-      icon="share-outline"
+      icon="download-outline"
       label={t('competitors.export')}
       disabled={isDownloading}
       onPress={() =>

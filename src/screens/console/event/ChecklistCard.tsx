@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   item: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  itemLabel: { flex: 1 },
+  itemLabel: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -7,7 +7,7 @@ import { z } from 'zod/v3';
 
 import { useCreatePenaltyMutation, useGetCompetitorQuery } from '../../../api/generated/endpoints';
 import { ChoiceField, NumberField, TextField } from '../../../components/form';
-import { Chip, ChipRow } from '../../../components/ui';
+import { Chip } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
@@ -94,7 +94,7 @@ export function PenaltyEditorScreen({ route }: RootScreenProps<'PenaltyEditor'>)
         hint={t('penalty.reasonHint')}
         maxLength={MAX_REASON_LENGTH}
       />
-      <ChipRow style={styles.reasons}>
+      <View style={styles.reasons}>
         {COMMON_REASONS.map((key) => {
           const reason = t(`penalty.reasons.${key}`);
           const options = { shouldDirty: true, shouldValidate: true };
@@ -106,7 +106,7 @@ export function PenaltyEditorScreen({ route }: RootScreenProps<'PenaltyEditor'>)
             />
           );
         })}
-      </ChipRow>
+      </View>
     </EditorScreen>
   );
 }
@@ -114,5 +114,10 @@ export function PenaltyEditorScreen({ route }: RootScreenProps<'PenaltyEditor'>)
 const styles = StyleSheet.create({
   duration: { flexDirection: 'row', gap: spacing.sm },
   part: { flex: 1 },
-  reasons: { marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
+  reasons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginTop: -spacing.sm,
+  },
 });
