@@ -45,6 +45,12 @@ test('sign-in', async ({ page, capture }) => {
   await capture('sign-in-code-error');
 });
 
+test('sign-in required', async ({ page, capture }) => {
+  await page.goto('/entries');
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await capture('sign-in-required');
+});
+
 test('no permission', async ({ page, signIn, capture }) => {
   await signIn(page, 'spectator');
   await page.goto('/console');

@@ -1,33 +1,40 @@
-import type { Page } from '@playwright/test';
-
+import type { CompetitorRead, PositionFix } from '../../src/api/generated/endpoints';
+import type { ApiClient } from '../support/ApiClient';
 import { failRequests, setOffline, stallRequests } from '../support/network';
 import { expect, test } from '../support/screenshots';
 
 test.use({ hasSimulator: true });
 
-/** The demo renders each tile on its first request. */
-async function waitForTiles(page: Page) {
-  // The camera animation reports no end.
-  await page.waitForTimeout(1500);
-  await expect(page.locator('img[src*="/basemap/"]').first()).toBeAttached();
-  const pendingTiles = page.locator('img[src*="/basemap/"]:not(.leaflet-tile-loaded)');
-  await expect(pendingTiles).toHaveCount(0, { timeout: 60_000 });
+// The camera animation reports no end.
+const CAMERA_DELAY_MS = 1500;
+const MIN_RACING_SPEED_KMH = 60;
+
+async function findMovingCar(organizer: ApiClient, eventId: string): Promise<CompetitorRead> {
+  const positions = await organizer.get<PositionFix[]>(`/events/${eventId}/positions`);
+  const competitors = await organizer.get<CompetitorRead[]>(`/events/${eventId}/competitors`);
+  const movingIds = positions
+    .filter(({ speedKmh }) => (speedKmh ?? 0) > MIN_RACING_SPEED_KMH)
+    .map(({ competitorId }) => competitorId);
+  const car = competitors.find(({ id, raceNumber }) => raceNumber > 210 && movingIds.includes(id));
+  if (!car) throw new Error(`No car has speedKmh above ${MIN_RACING_SPEED_KMH}`);
+  return car;
 }
 
-test('live map', async ({ page, demo, capture }) => {
+test('live map', async ({ page, demo, organizer, capture }) => {
   await page.goto(`/events/${demo.live.id}?tab=map`);
   await expect(page.getByRole('button', { name: /vehicles$/ }).first()).toBeVisible();
-  await waitForTiles(page);
+  await page.waitForTimeout(CAMERA_DELAY_MS);
   await capture('overview');
 
   await page.getByRole('button', { name: 'Find a competitor' }).click();
   await page.getByPlaceholder('Number or name').fill('20');
   await capture('search');
 
-  await page.getByPlaceholder('Number or name').fill('204');
-  await page.getByRole('dialog').getByText('204', { exact: true }).click();
+  const { name } = await findMovingCar(organizer, demo.live.id);
+  await page.getByPlaceholder('Number or name').fill(name);
+  await page.getByRole('dialog').getByText(name).click();
   await expect(page.getByRole('button', { name: 'Follow' })).toBeVisible();
-  await waitForTiles(page);
+  await page.waitForTimeout(CAMERA_DELAY_MS);
   await capture('selected');
 
   await setOffline(page, true);
@@ -38,7 +45,7 @@ test('live map', async ({ page, demo, capture }) => {
 test('before the start', async ({ page, demo, capture }) => {
   await page.goto(`/events/${demo.upcoming.id}?tab=map`);
   await expect(page.getByRole('button', { name: 'Show the whole route' })).toBeVisible();
-  await waitForTiles(page);
+  await page.waitForTimeout(CAMERA_DELAY_MS);
   await capture('upcoming');
 });
 

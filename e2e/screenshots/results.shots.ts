@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { CompetitorRead, StageRead } from '../../src/api/generated/endpoints';
 import { createCompetitor, createRally } from '../support/builders';
-import { failRequests, setOffline, stallRequests } from '../support/network';
+import { failRequests, setOffline, stallRequests, stubRequests } from '../support/network';
 import { expect, test } from '../support/screenshots';
 
 function pressButton(page: Page, name: string | RegExp) {
@@ -39,7 +39,9 @@ test('live results', async ({ page, demo, organizer, signIn, capture }) => {
   await capture('penalties');
   await pressButton(page, 'Close');
 
-  await page.getByRole('tab', { name: 'Start list' }).click();
+  await pressButton(page, /^Change view/);
+  await capture('view-picker');
+  await page.getByRole('radio', { name: 'Start list' }).click();
   await expect(page.getByText('Local start')).toBeVisible();
   await capture('start-list');
 
@@ -47,6 +49,23 @@ test('live results', async ({ page, demo, organizer, signIn, capture }) => {
   await page.getByRole('textbox', { name: 'Number, name or vehicle' }).fill('zzz');
   await setOffline(page, true);
   await capture('no-matches-offline');
+});
+
+test('results as a spectator', async ({ page, demo, capture }) => {
+  await page.goto(`/events/${demo.live.id}?tab=results`);
+  await expect(page.getByText('Leader')).toBeVisible();
+  await capture('spectator');
+
+  await page.goto(`/events/${demo.finished.id}`);
+  await expect(page.getByText('Winner')).toBeVisible();
+  await capture('finished');
+});
+
+test('standings without a series', async ({ page, capture }) => {
+  await stubRequests(page, /^\/series$/, []);
+  await page.goto('/standings');
+  await expect(page.getByText('No championship yet')).toBeVisible();
+  await capture('standings-empty');
 });
 
 test('standings', async ({ page, demo, capture }) => {
@@ -71,7 +90,10 @@ test('profile', async ({ page, demo, organizer, capture }) => {
 });
 
 test('states', async ({ page, organizer, capture }) => {
-  const { event, category, stage } = await createRally(organizer, { status: 'upcoming' });
+  const { event, category, stage } = await createRally(organizer, {
+    name: 'Panamint Night Raid',
+    status: 'upcoming',
+  });
   const resultsPath = `/events/${event.id}?tab=results`;
   await page.goto(resultsPath);
   await expect(page.getByText('No times yet')).toBeVisible();
@@ -82,7 +104,8 @@ test('states', async ({ page, organizer, capture }) => {
   await capture('loading');
 
   await failRequests(page, /\/stages\/.*\/results$/);
-  await page.getByRole('tab', { name: 'Times' }).click();
+  await pressButton(page, /^Change view/);
+  await page.getByRole('radio', { name: 'Times' }).click();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('error');
 
@@ -100,4 +123,5 @@ test('states', async ({ page, organizer, capture }) => {
   await pressButton(page, /^1st/);
   await expect(page.getByText('Total time')).toBeVisible();
   await capture('profile-long-name');
+  await organizer.patch(`/events/${event.id}`, { status: 'draft' });
 });
