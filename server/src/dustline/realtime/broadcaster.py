@@ -1,7 +1,9 @@
 """Sends published messages to the sockets of this process."""
 
 import asyncio
+import time
 from collections import defaultdict
+from functools import partial
 from typing import Any
 
 import socketio
@@ -10,6 +12,9 @@ from dustline.realtime.publishing import RoomMessage
 from dustline.realtime.rooms import SHARD_COUNT, emit_to_shard
 
 POSITION_INTERVAL_S = 1.0
+SHARD_TURN_S = POSITION_INTERVAL_S / SHARD_COUNT
+# The most shards served in one iteration of the event loop, so that acknowledgements get a turn.
+SHARD_BATCH_SIZE = 5
 MAX_PENDING_MESSAGE_COUNT = 100
 
 # Each room's newest position per competitor id.
@@ -43,20 +48,29 @@ class Broadcaster:
     async def emit_positions(self) -> None:
         """Serve the shards in turn, which spreads the work evenly over each second.
 
-        A shard gets what arrived up to its own turn, so a large crowd adds no latency until one
-        round takes longer than `POSITION_INTERVAL_S`.
+        A shard gets what arrived up to its own turn, so a large crowd adds no latency until the
+        process is saturated. Turns follow the clock, so a busy event loop does not slow the round.
         """
         while True:
-            for index, positions_by_room in enumerate(self._positions_by_shard):
-                turn = asyncio.create_task(asyncio.sleep(POSITION_INTERVAL_S / SHARD_COUNT))
-                for room in list(positions_by_room):
-                    positions = list(positions_by_room.pop(room).values())
-                    await emit_to_shard(self._server, room, index, "position", positions)
-                await turn
+            async with asyncio.TaskGroup() as group:
+                started_at, served_count = time.monotonic(), 0
+                while served_count < SHARD_COUNT:
+                    await asyncio.sleep(SHARD_TURN_S)
+                    due_count = int((time.monotonic() - started_at) / SHARD_TURN_S)
+                    end_index = min(due_count, served_count + SHARD_BATCH_SIZE, SHARD_COUNT)
+                    for index in range(served_count, end_index):
+                        group.create_task(self._emit_shard_positions(index))
+                    served_count = end_index
 
     async def request_resynchronization(self) -> None:
         """Tell every client to refetch, because messages were missed."""
         await self._server.emit("resync")
+
+    async def _emit_shard_positions(self, shard_index: int) -> None:
+        positions_by_room = self._positions_by_shard[shard_index]
+        for room in list(positions_by_room):
+            positions = list(positions_by_room.pop(room).values())
+            await emit_to_shard(self._server, room, shard_index, "position", positions)
 
     def _enqueue_message(self, message: RoomMessage) -> None:
         if message.room not in self._messages_by_room:
@@ -74,6 +88,8 @@ class Broadcaster:
         messages = self._messages_by_room[room]
         while messages:
             message = messages.pop(0)
-            for index in range(SHARD_COUNT):
-                await emit_to_shard(self._server, room, index, message.name, message.payload)
+            emit = partial(emit_to_shard, self._server, room)
+            for start_index in range(0, SHARD_COUNT, SHARD_BATCH_SIZE):
+                indexes = range(SHARD_COUNT)[start_index : start_index + SHARD_BATCH_SIZE]
+                await asyncio.gather(*(emit(i, message.name, message.payload) for i in indexes))
         del self._messages_by_room[room]

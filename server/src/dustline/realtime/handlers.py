@@ -47,6 +47,9 @@ SocketHandler = Callable[[SocketClient, Any], Awaitable[BaseModel | None]]
 class TolerantPacket(socketio.packet.Packet):  # type: ignore[misc]
     """Turns an event whose JSON cannot be parsed into an unknown one, which is acknowledged."""
 
+    # No payload holds bytes, and searching a list for them costs more than encoding it.
+    uses_binary_events = False
+
     def decode(self, encoded_packet: str) -> Any:
         try:
             return super().decode(encoded_packet)

@@ -2,7 +2,7 @@
 
 import socketio
 
-SHARD_COUNT = 100
+SHARD_COUNT = 50
 
 
 def _get_shard_name(room: str, shard_index: int) -> str:
