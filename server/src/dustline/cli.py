@@ -21,7 +21,7 @@ from dustline.core.database import create_engine
 from dustline.core.logs import configure_logging
 from dustline.core.settings import DatabaseSettings, Settings
 from dustline.schema_upgrade import list_known_revisions, read_schema_revision, upgrade_schema
-from dustline.serving import create_server, raise_file_descriptor_limit, tune_garbage_collector
+from dustline.serving import raise_file_descriptor_limit, run_server
 from dustline.worker import MIN_CONCURRENCY, run_worker
 
 ResultT = TypeVar("ResultT")
@@ -77,9 +77,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     configure_logging(settings.log_level)
     typer.echo(f"Serving on {host}:{port}")
     typer.echo(f"File descriptor limit: {raise_file_descriptor_limit()}")
-    app = create_app(create_context(settings))
-    tune_garbage_collector()
-    create_server(app, host=host, port=port).run()
+    run_server(create_app(create_context(settings)), host=host, port=port)
 
 
 @cli.command("worker")

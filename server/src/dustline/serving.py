@@ -8,6 +8,8 @@ from dustline.core.body_limit import MAX_BODY_BYTES
 from dustline.realtime.transport import WriteTimeoutProtocol
 
 MAX_FILE_DESCRIPTOR_COUNT = 65_536
+# The most connections accepted in one iteration of the event loop.
+LISTENER_COUNT = 32
 # With the default of 700, the collector spends its time on objects that live for one broadcast.
 GC_ALLOCATION_THRESHOLD = 50_000
 
@@ -26,6 +28,8 @@ def create_server(app: ASGIApp, *, host: str, port: int) -> uvicorn.Server:
         ws_max_size=MAX_BODY_BYTES,
         # Socket.IO has a heartbeat of its own.
         ws_ping_interval=None,
+        # Holds a crowd that reconnects at once.
+        backlog=4096,
         timeout_graceful_shutdown=10,
     )
     return uvicorn.Server(config)
@@ -39,8 +43,18 @@ def raise_file_descriptor_limit() -> int:
     return soft_limit
 
 
-def tune_garbage_collector() -> None:
-    """Call after start-up, whose objects then stay out of every collection."""
+def _tune_garbage_collector() -> None:
+    """Keep the objects of start-up out of every later collection."""
     gc.collect()
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
+def run_server(app: ASGIApp, *, host: str, port: int) -> None:
+    """Serve until a signal arrives."""
+    server = create_server(app, host=host, port=port)
+    _tune_garbage_collector()
+    # uvloop accepts one connection per listener and iteration, which is too few on a busy loop.
+    with server.config.bind_socket() as listener:
+        listeners = [listener.dup() for _ in range(LISTENER_COUNT)]
+    server.run(listeners)

@@ -1,6 +1,7 @@
 """One JSON object per log line, each with the id of its request."""
 
 import logging
+import sys
 import time
 from uuid import uuid4
 
@@ -21,9 +22,11 @@ def configure_logging(level: str) -> None:
         structlog.processors.ExceptionRenderer(format_exception),
         shorten_exception_event,
     ]
+    # Our own lines bypass `logging`, which would be a quarter of a shared response's CPU time.
     structlog.configure(
-        processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
-        logger_factory=structlog.stdlib.LoggerFactory(),
+        processors=[*shared_processors, structlog.processors.JSONRenderer()],
+        logger_factory=structlog.WriteLoggerFactory(sys.stderr),
+        cache_logger_on_first_use=True,
         wrapper_class=structlog.make_filtering_bound_logger(level),
     )
     handler = logging.StreamHandler()
@@ -34,7 +37,6 @@ def configure_logging(level: str) -> None:
     )
     # At INFO, libraries log every socket connection and whole URLs, which can hold keys.
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
-    logging.getLogger("dustline").setLevel(level)
     # Without a level, each of these adds a handler of its own, which prints exception messages.
     for name in ("engineio.server", "socketio.server"):
         logging.getLogger(name).setLevel(logging.ERROR)
