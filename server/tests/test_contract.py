@@ -45,6 +45,23 @@ async def test_category_colour_is_any_css_colour(factory, organizer_client, colo
     assert response.json()["colour"] == "#ff0000"
 
 
+async def test_news_item_has_the_fields_it_was_created_with(factory, organizer_client):
+    event = await factory.create_event()
+    fields = {"title": "Day 1", "bodyHtml": "<p>Dust</p>", "coverUrl": "https://example.org/1.jpg"}
+
+    response = await organizer_client.post(f"/events/{event.id}/news", json=fields)
+
+    assert response.json().items() >= fields.items()
+
+
+async def test_edit_that_omits_the_rulebook_keeps_it(organizer_client):
+    event_id = (await organizer_client.post("/events", json=EVENT_FIELDS)).json()["id"]
+
+    response = await organizer_client.patch(f"/events/{event_id}", json={"name": "Desert 600"})
+
+    assert response.json()["rulebookUrl"] == EVENT_FIELDS["rulebookUrl"]
+
+
 async def test_empty_result_filters_select_everything(rally):
     table = await rally.get_overall(categoryId="", throughStageId="")
 

@@ -2,35 +2,26 @@
 
 from functools import partial
 
-from sqlalchemy import update
-
 from dev.demo.api import ApiClient
 from dev.demo.content import seed_content
 from dev.demo.events import seed_event
 from dev.demo.model import Demo
 from dev.demo.past_stages import seed_past_stages
 from dev.demo.plan import ANNOUNCED_EVENT, FINISHED_EVENT, LIVE_EVENT, OPEN_EVENT
-from dev.demo.registrations import seed_registrations
 from dev.demo.race_control import seed_race_control
-from dev.demo.roster import ROSTER
+from dev.demo.registrations import seed_registrations
 from dev.demo.routes import seed_route_release
 from dev.demo.sos import seed_sos
 from dev.logins import PRESS_EMAIL
-from dustline.auth.models import Role, User
 from dustline.auth.service import get_or_create_user
 from dustline.core.context import AppContext
 
 
-async def _assign_roles(context: AppContext) -> None:
+async def _seed_photographer(context: AppContext) -> None:
     async with context.open_transaction() as session:
-        crew_emails = [entry.email for entry in ROSTER]
-        await session.execute(
-            update(User).where(User.email.in_(crew_emails)).values(role=Role.PARTICIPANT)
-        )
         photographer = await get_or_create_user(session, email=PRESS_EMAIL)
         photographer.display_name = "Dana Whitlock"
-        photographer.role = Role.PRESS
-        photographer.press_approved = True
+        photographer.set_press_access(True)
 
 
 async def seed_demo(context: AppContext, api: ApiClient) -> None:
@@ -47,7 +38,7 @@ async def seed_demo(context: AppContext, api: ApiClient) -> None:
         open_event=await seed_round(OPEN_EVENT, has_competitors=False),
         announced_event=await seed_round(ANNOUNCED_EVENT, has_competitors=False),
     )
-    await _assign_roles(context)
+    await _seed_photographer(context)
     await api.call("PATCH", f"/events/{demo.finished_event.id}", {"status": "finished"})
     await api.call("PATCH", f"/events/{demo.live_event.id}", {"status": "live"})
     await api.call("PATCH", f"/events/{demo.open_event.id}", {"registrationOpen": True})

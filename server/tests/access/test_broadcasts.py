@@ -31,3 +31,15 @@ async def test_spectator_receives_nothing_private(
     assert "competitors" in topics
     assert topics & PRIVATE_TOPICS == set()
     assert [value for value in (*PRIVATE_VALUES, "battery") if value in str(messages)] == []
+
+
+async def test_spectator_gets_no_time_after_the_event_returns_to_draft(
+    rally, organizer_client, connect_socket
+):
+    spectator = await connect_socket()
+    await spectator.call("join", str(rally.event.id))
+    await organizer_client.patch(f"/events/{rally.event.id}", json={"status": "draft"})
+
+    await rally.put_time(1, timeMs=1000)
+
+    assert (await spectator.receive("result")).keys() == {"eventId", "stageId"}

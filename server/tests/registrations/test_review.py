@@ -22,6 +22,15 @@ async def test_approval_creates_the_competitor(applicant, organizer_client):
     assert (await applicant.get_entry(path))["competitorId"] == competitor["id"]
 
 
+async def test_approval_reuses_a_competitor_added_by_hand(applicant, organizer_client, factory):
+    path = await applicant.create_paid_entry()
+    competitor = await factory.create_competitor(applicant.event, user_id=applicant.user.id)
+
+    response = await organizer_client.post(f"{path}/approve")
+
+    assert response.json()["competitorId"] == str(competitor.id)
+
+
 async def test_unpaid_entry_cannot_be_approved(applicant, organizer_client):
     response = await organizer_client.post(f"{await applicant.create_entry()}/approve", json={})
 

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import gpxpy
 import numpy as np
@@ -7,6 +8,7 @@ from sqlalchemy import func, select
 
 from dustline.routes.geometry import GeoPoint, measure_distances_m
 from dustline.routes.waypoints import DEFAULT_RADIUS_M, Waypoint
+from dustline.splits import tasks
 from dustline.splits.models import StageRun
 from dustline.splits.run_state import RunState
 from dustline.splits.tasks import update_splits
@@ -113,3 +115,15 @@ async def test_job_consumes_arrivals_of_an_event_without_routes(context, competi
 
     async with context.open_transaction() as session:
         assert await session.scalar(select(func.count(FixArrival.id))) == 0
+
+
+async def test_failure_in_one_event_does_not_stop_the_others(context, factory):
+    for _ in range(2):
+        competitor = await factory.create_competitor(await factory.create_event())
+        await store_fixes(context, competitor, build_trail(list_positions()))
+
+    with patch.object(tasks, "_request_review_if_changed", side_effect=[RuntimeError, None]):
+        await tasks.update_splits(context)
+
+    async with context.open_transaction() as session:
+        assert await session.scalar(select(func.count(FixArrival.id))) == 1

@@ -2523,16 +2523,18 @@ export type NewsItemRead = {
   version: number;
 };
 export type NewsItemCreate = {
+  coverMediaId?: string | null;
+  coverUrl?: string | null;
   title: string;
   bodyHtml?: string;
-  coverMediaId?: string | null;
   isPublished?: boolean;
 };
 export type NewsItemUpdate = {
   version?: number | null;
+  coverMediaId?: string | null;
+  coverUrl?: string | null;
   title?: string | null;
   bodyHtml?: string | null;
-  coverMediaId?: string | null;
   isPublished?: boolean | null;
 };
 export type PackState = "building" | "ready" | "failed";

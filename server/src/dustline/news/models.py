@@ -17,5 +17,7 @@ class NewsItem(EventChild):
     # The start of the body as plain text, stored so that a list loads and parses no bodies.
     excerpt: Mapped[str]
     cover_media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id"), index=True)
+    # A cover hosted elsewhere; null when it is an upload.
+    cover_url: Mapped[str | None]
     published_at: Mapped[datetime | None]
     updated_at: Mapped[datetime]

@@ -68,6 +68,7 @@ async def create_news_item(
         title=body.title,
         body_html=body.body_html,
         cover_media_id=body.cover_media_id,
+        cover_url=body.cover_url,
     )
     _update_derived_fields(context, item, body.is_published)
     session.add(item)

@@ -1,7 +1,9 @@
 """The organizer's side. Each function takes a locked registration."""
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dustline.competitors.models import Competitor
 from dustline.competitors.schemas import CompetitorCreate
 from dustline.competitors.service import create_competitor
 from dustline.core.context import AppContext
@@ -15,16 +17,12 @@ from dustline.registrations.schemas import Approval, Rejection
 from dustline.registrations.status import announce_registration, require_status
 
 
-async def approve_registration(
-    context: AppContext, session: AsyncSession, *, registration: Registration, body: Approval
-) -> None:
-    require_status(registration, RegistrationStatus.PAID)
-    check_version(registration, body.version)
-    await lock_event(session, registration.event_id)
-    race_number = body.race_number
+async def _create_competitor(
+    session: AsyncSession, registration: Registration, race_number: int | None
+) -> Competitor:
     if race_number is None:
         race_number = await suggest_race_number(session, registration)
-    competitor = await create_competitor(
+    return await create_competitor(
         session,
         event_id=registration.event_id,
         body=CompetitorCreate(
@@ -39,6 +37,18 @@ async def approve_registration(
             photo_media_id=registration.photo_media_id,
         ),
     )
+
+
+async def approve_registration(
+    context: AppContext, session: AsyncSession, *, registration: Registration, body: Approval
+) -> None:
+    require_status(registration, RegistrationStatus.PAID)
+    check_version(registration, body.version)
+    await lock_event(session, registration.event_id)
+    # An organizer may have added the applicant by hand in the meantime.
+    competitor = await session.scalar(
+        select(Competitor).filter_by(event_id=registration.event_id, user_id=registration.user_id)
+    ) or await _create_competitor(session, registration, body.race_number)
     registration.competitor_id = competitor.id
     registration.status = RegistrationStatus.APPROVED
     registration.decided_at = context.get_time()
@@ -51,7 +61,8 @@ async def approve_registration(
         subject=f"You're in: {event.name}",
         text=(
             f"Hello {registration.name},\n\n"
-            f"Your entry for {event.name} is approved. Your race number is {race_number}.\n\n"
+            f"Your entry for {event.name} is approved. "
+            f"Your race number is {competitor.race_number}.\n\n"
             "Open the event in Dustline to download the stage maps before you travel.\n"
         ),
     )

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
+import structlog
 from sqlalchemy import func, insert, literal, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,6 +28,9 @@ BATCH_COMPETITOR_COUNT = 50
 # For this long after an event, a corrected route or start list is still applied to its runs.
 CORRECTION_PERIOD = timedelta(days=7)
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+
+
+logger = structlog.get_logger()
 
 
 async def _load_routes(session: AsyncSession, event_id: UUID) -> dict[UUID, Route]:
@@ -122,7 +126,11 @@ async def update_splits(context: AppContext) -> None:
             )
         )
     for event_id in event_ids:
-        await _update_event(context, event_id)
+        try:
+            await _update_event(context, event_id)
+        except Exception:
+            # Its arrivals were rolled back for the next run. The other events must not wait.
+            logger.exception("splits_update_failed", event_id=str(event_id))
 
 
 JOBS = [Job(update_splits, interval=timedelta(seconds=10))]

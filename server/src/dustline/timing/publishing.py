@@ -15,9 +15,11 @@ async def publish_result(
     stage_id: UUID | None = None,
     time: StageTimeRead | None = None,
 ) -> None:
+    # Spectators stay in the room of an event that is taken back to draft.
+    is_public = event.status != EventStatus.DRAFT
     message = (
         StageTimeMessage(event_id=event.id, **dict(time))
-        if time
+        if time and is_public
         else ResultMessage(event_id=event.id, stage_id=stage_id)
     )
     await publish_message(session, get_event_room(event.id), "result", message)

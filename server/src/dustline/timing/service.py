@@ -73,7 +73,7 @@ async def save_stage_time(
     ledger.check_total(competitor_id)
     await session.flush()
     saved_time = _describe_time(ledger, time)
-    await publish_result(session, event, time=saved_time)
+    await publish_result(session, event, stage_id=stage.id, time=saved_time)
     return saved_time
 
 
