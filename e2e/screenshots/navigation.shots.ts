@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { EventSummary, RouteRead } from '../../src/api/generated/endpoints';
+import type { GeoPoint } from '../../src/utils/geo';
 import type { ApiClient } from '../support/ApiClient';
 import { createRally } from '../support/builders';
 import { failRequests, stallRequests } from '../support/network';
@@ -16,6 +17,18 @@ import { expect, test } from '../support/screenshots';
 const PACK_TIMEOUT_MS = 180_000;
 const OPENRALLY_NAMESPACE = 'http://www.openrally.org/xmlschemas/GpxExtensions/v1.0.3';
 const TILE_DELAY_MS = 2_000;
+const SPEED_MPS = 26.7;
+
+/** Playwright's own geolocation has no speed. */
+async function setMovingPosition(page: Page, { lat, lng }: GeoPoint) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setGeolocationOverride', {
+    latitude: lat,
+    longitude: lng,
+    accuracy: 5,
+    speed: SPEED_MPS,
+  });
+}
 
 /** Opens Navigation on the demo's live stage, about 1.5 km before its fourth waypoint. */
 async function driveLiveStage(page: Page, organizer: ApiClient, event: EventSummary) {
@@ -26,7 +39,7 @@ async function driveLiveStage(page: Page, organizer: ApiClient, event: EventSumm
   await page.goto(`/events/${event.id}/navigation?stageId=${route.stageId}`);
   await expect(page.getByLabel('Your position')).toBeVisible();
   for (const point of points) {
-    await setPosition(page, point);
+    await setMovingPosition(page, point);
     await page.waitForTimeout(300);
   }
   await page.waitForTimeout(TILE_DELAY_MS);
@@ -41,10 +54,11 @@ test('guidance and offline maps', async ({ page, organizer, signIn, demo, captur
 
   await page.getByRole('button', { name: 'Download for offline' }).click();
   await expect(page.getByText('Offline map ready')).toBeVisible({ timeout: PACK_TIMEOUT_MS });
+  await setMovingPosition(page, position);
   await page.waitForTimeout(TILE_DELAY_MS);
   await capture('panel');
 
-  await setPosition(page, { lat: position.lat + 0.004, lng: position.lng + 0.005 });
+  await setMovingPosition(page, { lat: position.lat + 0.004, lng: position.lng + 0.005 });
   await expect(page.getByText('Off route')).toBeVisible();
   await capture('off-route');
 

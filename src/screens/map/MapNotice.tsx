@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/ui';
-import { radius } from '../../theme';
+import { radius, shadows } from '../../theme';
 import type { MapNoticeKind } from './getMapNotice';
 
 interface MapNoticeProps {
@@ -26,5 +26,5 @@ export const MapNotice = memo(function MapNotice({ kind, onRetry }: MapNoticePro
 });
 
 const styles = StyleSheet.create({
-  notice: { flex: 1, overflow: 'hidden', borderRadius: radius.md },
+  notice: { flex: 1, overflow: 'hidden', borderRadius: radius.md, ...shadows.floating },
 });

@@ -47,7 +47,10 @@ export function EntryListPreview({ report, header }: EntryListPreviewProps) {
         />
       )}
       {ignoredHeaders.length > 0 && (
-        <Notice message={t('entryImport.ignoredColumns', { names: ignoredHeaders.join(', ') })} />
+        <Notice
+          tone="neutral"
+          message={t('entryImport.ignoredColumns', { names: ignoredHeaders.join(', ') })}
+        />
       )}
     </View>
   );

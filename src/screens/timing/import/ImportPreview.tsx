@@ -33,7 +33,7 @@ export function ImportPreview({ sheet, report, header }: ImportPreviewProps) {
 
   function describeValue(value: TimeValue): string {
     const time = getTimeText(value);
-    return value.penaltyMs ? `${time} ${formatPenalty(value.penaltyMs)}` : time;
+    return value.penaltyMs ? `${time} (${formatPenalty(value.penaltyMs)})` : time;
   }
 
   return (
