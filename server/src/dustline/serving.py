@@ -10,8 +10,9 @@ from dustline.realtime.transport import WriteTimeoutProtocol
 MAX_FILE_DESCRIPTOR_COUNT = 65_536
 # The most connections accepted in one iteration of the event loop.
 LISTENER_COUNT = 32
-# With the default of 700, the collector spends its time on objects that live for one broadcast.
-GC_ALLOCATION_THRESHOLD = 50_000
+# With the default of 700 for the young generation, the collector spends its time on objects that
+# live for one broadcast. The older ones follow closely, since a closed socket is cyclic garbage.
+GC_THRESHOLDS = (10_000, 1, 1)
 
 
 def create_server(app: ASGIApp, *, host: str, port: int) -> uvicorn.Server:
@@ -47,7 +48,7 @@ def _tune_garbage_collector() -> None:
     """Keep the objects of start-up out of every later collection."""
     gc.collect()
     gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    gc.set_threshold(*GC_THRESHOLDS)
 
 
 def run_server(app: ASGIApp, *, host: str, port: int) -> None:
