@@ -107,7 +107,7 @@ async function resolvePath(
 }
 
 test.describe.configure({ mode: 'parallel' });
-test.use({ hasExtraVariants: false });
+test.use({ hasExtraVariants: false, deviceScaleFactor: 1 });
 
 for (const [name, path] of Object.entries(screenPaths)) {
   if (path === null) continue;

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 const iconColors = {
   plain: 'text',
   floating: 'text',
-  filled: 'text',
+  filled: 'onAction',
   overlay: 'onMedia',
   panel: 'panelText',
 } satisfies Record<string, ColorName>;
@@ -58,7 +58,7 @@ const useStyles = createStyles(({ colors }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   plain: {},
   floating: { backgroundColor: colors.card, ...shadows.floating },
-  filled: { backgroundColor: colors.surface },
+  filled: { backgroundColor: colors.action },
   overlay: { backgroundColor: colors.mediaScrim },
   panel: { backgroundColor: colors.panelRaised },
 }));

@@ -53,7 +53,7 @@ export const toastConfig: ToastConfig = {
   info: (params) => <ToastCard {...params} icon="information-circle" iconColor="info" />,
 };
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   toast: {
     width: '92%',
     flexDirection: 'row',
@@ -63,8 +63,9 @@ const useStyles = createStyles(({ colors }) => ({
     paddingRight: spacing.sm,
     borderRadius: radius.lg,
     borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
+    borderColor: colors.borderStrong,
+    // A shadow does not show on a dark header.
+    backgroundColor: isDark ? colors.surface : colors.card,
     ...shadows.floating,
   },
   text: { flex: 1, paddingVertical: spacing.lg },
