@@ -1,11 +1,26 @@
 import type { ExpoConfig } from 'expo/config';
 
+import permissionTexts from './src/i18n/permissionTexts.json';
+
 const APPLICATION_ID = 'app.dustline.rally';
 const BRAND_BACKGROUND = '#0a1a14';
-const BACKGROUND_LOCATION_PURPOSE =
-  'While you share your position in a rally, Dustline keeps sending it with the screen off.';
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY || undefined;
+
+const locales = Object.fromEntries(
+  Object.entries(permissionTexts).map(([language, texts]) => [
+    language,
+    {
+      ios: {
+        NSLocationWhenInUseUsageDescription: texts.foregroundLocation,
+        NSLocationAlwaysAndWhenInUseUsageDescription: texts.backgroundLocation,
+        NSLocationAlwaysUsageDescription: texts.backgroundLocation,
+        NSPhotoLibraryUsageDescription: texts.choosePhotos,
+        NSPhotoLibraryAddUsageDescription: texts.savePhotos,
+      },
+    },
+  ]),
+);
 
 const config: ExpoConfig = {
   name: 'Dustline',
@@ -17,12 +32,13 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales,
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // The share sheet's "Save Image" action needs this text.
-      NSPhotoLibraryAddUsageDescription: 'Dustline saves the photos that you download.',
+      NSPhotoLibraryAddUsageDescription: permissionTexts.en.savePhotos,
     },
   },
   android: {
@@ -68,19 +84,18 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Dustline uploads the photos that you choose.',
+        photosPermission: permissionTexts.en.choosePhotos,
         cameraPermission: false,
         microphonePermission: false,
       },
     ],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Dustline guides you along the stage, and shows your vehicle on the live map while you share your position.',
-        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_PURPOSE,
-        locationAlwaysPermission: BACKGROUND_LOCATION_PURPOSE,
+        locationWhenInUsePermission: permissionTexts.en.foregroundLocation,
+        locationAlwaysAndWhenInUsePermission: permissionTexts.en.backgroundLocation,
+        locationAlwaysPermission: permissionTexts.en.backgroundLocation,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,

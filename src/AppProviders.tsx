@@ -7,6 +7,7 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import type { Adapters } from './adapters/types';
 import { AdaptersContext } from './hooks/useAdapters';
+import { useLanguageSync } from './hooks/useLanguageSync';
 import { useSettings } from './hooks/useSettings';
 import { useUserSync } from './hooks/useUserSync';
 import { i18n } from './i18n/i18n';
@@ -23,6 +24,7 @@ interface AppProvidersProps {
 
 function UserProviders({ children }: { children: ReactNode }) {
   const { theme } = useSettings();
+  useLanguageSync();
   useUserSync();
 
   return <ThemeProvider preference={theme}>{children}</ThemeProvider>;

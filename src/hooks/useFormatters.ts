@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectLanguage } from '../i18n/languages';
 import { createFormatters, type Formatters } from '../utils/format';
 import { useSettings } from './useSettings';
 
@@ -8,6 +9,6 @@ import { useSettings } from './useSettings';
 export function useFormatters(): Formatters {
   const { t, i18n } = useTranslation('ui');
   const { units } = useSettings();
-  const language = i18n.resolvedLanguage ?? i18n.language;
+  const language = selectLanguage([{ languageCode: i18n.language }]);
   return useMemo(() => createFormatters({ language, units, t }), [language, units, t]);
 }

@@ -1,18 +1,7 @@
-import { format, type FormatOptions } from 'date-fns/format';
+import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-type Locale = FormatOptions['locale'];
-
-const datePatterns = {
-  long: 'd MMMM yyyy',
-  medium: 'd MMM yyyy',
-  short: 'd MMM',
-  weekday: 'EEEE d MMMM',
-  month: 'MMM',
-  day: 'd',
-};
-
-export type DateStyle = keyof typeof datePatterns;
+import type { DateLocale, DateStyle } from './dateLocales';
 
 /** Parses `YYYY-MM-DD` as local midnight; `new Date` would shift it a day west of Greenwich. */
 export function parseCalendarDate(calendarDate: string): Date {
@@ -24,15 +13,19 @@ export function toCalendarDate(date: Date): string {
   return format(date, 'yyyy-MM-dd');
 }
 
-export function formatCalendarDate(calendarDate: string, style: DateStyle, locale: Locale): string {
-  return format(parseCalendarDate(calendarDate), datePatterns[style], { locale });
+export function formatCalendarDate(
+  calendarDate: string,
+  style: DateStyle,
+  { locale, patterns }: DateLocale,
+): string {
+  return format(parseCalendarDate(calendarDate), patterns[style], { locale });
 }
 
 /** Formats as `9–13 Mar` or `30 Mar – 2 Apr`. A range across two years always names both. */
 export function formatDateRange(
   startDate: string,
   endDate: string,
-  { locale, hasYear = false }: { locale: Locale; hasYear?: boolean },
+  { locale, hasYear = false }: { locale: DateLocale; hasYear?: boolean },
 ): string {
   const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
   const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);

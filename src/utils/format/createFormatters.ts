@@ -1,15 +1,14 @@
-import { enGB } from 'date-fns/locale/en-GB';
 import type { TFunction } from 'i18next';
 
-import { formatCalendarDate, formatDateRange, type DateStyle } from './calendarDate';
-import { englishCountryNames } from './countryNames';
+import { formatCalendarDate, formatDateRange } from './calendarDate';
+import { countryNamesByLanguage } from './countryNames';
+import { dateLocalesByLanguage, type DateStyle } from './dateLocales';
 import { getDateTimeFormat, getNumberFormat } from './intlFormats';
 
 const KM_PER_MILE = 1.609344;
 const FEET_PER_MILE = 5280;
 
-const englishLocale = { tag: 'en-GB', dates: enGB, countryNames: englishCountryNames };
-const localesByLanguage: Record<string, typeof englishLocale> = { en: englishLocale };
+const intlTagsByLanguage = { en: 'en-GB', es: 'es-ES', fr: 'fr-FR' };
 
 /** An ISO 8601 string with an offset, epoch milliseconds or a `Date`. */
 type Instant = string | number | Date;
@@ -20,7 +19,7 @@ interface Quantity {
 }
 
 interface FormatterSettings {
-  language: string;
+  language: keyof typeof intlTagsByLanguage;
   units: 'metric' | 'imperial';
   t: TFunction<'ui'>;
 }
@@ -30,7 +29,9 @@ function joinQuantity({ value, unit }: Quantity): string {
 }
 
 export function createFormatters({ language, units, t }: FormatterSettings) {
-  const { tag, dates: locale, countryNames } = localesByLanguage[language] ?? englishLocale;
+  const tag = intlTagsByLanguage[language];
+  const locale = dateLocalesByLanguage[language];
+  const countryNames = countryNamesByLanguage[language];
   const isMetric = units === 'metric';
 
   function formatNumber(value: number, maximumFractionDigits = 0, minimumFractionDigits = 0) {
