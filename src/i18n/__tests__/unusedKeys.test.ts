@@ -24,7 +24,9 @@ function buildUsagePattern(sources: string[], namespace: string) {
     .flatMap((source) => source.match(KEY_LITERAL) ?? [])
     .map((literal) => literal.replace(/\$\{[^}]+\}/g, '*'))
     .filter((literal) => /\w/.test(literal))
-    .map((literal) => literal.replaceAll('.', '\\.').replaceAll('*', '\\w+'));
+    .map((literal) => literal.replaceAll('.', '\\.').replaceAll('*', '\\w+'))
+    // A dotted literal can also name a group, whose last segment is appended elsewhere.
+    .map((pattern) => (pattern.includes('.') ? `${pattern}(\\.\\w+)?` : pattern));
   return new RegExp(`^(${namespace}:)?(${alternatives.join('|')})$`);
 }
 

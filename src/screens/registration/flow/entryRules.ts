@@ -41,7 +41,7 @@ export function createStepSchema(
   step: Step,
   { categories, startDate, formattedStartDate }: RuleContext,
 ): z.ZodType<EntryValues> {
-  const t = i18n.getFixedT(null, 'registration', 'validation');
+  const t = i18n.getFixedT(null, 'registration');
   const requireText = (message: string) => z.string().trim().min(1, message);
 
   switch (step) {
@@ -49,25 +49,31 @@ export function createStepSchema(
       return entryValuesSchema.extend({
         categoryId: z
           .string()
-          .refine((categoryId) => categories.some(({ id }) => id === categoryId), t('categoryId')),
+          .refine(
+            (categoryId) => categories.some(({ id }) => id === categoryId),
+            t('validation.categoryId'),
+          ),
       });
     case 'driver':
       return entryValuesSchema.extend({
-        name: requireText(t('name')),
-        birthDate: requireText(t('birthDate')).refine(
+        name: requireText(t('validation.name')),
+        birthDate: requireText(t('validation.birthDate')).refine(
           (birthDate) => isAdultOn(birthDate, startDate),
-          t('underAge', { date: formattedStartDate }),
+          t('validation.underAge', { date: formattedStartDate }),
         ),
-        nationality: requireText(t('nationality')),
-        licenceNo: requireText(t('licenceNo')),
-        bloodType: requireText(t('bloodType')),
-        emergencyName: requireText(t('emergencyName')),
-        emergencyPhone: z.string().trim().refine(isInternationalPhoneNumber, t('emergencyPhone')),
+        nationality: requireText(t('validation.nationality')),
+        licenceNo: requireText(t('validation.licenceNo')),
+        bloodType: requireText(t('validation.bloodType')),
+        emergencyName: requireText(t('validation.emergencyName')),
+        emergencyPhone: z
+          .string()
+          .trim()
+          .refine(isInternationalPhoneNumber, t('validation.emergencyPhone')),
       });
     case 'vehicle':
       return entryValuesSchema.extend({
-        vehicleMake: requireText(t('vehicleMake')),
-        vehicleModel: requireText(t('vehicleModel')),
+        vehicleMake: requireText(t('validation.vehicleMake')),
+        vehicleModel: requireText(t('validation.vehicleModel')),
       });
     default:
       return entryValuesSchema;
