@@ -2,14 +2,13 @@
 
 import asyncio
 from collections.abc import Callable
-from pathlib import Path
-from tempfile import TemporaryDirectory
 
 import structlog
+from celery.beat import ScheduleEntry, Scheduler
 from celery.signals import setup_logging
 
 from dustline.core.context import create_context
-from dustline.core.job_queue import create_celery
+from dustline.core.job_queue import create_celery, publish_job
 from dustline.core.jobs import Job
 from dustline.core.logs import configure_logging
 from dustline.core.settings import Settings
@@ -21,6 +20,16 @@ MIN_CONCURRENCY = 2
 JOB_DATABASE_TIMEOUT_S = 120
 
 logger = structlog.get_logger()
+
+
+class ReconnectingScheduler(Scheduler):
+    """Celery's own scheduler keeps one producer, which an outage of PostgreSQL closes for good."""
+
+    def apply_entry(self, entry: ScheduleEntry, producer: object = None) -> None:
+        try:
+            publish_job(self.app, entry.task, expires=entry.options["expires"])
+        except Exception as error:
+            logger.warning("job_not_sent", job=entry.task, error_type=type(error).__name__)
 
 
 async def _run_job(settings: Settings, job: Job, ids: tuple[str, ...]) -> None:
@@ -63,17 +72,16 @@ def run_worker(settings: Settings, *, concurrency: int) -> None:
     }
     # The schedule restarts with the worker, so each periodic job also runs once now.
     for name in celery.conf.beat_schedule:
-        celery.send_task(name)
-    with TemporaryDirectory() as schedule_directory:
-        celery.worker_main(
-            [
-                "--quiet",
-                "worker",
-                "--beat",
-                "--without-gossip",
-                "--without-heartbeat",
-                "--without-mingle",
-                f"--schedule={Path(schedule_directory) / 'schedule'}",
-                f"--concurrency={concurrency}",
-            ]
-        )
+        publish_job(celery, name)
+    celery.worker_main(
+        [
+            "--quiet",
+            "worker",
+            "--beat",
+            f"--scheduler={__name__}:{ReconnectingScheduler.__name__}",
+            "--without-gossip",
+            "--without-heartbeat",
+            "--without-mingle",
+            f"--concurrency={concurrency}",
+        ]
+    )

@@ -15,6 +15,7 @@ from dustline.core.clock import get_system_time
 from tests.faults.crews import create_crew
 from tests.faults.deployment import Deployment
 from tests.faults.proxy import run_proxy
+from tests.faults.waiting import wait_until
 
 
 def replace_address(url, port):
@@ -51,6 +52,22 @@ def list_mails(tmp_path):
         return [json.loads(path.read_text()) for path in sorted(tmp_path.glob("mail/*.json"))]
 
     return read_mails
+
+
+@pytest.fixture
+def wait_for_log(capfd):
+    """Returns a function that gives the processes' whole log once it contains `fragment`."""
+    chunks = []
+
+    async def wait(fragment):
+        async def read_log():
+            chunks.append(capfd.readouterr().err)
+            log = "".join(chunks)
+            return fragment in log and log
+
+        return await wait_until(read_log)
+
+    return wait
 
 
 @pytest.fixture

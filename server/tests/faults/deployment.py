@@ -1,5 +1,6 @@
 """Starts the parts of a deployment, and stops them when the test ends."""
 
+import asyncio
 from dataclasses import dataclass
 
 import httpx
@@ -7,6 +8,7 @@ import httpx
 from dev.processes import find_free_port, run_module
 from dustline.app import create_app
 from dustline.core.context import create_context
+from dustline.core.job_queue import create_celery, publish_job
 from dustline.core.settings import Settings
 from tests.faults.waiting import WAIT_TIMEOUT_S, wait_for_status
 from tests.servers import run_server
@@ -44,6 +46,11 @@ class Deployment:
 
     def start_worker_process(self, **overrides):
         return self._run_command("worker", "--concurrency=2", **overrides)
+
+    async def send_job(self, name, *arguments, **overrides):
+        """Unlike the API, this waits for the broker however loaded the machine is."""
+        celery = create_celery(Settings(**self._values | overrides))
+        await asyncio.to_thread(publish_job, celery, name, arguments)
 
     async def connect_socket(self, api, access_token=None):
         socket = RecordingSocket()

@@ -7,8 +7,6 @@ from contextlib import asynccontextmanager
 import pytest
 from sqlalchemy import text
 
-from tests.faults.waiting import wait_until
-
 MEDICAL_DETAILS = {
     "birthDate": "1987-06-05",
     "licenceNo": "LIC-XYZ",
@@ -22,22 +20,6 @@ REGISTRATION = MEDICAL_DETAILS | {
     "vehicleMake": "KTM",
     "vehicleModel": "450",
 }
-
-
-@pytest.fixture
-def wait_for_log(capfd):
-    """Returns a function that gives the processes' whole log once it contains `fragment`."""
-    chunks = []
-
-    async def wait(fragment):
-        async def read_log():
-            chunks.append(capfd.readouterr().err)
-            log = "".join(chunks)
-            return fragment in log and log
-
-        return await wait_until(read_log)
-
-    return wait
 
 
 @asynccontextmanager

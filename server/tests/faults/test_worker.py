@@ -107,47 +107,53 @@ async def test_slow_pack_builds_delay_neither_sos_mail_nor_splits(
     pack_paths = [await request_pack() for _ in range(3)]
     deployment.start_worker_process(tile_source_url=tiles.url)
     await wait_until(tiles.get_request_count)
-    job_queue = deployment.create_context().job_queue
     await crew.report_sos(client)
     await crew.post_fixes(client, range(10))
 
     for path in pack_paths:
-        await job_queue.send_job("build_pack", [path.removeprefix("/packs/")])
-    await job_queue.send_job("send_sos_mails", [])
-    await job_queue.send_job("update_splits", [])
+        await deployment.send_job("build_pack", path.removeprefix("/packs/"))
+    await deployment.send_job("send_sos_mails")
+    await deployment.send_job("update_splits")
     await wait_until(list_mails)
     await wait_for_row_count(context, FixArrival, 0)
 
     assert [(await client.get(path)).json()["state"] for path in pack_paths] == ["building"] * 3
 
 
-@pytest.fixture(params=["database", "redis"])
-def broker(request):
-    """The broker's proxy, and the setting that points a process at it."""
-    proxy = request.getfixturevalue(f"{request.param}_proxy")
-    return proxy, {f"{request.param}_url": proxy.url}
-
-
-async def test_periodic_job_runs_again_after_a_broker_outage(
-    broker, deployment, context, client, crew
+async def test_periodic_job_runs_again_after_a_database_outage(
+    database_proxy, deployment, context, client, crew, wait_for_log
 ):
-    proxy, broker_settings = broker
     await crew.post_fixes(client, [0])
-    deployment.start_worker_process(**broker_settings)
+    deployment.start_worker_process(database_url=database_proxy.url)
     await wait_for_row_count(context, FixArrival, 0)
 
-    with proxy.interrupt("reset"):
-        await asyncio.sleep(int(__import__("os").environ.get("OUT", 1)))
+    with database_proxy.interrupt("reset"):
+        await wait_for_log("job_not_sent")
     await crew.post_fixes(client, [1])
 
     await wait_for_row_count(context, FixArrival, 0)
 
 
+async def test_job_runs_after_a_redis_outage(
+    redis_proxy, deployment, context, client, crew, organizer, list_mails, wait_for_log
+):
+    await crew.post_fixes(client, [0])
+    deployment.start_worker_process(redis_url=redis_proxy.url)
+    await wait_for_row_count(context, FixArrival, 0)
+
+    with redis_proxy.interrupt("reset"):
+        await wait_for_log("Connection to broker lost")
+        await crew.report_sos(client)
+    await deployment.send_job("send_sos_mails", redis_url=redis_proxy.url)
+
+    assert [mail["to"] for mail in await wait_until(list_mails)] == [organizer.email]
+
+
 async def test_consumed_broker_messages_are_deleted_and_waiting_ones_kept(deployment, context):
-    await deployment.create_context().job_queue.send_job("update_splits", [])
+    await deployment.send_job("update_splits")
     async with context.open_transaction() as session:
         await session.execute(text("UPDATE kombu_message SET visible = false"))
-    await deployment.create_context().job_queue.send_job("update_splits", [])
+    await deployment.send_job("update_splits")
 
     await delete_consumed_messages(context)
 

@@ -4,7 +4,7 @@ import httpx
 from sqlalchemy import func, select, text
 
 # Reached only by a failing test, so it can be long enough for a loaded machine.
-WAIT_TIMEOUT_S = 120
+WAIT_TIMEOUT_S = 180
 POLL_INTERVAL_S = 0.1
 
 

@@ -22,7 +22,7 @@ class UnlimitedRateLimiter:
     async def count_request(self, *_):
         pass
 
-    count_critical_request = count_request
+    count_critical_request = reset_counter = count_request
 
 
 async def execute_statements(context, statements):

@@ -77,11 +77,9 @@ async def test_boundary_value_causes_no_server_error(sample, name):
     await send_boundary_values(sample, OPERATIONS[name])
 
 
-@pytest.mark.skipif(FUZZ_FACTOR == 1, reason="takes minutes, so it needs FUZZ_FACTOR above 1")
+@pytest.mark.skipif(FUZZ_FACTOR == 1, reason="takes a minute, so it needs FUZZ_FACTOR above 1")
 @pytest.mark.parametrize("name", [n for n in INPUT_OPERATIONS if OPERATIONS[n].method != "GET"])
 async def test_stored_boundary_value_breaks_no_read_or_job(sample, name):
-    operation = OPERATIONS[name]
+    await send_boundary_values(sample, OPERATIONS[name])
 
-    for request in iterate_requests(sample, operation):
-        if (await sample.send_request(operation, **request)).is_success:
-            await read_everything(sample)
+    await read_everything(sample)

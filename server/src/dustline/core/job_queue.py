@@ -1,6 +1,7 @@
 """Hands jobs to Celery."""
 
 import asyncio
+from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 from typing import Protocol
 
@@ -52,6 +53,14 @@ def create_celery(settings: Settings) -> Celery:
     return celery
 
 
+def publish_job(
+    celery: Celery, name: str, arguments: Sequence[str] = (), *, expires: float | None = None
+) -> None:
+    # Jobs are rare, and a connection of its own cannot be stale after an outage.
+    with celery.connection_for_write() as connection:
+        celery.send_task(name, arguments, connection=connection, expires=expires, retry=False)
+
+
 class CeleryJobQueue:
     def __init__(self, settings: Settings) -> None:
         self._celery = create_celery(settings)
@@ -60,10 +69,5 @@ class CeleryJobQueue:
 
     async def send_job(self, name: str, arguments: list[str]) -> None:
         """Raise `TimeoutError` after `SEND_TIMEOUT_S`, since a response is waiting."""
-        sending = self._executor.submit(self._publish, name, arguments)
+        sending = self._executor.submit(publish_job, self._celery, name, arguments)
         await asyncio.wait_for(asyncio.wrap_future(sending), SEND_TIMEOUT_S)
-
-    def _publish(self, name: str, arguments: list[str]) -> None:
-        # Jobs are rare, and a connection of its own cannot be stale after an outage.
-        with self._celery.connection_for_write() as connection:
-            self._celery.send_task(name, arguments, connection=connection, retry=False)
