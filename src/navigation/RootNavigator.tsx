@@ -10,7 +10,11 @@ const Stack = createNativeStackNavigator<RootParamList>();
 export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait' }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="Tabs"
+        component={TabNavigator}
+        layout={({ children }) => <ScreenGuard>{children}</ScreenGuard>}
+      />
       {stackScreens.map(([name, { getComponent, access, options }]) => (
         <Stack.Screen
           key={name}

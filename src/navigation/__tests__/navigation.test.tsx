@@ -72,3 +72,11 @@ describe('ScreenGuard', () => {
     expect(screen.getByText('Content')).toBeOnTheScreen();
   });
 });
+
+it('contains a render error of the tab navigator itself', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+
+  await renderRoute('Tabs', { screen: 'Account' }, { responses: { 'GET /events': {} } });
+
+  expect(await screen.findByText(/couldn't show this screen/)).toBeOnTheScreen();
+});

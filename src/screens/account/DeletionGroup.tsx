@@ -39,14 +39,16 @@ export function PendingDeletionNotice({ requestedAt }: { requestedAt: string }) 
 export function DeletionGroup() {
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
-  const { session } = useServices();
+  const { session, sharing } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const [requestDeletion, { isLoading, error, reset }] = useRequestDeletionMutation();
 
   async function deleteData() {
     const { data: user } = await requestDeletion();
     if (!user) return;
+    // The server's purge cannot reach what is only on this phone.
     dispatch(allDraftsRemoved());
+    void sharing.discardQueuedFixes(user.id);
     void session.updateUser(user);
     showSuccessToast(t('deletion.recorded'));
   }

@@ -16,7 +16,7 @@ export interface QueuedFix extends AccurateReading {
 
 export type FixQueue = ReturnType<typeof createFixQueue>;
 
-/** One row per fix. A row is deleted only by `deleteFixes` or by the cap. */
+/** One row per fix. A row is deleted only by the cap or by one of the delete methods. */
 export function createFixQueue(database: DatabaseAdapter) {
   return {
     /** Resolves to the number of old fixes that were dropped to stay within the cap. */
@@ -62,6 +62,10 @@ export function createFixQueue(database: DatabaseAdapter) {
         `DELETE FROM queued_fixes WHERE id IN (${fixes.map(() => '?').join(', ')})`,
         fixes.map((fix) => fix.id),
       );
+    },
+
+    async deleteAllFixes(userId: string): Promise<void> {
+      await database.execute('DELETE FROM queued_fixes WHERE user_id = ?', [userId]);
     },
 
     async countFixes(userId: string): Promise<number> {

@@ -160,6 +160,13 @@ export function createSharingService(dependencies: SharingDependencies) {
       );
     },
 
+    async discardQueuedFixes(userId: string): Promise<void> {
+      await runWithStore(async () => {
+        await queue.deleteAllFixes(userId);
+        store.updateState({ queuedFixCount: 0 });
+      });
+    },
+
     async dismissNotice(notice: 'droppedFixes' | 'stopReason'): Promise<void> {
       await runWithStore(() =>
         store.save(notice === 'droppedFixes' ? { droppedFixCount: 0 } : { stopReason: null }),

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../../../test/buildUser';
 import { activeSharing } from '../../../../test/createCrewPhone';
 import { type FakeResponses, respondWithError } from '../../../../test/FakeApi';
 import { buildReading } from '../../../../test/FakeLocation';
+import { pressButton } from '../../../../test/pressButton';
 import { renderWithProviders } from '../../../../test/render';
 import { timeQueued } from '../../../store/timeOutboxSlice';
 import { AccountScreen } from '../AccountScreen';
@@ -109,4 +110,19 @@ describe('the sign-out confirmation', () => {
 
     expect(screen.getByText(/1 stage time isn't in the results yet/)).toBeOnTheScreen();
   });
+});
+
+it('removes the queued fixes with a deletion request', async () => {
+  const { services, adapters } = await renderAccount({
+    'POST /me/deletion': buildUser({ deletionRequestedAt: '2027-03-10T12:00:00Z' }),
+  });
+  await act(() => services.sharing.start(activeSharing));
+  await act(() => services.sharing.handleReadings([buildReading()]));
+  const listQueuedFixes = () => adapters.database.selectRows('SELECT id FROM queued_fixes', []);
+  expect(await listQueuedFixes()).toHaveLength(1);
+
+  await pressButton('Delete my data');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete my data' }).at(-1)!);
+
+  await waitFor(async () => expect(await listQueuedFixes()).toEqual([]));
 });
