@@ -5,13 +5,9 @@ import { buildRace } from '../../../../test/buildRace';
 import { buildUser } from '../../../../test/buildUser';
 import { buildReading } from '../../../../test/FakeLocation';
 import { EVENT_ID, FakeRaceServer } from '../../../../test/FakeRaceServer';
+import { pressButton } from '../../../../test/pressButton';
 import { renderWithProviders } from '../../../../test/render';
 import { SosButton } from '../SosButton';
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function raiseSos({ isOnline = true, race = buildRace() } = {}) {
   const view = await renderWithProviders(<SosButton eventId={EVENT_ID} />, {

@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { respondWithError } from '../../../../test/FakeApi';
 import { buildPickedFile, createFakeFilePicker } from '../../../../test/mediaFakes';
+import { pressButton } from '../../../../test/pressButton';
 import type { EntryImportReport } from '../../../api/generated/endpoints';
-import { fillField, pressButton, renderConsole } from './renderConsole';
+import { fillField, renderConsole } from './renderConsole';
 
 const IMPORT_ROUTE = 'POST /events/e1/competitors/import';
 

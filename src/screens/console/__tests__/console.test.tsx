@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildEvent } from '../../../../test/buildEvent';
 import { buildUser } from '../../../../test/buildUser';
-import { pressButton, renderConsole, waitForBody } from './renderConsole';
+import { pressButton } from '../../../../test/pressButton';
+import { renderConsole, waitForBody } from './renderConsole';
 
 describe('the Console tab', () => {
   it('invites the organizer to set up the first event', async () => {

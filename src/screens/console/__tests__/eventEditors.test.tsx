@@ -2,13 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEvent } from '../../../../test/buildEvent';
 import { respondWithError } from '../../../../test/FakeApi';
-import {
-  fillField,
-  pickDateOrTime,
-  pressButton,
-  renderConsole,
-  waitForBody,
-} from './renderConsole';
+import { pressButton } from '../../../../test/pressButton';
+import { fillField, pickDateOrTime, renderConsole, waitForBody } from './renderConsole';
 
 describe('a new event', () => {
   it('is created as a draft', async () => {

@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildStage } from '../../../../test/buildEvent';
+import { pressButton } from '../../../../test/pressButton';
 import { CATEGORY_COLORS } from '../../../theme';
 import { suggestNextStage } from '../stages/suggestNextStage';
-import {
-  fillField,
-  pickDateOrTime,
-  pressButton,
-  renderConsole,
-  waitForBody,
-} from './renderConsole';
+import { fillField, pickDateOrTime, renderConsole, waitForBody } from './renderConsole';
 
 it('renames a series from its version', async () => {
   const { api } = await renderConsole(

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildCategory,
@@ -8,6 +8,7 @@ import {
 } from '../../../../test/buildEvent';
 import { buildUser } from '../../../../test/buildUser';
 import type { FakeApi } from '../../../../test/FakeApi';
+import { pressButton } from '../../../../test/pressButton';
 import { renderRoute, type RenderOptions } from '../../../../test/render';
 import type { RootParamList } from '../../../navigation/types';
 
@@ -30,11 +31,6 @@ export function renderConsole<Name extends keyof RootParamList>(
       ...options.responses,
     },
   });
-}
-
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 export async function fillField(label: string, text: string) {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, buildPhoto } from '../../../../test/buildContent';
 import { buildEvent, buildStage } from '../../../../test/buildEvent';
@@ -8,6 +8,7 @@ import {
   type RecordedRequest,
   respondWithError,
 } from '../../../../test/FakeApi';
+import { pressButton } from '../../../../test/pressButton';
 import { renderRoute, renderWithProviders } from '../../../../test/render';
 import { buildGridRows } from '../buildGridRows';
 import { GalleryTab } from '../GalleryTab';
@@ -22,9 +23,6 @@ const responses = {
   ],
   [PHOTOS_ROUTE]: buildPage(buildPhoto(), buildPhoto({ id: 'p2', stageId: null, caption: 'Camp' })),
 };
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('buildGridRows', () => {
   it('starts each stage with a heading, and with a mosaic when it fills a row', () => {

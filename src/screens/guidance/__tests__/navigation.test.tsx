@@ -7,6 +7,7 @@ import { buildUser } from '../../../../test/buildUser';
 import { respondWithError } from '../../../../test/FakeApi';
 import { buildReading, FakeLocation } from '../../../../test/FakeLocation';
 import { InMemoryFileStorage } from '../../../../test/InMemoryFileStorage';
+import { pressButton } from '../../../../test/pressButton';
 import { type RenderOptions, renderRoute } from '../../../../test/render';
 import { createFakeAdapters } from '../../../../test/createFakeAdapters';
 
@@ -49,9 +50,6 @@ async function renderNavigation(
   }
   return { ...view, moveTo };
 }
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('guidance', () => {
   it('shows the next waypoint with its distance and bearing, the speed and the distance to finish', async () => {

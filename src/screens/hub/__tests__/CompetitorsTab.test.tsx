@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCategory, buildCompetitor, buildEvent } from '../../../../test/buildEvent';
+import { pressButton } from '../../../../test/pressButton';
 import { renderWithProviders } from '../../../../test/render';
 import { CompetitorsTab } from '../CompetitorsTab';
 
@@ -19,10 +20,6 @@ function renderTab(competitors = [rider, driver]) {
       'GET /events/e1/competitors': competitors,
     },
   });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function getVisibleNames() {

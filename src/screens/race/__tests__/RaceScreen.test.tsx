@@ -7,6 +7,7 @@ import { activeSharing } from '../../../../test/createCrewPhone';
 import { respondWithError } from '../../../../test/FakeApi';
 import { buildReading, FakeLocation } from '../../../../test/FakeLocation';
 import { FakeRaceServer } from '../../../../test/FakeRaceServer';
+import { pressButton } from '../../../../test/pressButton';
 import { renderRoute, renderWithProviders } from '../../../../test/render';
 import type { LocationAccess } from '../../../adapters/location';
 import { defineLocationTask } from '../../../services/sharing/defineLocationTask';
@@ -34,11 +35,6 @@ async function renderCrew(access: Partial<LocationAccess> = {}, race = buildRace
   defineLocationTask(view.adapters);
   await screen.findByText('Noor Rahimi');
   return { ...view, location, server };
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 it("shows the crew's own stage time", async () => {

@@ -5,6 +5,7 @@ import { buildRoute } from '../../../../test/buildRoute';
 import { buildUser } from '../../../../test/buildUser';
 import { type FakeResponses, respondWithError } from '../../../../test/FakeApi';
 import { buildPickedFile, createFakeFilePicker } from '../../../../test/mediaFakes';
+import { pressButton } from '../../../../test/pressButton';
 import { renderRoute } from '../../../../test/render';
 
 const route = buildRoute({ stageId: 's1', version: 4 });
@@ -32,9 +33,6 @@ function renderEditor(responses: FakeResponses = {}) {
     },
   );
 }
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function editFirstWaypoint(label: string, text: string) {
   await pressButton(/^2 km · 90 m radius/);

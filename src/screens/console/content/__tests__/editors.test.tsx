@@ -10,6 +10,7 @@ import { buildEvent, buildStage } from '../../../../../test/buildEvent';
 import { buildUser } from '../../../../../test/buildUser';
 import { respondWithError, type FakeResponses } from '../../../../../test/FakeApi';
 import { buildPickedFile, createFakeFilePicker } from '../../../../../test/mediaFakes';
+import { pressButton } from '../../../../../test/pressButton';
 import { renderRoute } from '../../../../../test/render';
 
 const EVENT_PARAMS = { eventId: 'e1' };
@@ -25,9 +26,6 @@ const createOptions = (responses: FakeResponses) => ({
     ...responses,
   },
 });
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('news', () => {
   it('opens the drafts after one is saved', async () => {
