@@ -6,7 +6,6 @@ import { ListGroup, ListRow } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
 import { radius } from '../../../theme';
 import { ItemListScreen } from '../editing/ItemListScreen';
-import { useConsoleEvent } from '../useConsoleEvent';
 
 export function ConsoleCategoriesScreen({
   route,
@@ -14,7 +13,6 @@ export function ConsoleCategoriesScreen({
 }: RootScreenProps<'ConsoleCategories'>) {
   const { t } = useTranslation('console');
   const { eventId } = route.params;
-  const event = useConsoleEvent(eventId).currentData;
   const query = useListCategoriesQuery({ eventId });
   const competitors = useListCompetitorsQuery({ eventId }).currentData;
 
@@ -27,7 +25,7 @@ export function ConsoleCategoriesScreen({
     <ItemListScreen
       section="categories"
       icon="pricetags-outline"
-      eventName={event?.name}
+      eventId={eventId}
       query={query}
       isEmpty={(categories) => categories.length === 0}
       onAdd={() => navigation.navigate('CategoryEditor', { eventId })}

@@ -6,7 +6,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 
 import { NewsList } from '../../news/NewsList';
-import { ContentListScreen } from './ContentListScreen';
+import { ConsoleListScreen } from '../editing/ConsoleListScreen';
 
 const LISTS = ['published', 'drafts'] as const;
 
@@ -15,7 +15,7 @@ export function ConsoleNewsScreen({ route, navigation }: RootScreenProps<'Consol
   const { eventId } = route.params;
   const list = route.params.list === 'drafts' ? 'drafts' : 'published';
   return (
-    <ContentListScreen
+    <ConsoleListScreen
       eventId={eventId}
       title={t('news.title')}
       addAction={{
@@ -42,7 +42,7 @@ export function ConsoleNewsScreen({ route, navigation }: RootScreenProps<'Consol
           />
         }
       />
-    </ContentListScreen>
+    </ConsoleListScreen>
   );
 }
 

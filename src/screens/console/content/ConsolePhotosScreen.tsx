@@ -4,13 +4,13 @@ import { EmptyState } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
 
 import { PhotoBrowser } from '../../gallery/PhotoBrowser';
-import { ContentListScreen } from './ContentListScreen';
+import { ConsoleListScreen } from '../editing/ConsoleListScreen';
 
 export function ConsolePhotosScreen({ route, navigation }: RootScreenProps<'ConsolePhotos'>) {
   const { t } = useTranslation('content');
   const { eventId } = route.params;
   return (
-    <ContentListScreen
+    <ConsoleListScreen
       eventId={eventId}
       title={t('photoConsole.title')}
       addAction={{
@@ -29,6 +29,6 @@ export function ConsolePhotosScreen({ route, navigation }: RootScreenProps<'Cons
           />
         }
       />
-    </ContentListScreen>
+    </ConsoleListScreen>
   );
 }

@@ -12,7 +12,7 @@ import { ScrollContent } from '../../../components/layout';
 import { EmptyState, ListGroup, ListRow, SkeletonList, SwitchRow } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
 
-import { ContentListScreen } from './ContentListScreen';
+import { ConsoleListScreen } from '../editing/ConsoleListScreen';
 
 export function ConsoleStreamsScreen({ route, navigation }: RootScreenProps<'ConsoleStreams'>) {
   const { t } = useTranslation('content');
@@ -20,7 +20,7 @@ export function ConsoleStreamsScreen({ route, navigation }: RootScreenProps<'Con
   const query = useListStreamsQuery({ eventId });
   const stageTitles = useStageTitles(eventId);
   return (
-    <ContentListScreen
+    <ConsoleListScreen
       eventId={eventId}
       title={t('streamConsole.title')}
       addAction={{
@@ -59,7 +59,7 @@ export function ConsoleStreamsScreen({ route, navigation }: RootScreenProps<'Con
           </ScrollContent>
         )}
       </QueryView>
-    </ContentListScreen>
+    </ConsoleListScreen>
   );
 }
 

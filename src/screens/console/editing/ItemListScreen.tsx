@@ -1,29 +1,29 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import type { QueryState } from '../../../api/combineQueries';
 import { QueryView } from '../../../components/feedback/QueryView';
-import { Header, Screen } from '../../../components/layout';
-import { Button, EmptyState, type IconName } from '../../../components/ui';
+import { ScrollContent } from '../../../components/layout';
+import { EmptyState, type IconName } from '../../../components/ui';
 import { GroupsSkeleton } from '../GroupsSkeleton';
-import { useTranslation } from 'react-i18next';
+import { ConsoleListScreen } from './ConsoleListScreen';
 
 interface ItemListScreenProps<Data> {
   /** The section of the console's translations that holds the screen's texts. */
   section: 'categories' | 'logistics' | 'schedule' | 'stages';
   icon: IconName;
-  eventName: string | undefined;
+  eventId: string;
   query: QueryState<Data>;
   isEmpty: (data: Data) => boolean;
   onAdd: () => void;
   children: (data: Data) => ReactNode;
 }
 
-/** The frame of a short list of an event's items, with the button that adds one. */
+/** A `ConsoleListScreen` for a list that is short enough to render whole. */
 export function ItemListScreen<Data>({
   section,
   icon,
-  eventName,
+  eventId,
   query,
   isEmpty,
   onAdd,
@@ -31,28 +31,27 @@ export function ItemListScreen<Data>({
 }: ItemListScreenProps<Data>) {
   const { t } = useTranslation('console');
   return (
-    <Screen
-      isScrollable
-      onRefresh={query.refetch}
-      header={<Header title={t(`${section}.title`)} subtitle={eventName} />}
-      footer={<Button label={t(`${section}.add`)} icon="add" onPress={onAdd} style={styles.add} />}
+    <ConsoleListScreen
+      eventId={eventId}
+      title={t(`${section}.title`)}
+      addAction={{ label: t(`${section}.add`), onPress: onAdd }}
     >
-      <QueryView
-        query={query}
-        skeleton={<GroupsSkeleton rowCounts={[4]} />}
-        isEmpty={isEmpty}
-        empty={
-          <EmptyState
-            icon={icon}
-            title={t(`${section}.empty.title`)}
-            message={t(`${section}.empty.message`)}
-          />
-        }
-      >
-        {children}
-      </QueryView>
-    </Screen>
+      <ScrollContent onRefresh={query.refetch}>
+        <QueryView
+          query={query}
+          skeleton={<GroupsSkeleton rowCounts={[4]} />}
+          isEmpty={isEmpty}
+          empty={
+            <EmptyState
+              icon={icon}
+              title={t(`${section}.empty.title`)}
+              message={t(`${section}.empty.message`)}
+            />
+          }
+        >
+          {children}
+        </QueryView>
+      </ScrollContent>
+    </ConsoleListScreen>
   );
 }
-
-const styles = StyleSheet.create({ add: { flex: 1 } });

@@ -17,7 +17,7 @@ export function ConsoleLogisticsScreen({ route, navigation }: RootScreenProps<'C
     <ItemListScreen
       section="logistics"
       icon="cube-outline"
-      eventName={eventQuery.currentData?.name}
+      eventId={eventId}
       query={query}
       isEmpty={({ options }) => options.length === 0}
       onAdd={() => navigation.navigate('LogisticsOptionEditor', { eventId })}

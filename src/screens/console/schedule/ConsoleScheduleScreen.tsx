@@ -6,19 +6,17 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { RootScreenProps } from '../../../navigation/types';
 import { dropSeconds } from '../../../utils/format';
 import { ItemListScreen } from '../editing/ItemListScreen';
-import { useConsoleEvent } from '../useConsoleEvent';
 
 export function ConsoleScheduleScreen({ route, navigation }: RootScreenProps<'ConsoleSchedule'>) {
   const format = useFormatters();
   const { eventId } = route.params;
-  const event = useConsoleEvent(eventId).currentData;
   const query = useListScheduleItemsQuery({ eventId });
 
   return (
     <ItemListScreen
       section="schedule"
       icon="calendar-outline"
-      eventName={event?.name}
+      eventId={eventId}
       query={query}
       isEmpty={(items) => items.length === 0}
       onAdd={() => navigation.navigate('ScheduleItemEditor', { eventId })}

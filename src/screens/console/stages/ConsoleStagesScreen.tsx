@@ -8,17 +8,15 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { RootScreenProps } from '../../../navigation/types';
 import { joinDetails } from '../../../utils/format';
 import { ItemListScreen } from '../editing/ItemListScreen';
-import { useConsoleEvent } from '../useConsoleEvent';
 
 export function ConsoleStagesScreen({ route, navigation }: RootScreenProps<'ConsoleStages'>) {
   const { eventId } = route.params;
-  const event = useConsoleEvent(eventId).currentData;
   const query = useListStagesQuery({ eventId });
   return (
     <ItemListScreen
       section="stages"
       icon="git-branch-outline"
-      eventName={event?.name}
+      eventId={eventId}
       query={query}
       isEmpty={(stages) => stages.length === 0}
       onAdd={() => navigation.navigate('StageEditor', { eventId })}

@@ -6,14 +6,15 @@ import { Button, type Action } from '../../../components/ui';
 
 import { useConsoleEvent } from '../useConsoleEvent';
 
-interface ContentListScreenProps {
+interface ConsoleListScreenProps {
   eventId: string;
   title: string;
   addAction: Action;
   children: ReactNode;
 }
 
-export function ContentListScreen({ eventId, title, addAction, children }: ContentListScreenProps) {
+/** The frame of a list of an event's items, with the button that adds one. */
+export function ConsoleListScreen({ eventId, title, addAction, children }: ConsoleListScreenProps) {
   const { currentData: event } = useConsoleEvent(eventId);
   return (
     <Screen
