@@ -4,13 +4,8 @@ import type { RouteOverview, RouteSummary } from '../src/api/generated/endpoints
 import { createRally } from './support/builders';
 import { expect, test } from './support/fixtures';
 import { setOffline } from './support/network';
-import {
-  buildGpx,
-  chooseGpxFile,
-  createRoute,
-  getDesertPoint,
-  setPosition,
-} from './support/routes';
+import { setPosition } from './support/race';
+import { buildGpx, chooseGpxFile, createRoute, getDesertPoint } from './support/routes';
 
 const PACK_TIMEOUT_MS = 45_000;
 

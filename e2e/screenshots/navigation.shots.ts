@@ -5,13 +5,8 @@ import type { GeoPoint } from '../../src/utils/geo';
 import type { ApiClient } from '../support/ApiClient';
 import { createRally } from '../support/builders';
 import { failRequests, stallRequests } from '../support/network';
-import {
-  buildGpx,
-  chooseGpxFile,
-  createRoute,
-  getDesertPoint,
-  setPosition,
-} from '../support/routes';
+import { setPosition } from '../support/race';
+import { buildGpx, chooseGpxFile, createRoute, getDesertPoint } from '../support/routes';
 import { expect, test } from '../support/screenshots';
 
 const PACK_TIMEOUT_MS = 180_000;

@@ -39,11 +39,6 @@ export async function createRoute(organizer: ApiClient, stage: StageRead, conten
   return organizer.put<RouteRead>(`/stages/${stage.id}/route`, { mediaId: media.id });
 }
 
-export async function setPosition(page: Page, { lat, lng }: GeoPoint): Promise<void> {
-  await page.context().grantPermissions(['geolocation']);
-  await page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: 5 });
-}
-
 export async function chooseGpxFile(page: Page, name: string, content: string): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /GPX file|\.gpx/ }).click();

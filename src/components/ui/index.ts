@@ -1,5 +1,5 @@
 export { Avatar } from './Avatar';
-export { Badge, CountBadge, EventStatusBadge } from './Badge';
+export { Badge, EventStatusBadge } from './Badge';
 export { Button, type Action } from './Button';
 export { Card, Divider } from './Card';
 export { Chip, ChipRow } from './Chip';
