@@ -52,18 +52,14 @@ it("shows the server's refusal beside its field", async () => {
 
 describe('a version conflict', () => {
   async function saveAfterRemoteEdit() {
-    const { api } = await renderConsole(
-      'EventEditor',
-      { eventId: 'e1' },
-      {
-        responses: { 'PATCH /events/e1': respondWithError(409, 'version_conflict') },
-      },
-    );
+    const { api } = await renderConsole('EventEditor', { eventId: 'e1' });
+    const remoteEvent = buildEvent({ name: 'Remote name', location: 'Utah', version: 2 });
+    // The edit appears with the refusal, so that an earlier refetch cannot reveal it first.
+    api.setResponse('PATCH /events/e1', (request) => {
+      api.setResponse('GET /events/e1', remoteEvent);
+      return respondWithError(409, 'version_conflict')(request);
+    });
     await fillField('Name', 'Local name');
-    api.setResponse(
-      'GET /events/e1',
-      buildEvent({ name: 'Remote name', location: 'Utah', version: 2 }),
-    );
     await pressButton('Save');
     await screen.findByText('Changed while you were editing');
     return api;
