@@ -6,8 +6,8 @@ import { expect, test } from './support/fixtures';
 import { chooseFile, fillField, pickDate, pressButton } from './support/forms';
 import { readSignInCode } from './support/mail';
 
-// The server starts a child process for its first GPX file.
-const FIRST_IMPORT_TIMEOUT_MS = 60_000;
+// The server starts a child process for each GPX file, which is slow on a busy machine.
+const IMPORT_TIMEOUT_MS = 60_000;
 // 0.18 degrees of latitude, which is 20 km.
 const GPX = `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1"><trk><trkseg>
   <trkpt lat="36.20" lon="-116.8"/><trkpt lat="36.29" lon="-116.8"/><trkpt lat="36.38" lon="-116.8"/>
@@ -66,9 +66,7 @@ test('an organizer takes an empty server to a published event that a spectator s
     await pressButton(page, 'Save');
     await pressButton(page, /^Upload route/);
     await chooseFile(page, 'Choose a GPX file', files.route);
-    await page
-      .getByRole('button', { name: 'Save route' })
-      .click({ timeout: FIRST_IMPORT_TIMEOUT_MS });
+    await page.getByRole('button', { name: 'Save route' }).click({ timeout: IMPORT_TIMEOUT_MS });
     await expect(page.getByRole('button', { name: /^Route 20/ })).toBeVisible();
     await pressButton(page, 'Back');
   });
