@@ -27,9 +27,9 @@ class ReconnectingScheduler(Scheduler):
 
     def apply_entry(self, entry: ScheduleEntry, producer: object = None) -> None:
         try:
-            publish_job(self.app, entry.task, expires=entry.options["expires"])
+            publish_job(self.app, entry.name, **(entry.options or {}))
         except Exception as error:
-            logger.warning("job_not_sent", job=entry.task, error_type=type(error).__name__)
+            logger.warning("job_not_sent", job=entry.name, error_type=type(error).__name__)
 
 
 async def _run_job(settings: Settings, job: Job, ids: tuple[str, ...]) -> None:
