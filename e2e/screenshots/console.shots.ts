@@ -55,7 +55,7 @@ test('empty lists', async ({ page, organizer, capture }) => {
   ];
   for (const path of paths) {
     await page.goto(`/console/events/${event.id}/${path}`);
-    await expect(page.getByText(event.name).first()).toBeVisible();
+    await expect(page.getByText(event.name).last()).toBeVisible();
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await capture(`${path}-empty`);
   }
@@ -112,7 +112,7 @@ test('setup screens', async ({ page, demo, capture }) => {
   ];
   for (const path of paths) {
     await page.goto(`/console/events/${demo.upcoming.id}/${path}`);
-    await expect(page.getByText(demo.upcoming.name)).toBeVisible();
+    await expect(page.getByText(demo.upcoming.name).last()).toBeVisible();
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await capture(path);
   }

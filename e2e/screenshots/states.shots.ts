@@ -1,3 +1,5 @@
+import type { Page, Request } from '@playwright/test';
+
 import type { StackParamList } from '../../src/navigation/stackScreens';
 import type { TabParamList } from '../../src/navigation/types';
 import type { ApiClient } from '../support/ApiClient';
@@ -6,6 +8,8 @@ import { expect, test } from '../support/screenshots';
 
 /** Everything but the session and the connectivity check. */
 const DATA_PATH = /^\/(?!auth\/|health$|me$|socket\.io)/;
+
+const IDLE_DURATION_MS = 700;
 
 /** The type makes a new screen a compile error until it is listed. Null: it loads nothing. */
 const screenPaths: Record<keyof StackParamList | keyof TabParamList, string | null> = {
@@ -106,6 +110,30 @@ async function resolvePath(
   return resolvePath(path.replace(`:${name}`, id), ids, organizer);
 }
 
+function waitForRender(page: Page) {
+  return expect(page.getByRole('button').or(page.getByRole('tab')).last()).toBeVisible();
+}
+
+/** Resolves once the app has rendered and its requests have been answered. */
+async function reloadApp(page: Page) {
+  const pendingRequests = new Set<Request>();
+  let lastActivityMs = Date.now();
+  const handleEnd = (request: Request) => {
+    pendingRequests.delete(request);
+    lastActivityMs = Date.now();
+  };
+  await page.reload({ waitUntil: 'commit' });
+  page.on('request', (request) => pendingRequests.add(request));
+  page.on('requestfinished', handleEnd).on('requestfailed', handleEnd);
+
+  // Playwright's `networkidle` can pass before the app has started.
+  await waitForRender(page);
+  lastActivityMs = Date.now();
+  await expect
+    .poll(() => pendingRequests.size === 0 && Date.now() - lastActivityMs > IDLE_DURATION_MS)
+    .toBe(true);
+}
+
 test.describe.configure({ mode: 'parallel' });
 test.use({ hasExtraVariants: false, deviceScaleFactor: 1 });
 
@@ -119,15 +147,16 @@ for (const [name, path] of Object.entries(screenPaths)) {
 
     await stallRequests(page, DATA_PATH);
     await page.goto(await resolvePath(path, ids, organizer));
-    await expect(page.getByRole('button').or(page.getByRole('tab')).last()).toBeVisible();
+    await waitForRender(page);
     await capture(`${name}-loading`);
 
     await failRequests(page, DATA_PATH);
-    await page.reload({ waitUntil: 'networkidle' });
+    await page.reload();
+    await waitForRender(page);
     await capture(`${name}-error`);
 
     await page.unrouteAll();
-    await page.reload({ waitUntil: 'networkidle' });
+    await reloadApp(page);
     await setOffline(page, true);
     await capture(`${name}-offline`);
   });

@@ -6,6 +6,7 @@ import { flattenPages, useListPhotoPagesInfiniteQuery } from '../../api/pagedEnd
 import { useStageTitles } from '../../components/event/useStageTitles';
 import { QueryError } from '../../components/feedback/QueryError';
 import { MediaScreen } from '../../components/media/MediaScreen';
+import { MediaSpinner } from '../../components/media/MediaSpinner';
 import { EmptyState, IconButton, Text } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useNextPage } from '../../hooks/useNextPage';
@@ -42,6 +43,7 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>) {
   if (!photo) {
     return (
       <MediaScreen>
+        {query.isFetching && <MediaSpinner />}
         {!query.isFetching && query.isError && (
           <QueryError error={query.error} onRetry={query.refetch} />
         )}

@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useListStreamsQuery } from '../../api/generated/endpoints';
 import { useStageTitles } from '../../components/event/useStageTitles';
 import { MediaScreen } from '../../components/media/MediaScreen';
+import { MediaSpinner } from '../../components/media/MediaSpinner';
 import { useEventRoom } from '../../hooks/useEventRoom';
 import { useSettings } from '../../hooks/useSettings';
 import type { RootScreenProps } from '../../navigation/types';
-import { darkColors } from '../../theme';
 
 import { StreamPlayer } from './StreamPlayer';
 import { StreamUnavailable } from './StreamUnavailable';
@@ -26,7 +25,7 @@ export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
     return (
       <MediaScreen>
         {query.isFetching ? (
-          <ActivityIndicator size="large" color={darkColors.onMedia} style={styles.fill} />
+          <MediaSpinner />
         ) : (
           <StreamUnavailable isLive={false} onRetry={query.refetch} />
         )}
@@ -45,5 +44,3 @@ export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
     />
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });
