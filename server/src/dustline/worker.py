@@ -27,7 +27,7 @@ class ReconnectingScheduler(Scheduler):
 
     def apply_entry(self, entry: ScheduleEntry, producer: object = None) -> None:
         try:
-            publish_job(self.app, entry.name, **(entry.options or {}))
+            publish_job(self.app, str(entry.name), **(entry.options or {}))
         except Exception as error:
             logger.warning("job_not_sent", job=entry.name, error_type=type(error).__name__)
 
