@@ -12,7 +12,7 @@ MAX_FILE_DESCRIPTOR_COUNT = 65_536
 LISTENER_COUNT = 32
 # With the default of 700 for the young generation, the collector spends its time on objects that
 # live for one broadcast. The older ones follow closely, since a closed socket is cyclic garbage.
-GC_THRESHOLDS = (10_000, 1, 1)
+GC_THRESHOLDS = (50_000, 0, 0)
 
 
 def create_server(app: ASGIApp, *, host: str, port: int) -> uvicorn.Server:
