@@ -5,17 +5,18 @@ The input is countries-50m.json from the npm package world-atlas (`npm pack worl
     poetry -C server run python -m dev.render_world_layer /path/to/countries-50m.json
 """
 
-import base64
 import io
 import json
 from itertools import product
 from pathlib import Path
+from zipfile import ZipFile, ZipInfo
 
 import numpy as np
 import typer
 from PIL import Image, ImageDraw
 
-_OUTPUT_PATH = Path(__file__).parents[2] / "src/adapters/worldTiles.json"
+_OUTPUT_PATH = Path(__file__).parents[2] / "assets/world-tiles.zip"
+# src/adapters/worldLayer.ts states the same two values.
 _TILE_SIZE_PX = 512
 _MAX_ZOOM = 2
 _CANVAS_SIZE_PX = 8192
@@ -69,9 +70,11 @@ def render_world_layer(topology_path: Path) -> None:
             tile.quantize(4, Image.Quantize.MAXCOVERAGE, kmeans=5).save(
                 content, "PNG", optimize=True
             )
-            tiles[f"{zoom}/{column}/{row}"] = base64.b64encode(content.getvalue()).decode()
-    layer = {"tileSize": _TILE_SIZE_PX, "maxZoom": _MAX_ZOOM, "tiles": tiles}
-    _OUTPUT_PATH.write_text(json.dumps(layer, indent=2) + "\n")
+            tiles[f"{zoom}/{column}/{row}"] = content.getvalue()
+    with ZipFile(_OUTPUT_PATH, "w") as archive:
+        for path, image in tiles.items():
+            # ZipInfo's fixed timestamp keeps the file identical between runs.
+            archive.writestr(ZipInfo(path), image)
 
 
 if __name__ == "__main__":

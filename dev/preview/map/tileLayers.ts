@@ -1,15 +1,28 @@
+import { Asset } from 'expo-asset';
+import { unzipSync } from 'fflate';
 import L from 'leaflet';
 
 import type { MapTiles, PackTiles } from '../../../src/adapters/map';
-import worldLayer from '../../../src/adapters/worldTiles.json';
+import { worldLayer } from '../../../src/adapters/worldLayer';
 import { readPreviewFile } from '../fileStorage';
 
 const MAX_PARENT_LEVELS = 3;
 
-class WorldLayer extends L.TileLayer {
-  override getTileUrl({ z, x, y }: L.Coords) {
-    const tiles: Record<string, string> = worldLayer.tiles;
-    return `data:image/png;base64,${tiles[`${z}/${x}/${y}`]}`;
+/** The object URL of each world tile, by `{z}/{x}/{y}`. */
+const worldTileUrls = fetch(Asset.fromModule(worldLayer.archive).uri).then(async (response) => {
+  const files = Object.entries(unzipSync(new Uint8Array(await response.arrayBuffer())));
+  return new Map(
+    files.map(([path, bytes]) => [path, URL.createObjectURL(new Blob([new Uint8Array(bytes)]))]),
+  );
+});
+
+class WorldLayer extends L.GridLayer {
+  protected override createTile({ z, x, y }: L.Coords, done: L.DoneCallback) {
+    const image = new Image();
+    image.alt = '';
+    image.onload = () => done(undefined, image);
+    void worldTileUrls.then((urls) => (image.src = urls.get(`${z}/${x}/${y}`) ?? ''));
+    return image;
   }
 }
 
@@ -43,7 +56,7 @@ class PackLayer extends L.GridLayer {
 
 /** A browser has no system map, so the world layer stands in for it. */
 export function createTileLayers(tiles: MapTiles): L.Layer[] {
-  const world = new WorldLayer('', { maxNativeZoom: worldLayer.maxZoom });
+  const world = new WorldLayer({ maxNativeZoom: worldLayer.maxZoom });
   if (tiles.kind === 'pack') return [world, new PackLayer(tiles)];
   if (tiles.kind !== 'online') return [world];
   // On a high-density screen, tiles of the next level are drawn at half size.

@@ -4,15 +4,13 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import { unzip } from 'react-native-zip-archive';
 
 import type { FileStorage } from '../fileStorage';
+import { toPlainPath } from './toPlainPath';
 
 // The system can purge the cache directory at any time, also in the middle of a stage.
 const getRoot = () => new Directory(Paths.document, 'downloads');
 const getFile = (path: string) => new File(getRoot(), path);
 const getDirectory = (path: string) => new Directory(getRoot(), path);
 const getUri = (path: string) => Paths.join(getRoot(), path);
-
-// Both libraries take plain paths, and neither decodes a URI.
-const toPlainPath = (uri: string) => decodeURIComponent(uri.replace('file://', ''));
 
 async function createParentDirectory(file: File): Promise<void> {
   file.parentDirectory.create({ intermediates: true, idempotent: true });

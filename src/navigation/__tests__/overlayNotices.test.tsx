@@ -4,29 +4,37 @@ import { Modal, Vibration } from 'react-native';
 
 import { buildSosAlert } from '../../../test/buildRace';
 import { buildUser } from '../../../test/buildUser';
-import { renderWithProviders } from '../../../test/render';
+import { type RenderOptions, renderWithProviders } from '../../../test/render';
 import { showErrorToast } from '../../components/feedback/toast';
-import { Sheet, Text } from '../../components/ui';
+import { Button, Sheet, Text } from '../../components/ui';
 
-function OpenSheet() {
-  const [isVisible, setIsVisible] = useState(true);
+function SheetOpener() {
+  const [isVisible, setIsVisible] = useState(false);
   return (
-    <Sheet visible={isVisible} title="Stage" onClose={() => setIsVisible(false)}>
-      <Text>Salt Pan</Text>
-    </Sheet>
+    <>
+      <Button label="Open" onPress={() => setIsVisible(true)} />
+      <Sheet visible={isVisible} title="Stage" onClose={() => setIsVisible(false)}>
+        <Text>Salt Pan</Text>
+      </Sheet>
+    </>
   );
+}
+
+async function openSheet(options?: RenderOptions) {
+  await renderWithProviders(<SheetOpener />, options);
+  fireEvent.press(screen.getByText('Open'));
 }
 
 const getModal = () => within(screen.UNSAFE_getByType(Modal));
 
 async function renderWithAlarm() {
   const responses = { 'GET /sos': [buildSosAlert()] };
-  await renderWithProviders(<OpenSheet />, { user: buildUser({ role: 'organizer' }), responses });
+  await openSheet({ user: buildUser({ role: 'organizer' }), responses });
   return getModal().findByLabelText(/SOS/);
 }
 
 it('shows a toast above an open sheet', async () => {
-  await renderWithProviders(<OpenSheet />);
+  await openSheet();
 
   act(() => showErrorToast('Not saved'));
 
@@ -34,7 +42,7 @@ it('shows a toast above an open sheet', async () => {
 });
 
 it('keeps a toast when its sheet closes', async () => {
-  await renderWithProviders(<OpenSheet />);
+  await openSheet();
   act(() => showErrorToast('Not saved'));
 
   fireEvent.press(screen.getByLabelText('Close'));

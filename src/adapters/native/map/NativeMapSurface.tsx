@@ -1,8 +1,9 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { UrlTile } from 'react-native-maps';
 
 import type { MapSurfaceProps, OnlineTiles, PackTiles } from '../../map';
+import { toPlainPath } from '../toPlainPath';
 import { installWorldTiles } from './installWorldTiles';
 import { convertToCamera, convertToRegion } from './regions';
 
@@ -17,7 +18,7 @@ function getSourceProps(tiles: OnlineTiles | PackTiles) {
   return {
     urlTemplate: UNUSED_URL_TEMPLATE,
     // Android strips the scheme at mount but not on updates, so the path is passed plain.
-    tileCachePath: decodeURIComponent(tiles.directoryUri.replace(/^file:\/\/|\/$/g, '')),
+    tileCachePath: toPlainPath(tiles.directoryUri).replace(/\/$/, ''),
     offlineMode: true,
   };
 }
@@ -34,7 +35,8 @@ function getTileProps(tiles: OnlineTiles | PackTiles) {
 export function NativeMapSurface(props: MapSurfaceProps) {
   const { ref, size, initialCamera, tiles, onCameraChange, onPress, onPan, children } = props;
   const mapRef = useRef<MapView>(null);
-  const [worldTiles] = useState(() => (tiles.kind === 'system' ? null : installWorldTiles()));
+  const needsWorldTiles = tiles.kind !== 'system';
+  const [worldTiles, setWorldTiles] = useState<PackTiles>();
   const [initialRegion] = useState(() => convertToRegion(initialCamera, size));
 
   // Android ignores camera commands until the map is ready, so the last one is sent again then.
@@ -46,6 +48,13 @@ export function NativeMapSurface(props: MapSurfaceProps) {
       mapRef.current?.animateToRegion(lastRegionRef.current, isAnimated ? CAMERA_ANIMATION_MS : 0);
     },
   }));
+
+  useEffect(() => {
+    if (needsWorldTiles) void installWorldTiles().then(setWorldTiles);
+  }, [needsWorldTiles]);
+
+  // The world layer must be the first overlay that the map receives.
+  if (needsWorldTiles && !worldTiles) return null;
 
   return (
     <MapView

@@ -1,23 +1,23 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Asset } from 'expo-asset';
+import { Directory, Paths } from 'expo-file-system';
+import { unzip } from 'react-native-zip-archive';
 
 import type { PackTiles } from '../../map';
-import worldLayer from '../../worldTiles.json';
+import { worldLayer } from '../../worldLayer';
+import { toPlainPath } from '../toPlainPath';
 
-/** Writes the bundled world layer to the cache, because `UrlTile` reads only files and URLs. */
-export function installWorldTiles(): PackTiles {
-  const directory = new Directory(Paths.cache, 'world-tiles');
-  for (const [path, content] of Object.entries(worldLayer.tiles)) {
-    const file = new File(directory, path);
-    if (file.exists && file.size > 0) continue;
-    try {
-      file.create({ intermediates: true, overwrite: true });
-      file.write(content, { encoding: 'base64' });
-    } catch (error) {
-      // A full disk must not take the map down; the next mount writes the missing tiles.
-      console.warn(`Failed to write world tile ${path}`, error);
-      break;
-    }
+/**
+ * Extracts the bundled world layer to the cache, because `UrlTile` reads only files and URLs.
+ * Never rejects: a full disk must not take the map down, and the next map extracts it again.
+ */
+export async function installWorldTiles(): Promise<PackTiles> {
+  const { archive, maxZoom, tileSize } = worldLayer;
+  const directoryUri = new Directory(Paths.cache, 'world-tiles').uri;
+  try {
+    const { localUri, uri } = await Asset.fromModule(archive).downloadAsync();
+    await unzip(toPlainPath(localUri ?? uri), toPlainPath(directoryUri));
+  } catch (error) {
+    console.warn('Failed to extract the world tiles', error);
   }
-  const { maxZoom, tileSize } = worldLayer;
-  return { kind: 'pack', directoryUri: directory.uri, minZoom: 0, maxZoom, tileSize };
+  return { kind: 'pack', directoryUri, minZoom: 0, maxZoom, tileSize };
 }
