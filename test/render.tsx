@@ -22,6 +22,8 @@ export interface RenderOptions {
   responses?: FakeResponses;
   adapters?: Partial<Adapters>;
   isOnline?: boolean;
+  /** Puts the tabs under the route, for a screen that goes back during the test. */
+  canGoBack?: boolean;
 }
 
 const Stack = createNativeStackNavigator();
@@ -77,5 +79,6 @@ export function renderRoute<Name extends keyof RootParamList>(
   params: RootParamList[Name],
   options: RenderOptions = {},
 ) {
-  return renderApp(<AppNavigation initialState={{ routes: [{ name, params }] }} />, options);
+  const routes = [...(options.canGoBack ? [{ name: 'Tabs' }] : []), { name, params }];
+  return renderApp(<AppNavigation initialState={{ routes }} />, options);
 }

@@ -18,6 +18,7 @@ function renderEditor(responses: FakeResponses = {}) {
     { eventId: 'e1', stageId: 's1' },
     {
       user: buildUser({ role: 'organizer' }),
+      canGoBack: true,
       adapters: { filePicker: createFakeFilePicker(buildPickedFile('rally.gpx')) },
       responses: {
         'GET /events/e1': buildEvent(),
