@@ -1,4 +1,8 @@
+const NON_ASCII_PATTERN = /[^ -~]/;
+
 function normalizeText(text: string): string {
+  // A search runs this for every row, and on Android each normalize() is a call into Java.
+  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
