@@ -1,8 +1,11 @@
+import asyncio
+
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
 from dustline.events.models import Event, EventStatus
+from dustline.tracking import ingestion
 from dustline.tracking.checks import find_refusal_reason
 from dustline.tracking.schemas import FixBatch
 from tests.fakes import START_TIME
@@ -122,3 +125,16 @@ async def test_socket_gets_no_position_while_positions_are_off(
 
     [position] = await phone.receive("position")
     assert position["recordedAt"] != format_time(-20)
+
+
+async def test_backlog_that_waits_too_long_is_refused_as_retryable(
+    monkeypatch, connect_socket, event, participant
+):
+    monkeypatch.setattr(ingestion, "_backlog_semaphore", asyncio.Semaphore(0))
+    monkeypatch.setattr(ingestion, "BACKLOG_WAIT_TIMEOUT_S", 0.01)
+    phone = await connect_socket(participant)
+    fixes = [build_fix(-index) for index in range(ingestion.MIN_BACKLOG_FIX_COUNT)]
+
+    acknowledgement = await phone.call("fix", build_message(event, *fixes))
+
+    assert acknowledgement["code"] == "service_unavailable"

@@ -1,8 +1,8 @@
 """Checks, stores and publishes fixes."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
-from contextlib import nullcontext
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager, nullcontext
 from datetime import datetime
 from uuid import UUID
 
@@ -12,6 +12,7 @@ from dustline.auth.dependencies import require_user
 from dustline.auth.models import User
 from dustline.competitors.models import Competitor
 from dustline.core.context import AppContext
+from dustline.core.errors import UnavailableError
 from dustline.events.models import Event, EventStatus
 from dustline.realtime.publishing import get_position_room, publish_message
 from dustline.tracking.checks import find_refusal_reason
@@ -27,10 +28,25 @@ from dustline.tracking.storage import insert_fixes
 
 BATCH_RATE_LIMIT = "1200/minute"
 MIN_BACKLOG_FIX_COUNT = 20
+# The app resends a batch after 10 s, so storing it later than that would be wasted work.
+BACKLOG_WAIT_TIMEOUT_S = 7
 
 # When a whole field regains signal, its backlogs wait here and not for a database connection,
 # which leaves the pool to live fixes and to spectators.
 _backlog_semaphore = asyncio.Semaphore(4)
+
+
+@asynccontextmanager
+async def _acquire_backlog_slot() -> AsyncIterator[None]:
+    try:
+        await asyncio.wait_for(_backlog_semaphore.acquire(), BACKLOG_WAIT_TIMEOUT_S)
+    except TimeoutError as error:
+        message = f"other backlogs kept the batch waiting for {BACKLOG_WAIT_TIMEOUT_S} s"
+        raise UnavailableError("service_unavailable", message) from error
+    try:
+        yield
+    finally:
+        _backlog_semaphore.release()
 
 
 async def ingest_fixes(
@@ -82,7 +98,7 @@ async def ingest_own_fixes(
     """Commit a batch from the app. The competitor comes from the token, never from the batch."""
     is_backlog = len(batch.fixes) >= MIN_BACKLOG_FIX_COUNT
     async with (
-        _backlog_semaphore if is_backlog else nullcontext(),
+        _acquire_backlog_slot() if is_backlog else nullcontext(),
         context.open_transaction() as session,
     ):
         user = await require_user(await authenticate(session))
