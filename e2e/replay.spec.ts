@@ -49,7 +49,7 @@ test('a finished stage replays from start to finish', async ({ page, organizer }
   await waitUntilFinished(organizer, crew);
   await organizer.patch(`/events/${event.id}`, { status: 'finished' });
   await page.goto(`/events/${event.id}?tab=results`);
-  await page.getByRole('button', { name: 'Stage 1' }).click();
+  await page.getByRole('button', { name: 'Stage 1', exact: true }).click();
   await page.getByRole('button', { name: 'Replay this stage' }).click();
   const vehicle = page.getByRole('button', { name: /Driver 7/ });
   const getDistanceTo = (name: RegExp) =>

@@ -33,7 +33,7 @@ test('replay', async ({ page, demo, organizer, capture }) => {
 
 test('splits', async ({ page, demo, organizer, capture }) => {
   await page.goto(`/events/${demo.live.id}?tab=results`);
-  await page.getByRole('button', { name: 'Stage 3' }).click();
+  await page.getByRole('button', { name: 'Stage 3', exact: true }).click();
   await page.getByRole('button', { name: /^Change view/ }).click();
   await page.getByRole('radio', { name: 'Splits' }).click();
   await expect(page.getByRole('button', { name: /^8th/ }).first()).toBeVisible(SPLITS_TIMEOUT);

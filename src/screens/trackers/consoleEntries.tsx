@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, ListRow, Stat } from '../../components/ui';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { spacing } from '../../theme';
 import type { ConsoleEntryProps } from '../console/event/types';
 import { countByStatus } from './statuses';
@@ -17,6 +18,7 @@ export function TrackerSummaryCard({ event }: ConsoleEntryProps) {
 function LiveSummaryCard({ eventId }: { eventId: string }) {
   const { t } = useTranslation('control');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const vehicles = useVehicleHealth(eventId).currentData;
   const counts = vehicles && {
     moving: countByStatus(vehicles, 'moving', 'off_route'),
@@ -28,7 +30,12 @@ function LiveSummaryCard({ eventId }: { eventId: string }) {
   return (
     <Card onPress={() => navigation.navigate('Trackers', { eventId })} style={styles.card}>
       {(['moving', 'stopped', 'no_signal', 'finished'] as const).map((status) => (
-        <Stat key={status} label={t(`trackers.status.${status}`)} value={counts?.[status] ?? '–'} />
+        <Stat
+          style={isNarrow && styles.halfWidth}
+          key={status}
+          label={t(`trackers.status.${status}`)}
+          value={counts?.[status] ?? '–'}
+        />
       ))}
     </Card>
   );
@@ -48,5 +55,6 @@ export function TrackersRow({ event }: ConsoleEntryProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  halfWidth: { flexBasis: '45%' },
 });
