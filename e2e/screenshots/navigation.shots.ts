@@ -29,14 +29,16 @@ async function setMovingPosition(page: Page, { lat, lng }: GeoPoint) {
 async function driveLiveStage(page: Page, organizer: ApiClient, event: EventSummary) {
   const route = await organizer.get<RouteRead>(`/routes/${event.currentStage?.routeId}`);
   const endIndex = Math.round((route.waypoints[3]?.alongM ?? 0) / 100) - 15;
-  const points = route.points.slice(endIndex - 6, endIndex);
+  const points = route.points.slice(endIndex - 12, endIndex);
   await setPosition(page, points[0]!);
   await page.goto(`/events/${event.id}/navigation?stageId=${route.stageId}`);
   await expect(page.getByLabel('Your position')).toBeVisible();
   for (const point of points) {
-    await setMovingPosition(page, point);
-    await page.waitForTimeout(300);
+    await setPosition(page, point);
+    await page.waitForTimeout(500);
   }
+  await expect(page.getByText(/WP 4/)).toBeVisible();
+  await setMovingPosition(page, points.at(-1)!);
   await page.waitForTimeout(TILE_DELAY_MS);
   return points.at(-1)!;
 }
@@ -121,6 +123,7 @@ test('route editor', async ({ page, organizer, signIn, demo, capture }) => {
   await chooseGpxFile(page, 'rally.gpx', buildGpx(tracks));
   await expect(page.getByRole('radio', { name: 'SS 1' })).toBeVisible();
   await capture('editor-tracks');
+  await page.getByRole('radio', { name: 'SS 1' }).click();
 
   const zoneStart = `<extensions><dz xmlns="${OPENRALLY_NAMESPACE}" clear="2500"/></extensions>`;
   await chooseGpxFile(page, 'roadbook.gpx', buildGpx().replace('</wpt>', `${zoneStart}</wpt>`));

@@ -62,7 +62,7 @@ test('results as a spectator', async ({ page, demo, capture }) => {
 });
 
 test('standings without a series', async ({ page, capture }) => {
-  await stubRequests(page, /^\/series$/, []);
+  await stubRequests(page, /^\/events$/, []);
   await page.goto('/standings');
   await expect(page.getByText('No championship yet')).toBeVisible();
   await capture('standings-empty');
