@@ -12,6 +12,9 @@ import { setOffline } from './support/network';
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
+const getViewerPhotoBox = (page: Page, caption: string) =>
+  page.getByAltText(caption).last().boundingBox();
+
 async function openViewer(page: Page, organizer: ApiClient) {
   const event = await createEvent(organizer);
   await createPhoto(organizer, event, 'Older');
@@ -19,6 +22,9 @@ async function openViewer(page: Page, organizer: ApiClient) {
   await page.goto(`/events/${event.id}?tab=gallery`);
   await getButton(page, 'Newer').click();
   await expect(page.getByText('1 of 2')).toBeVisible();
+  // The title appears before the carousel is laid out and can take a gesture.
+  await expect.poll(async () => (await getViewerPhotoBox(page, 'Newer'))?.width).toBe(390);
+  await page.getByAltText('Newer').last().click({ trial: true });
   return event;
 }
 
@@ -28,9 +34,6 @@ async function dragLeft(page: Page) {
   await page.mouse.move(40, 420, { steps: 10 });
   await page.mouse.up();
 }
-
-const getViewerPhotoBox = (page: Page, caption: string) =>
-  page.getByAltText(caption).last().boundingBox();
 
 test('a swipe shows the next photo', async ({ page, organizer }) => {
   await openViewer(page, organizer);

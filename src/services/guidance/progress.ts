@@ -38,21 +38,23 @@ export const INITIAL_PROGRESS: Progress = {
   rejoinPoint: null,
 };
 
+/** `stepM` is null when no previous fix connects to `position`. */
 function followLine(
   { line }: Course,
   progress: Progress,
   position: GeoPoint,
-  stepM: number,
+  stepM: number | null,
 ): Progress {
   if (!line) return progress;
   const thresholdM = progress.rejoinPoint ? BACK_ON_ROUTE_THRESHOLD_M : OFF_ROUTE_THRESHOLD_M;
-  const alongM = line.findAlongM(position, progress.alongM + stepM, thresholdM);
+  const alongM = line.findAlongM(position, progress.alongM + (stepM ?? 0), thresholdM);
   if (alongM === null)
     return { ...progress, followedM: 0, rejoinPoint: line.findNearest(position).point };
 
   const advanceM = alongM - progress.alongM;
   // Bends make the line longer than the step, but a jump to another pass is far longer.
-  const isContinuous = !progress.rejoinPoint && stepM > 0 && Math.abs(advanceM) <= 3 * stepM + 50;
+  const isContinuous =
+    !progress.rejoinPoint && stepM !== null && Math.abs(advanceM) <= 3 * stepM + 50;
   const followedM = isContinuous ? Math.max(progress.followedM + advanceM, 0) : 0;
   return { ...progress, alongM, followedM, rejoinPoint: null };
 }
@@ -88,10 +90,8 @@ export function advanceProgress(course: Course, previous: Progress, position: Ge
   const isConnected =
     previous.position && measureDistanceM(previous.position, position) <= MAX_STEP_M;
   const origin = (isConnected && previous.position) || position;
-  let progress: Progress = {
-    ...followLine(course, previous, position, measureDistanceM(origin, position)),
-    position,
-  };
+  const stepM = isConnected ? measureDistanceM(origin, position) : null;
+  let progress: Progress = { ...followLine(course, previous, position, stepM), position };
 
   for (const target of course.targets.slice(progress.targetIndex)) {
     const isReached = isTargetReached(course, progress, target, [origin, position]);

@@ -120,6 +120,15 @@ describe('waypoint order', () => {
     expect(drive(await startGuidance(), [1000], [2000, 500], [3000], [3500]).targetIndex).toBe(1);
   });
 
+  it('catches up mid-stage when the receiver repeats every position', async () => {
+    const positions = [3000, 3100, 3200, 3300, 3400].flatMap((eastM): Position[] => [
+      [eastM],
+      [eastM],
+    ]);
+
+    expect(moveTo(await startGuidance(), ...positions).targetIndex).toBe(1);
+  });
+
   it('skips nothing when the vehicle only crosses a later part of the line', async () => {
     expect(drive(await startGuidance(), [8000, 1000], [8000, -1000]).targetIndex).toBe(0);
   });
