@@ -14,7 +14,7 @@ const transformedPackages = [
   'react-redux',
 ];
 
-// These match the list above but are published as plain CommonJS.
+// These match the list above but are published as plain CommonJS, apart from their codegen specs.
 const compiledPackages = ['gesture-handler', 'keyboard-controller', 'screens', 'svg'];
 
 const createProject = (platform) => ({
@@ -27,7 +27,7 @@ const createProject = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${transformedPackages.join('|')})`,
-    `/node_modules/react-native-(${compiledPackages.join('|')})/lib/commonjs/`,
+    `/node_modules/react-native-(${compiledPackages.join('|')})/lib/commonjs/.*\\.js$`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
