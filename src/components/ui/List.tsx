@@ -107,7 +107,9 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }: Switc
       {...rowProps}
       trailing={
         <Switch
+          accessible
           accessibilityLabel={rowProps.title}
+          accessibilityState={{ checked: value }}
           value={value}
           disabled={disabled}
           onValueChange={(nextValue) => {
