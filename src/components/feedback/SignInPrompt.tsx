@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../store/hooks';
 import { EmptyState } from '../ui';
 
-export function SignInPrompt() {
+interface SignInPromptProps {
+  /** Says what signing in is for, in place of the general text. */
+  purpose?: string;
+}
+
+export function SignInPrompt({ purpose }: SignInPromptProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isExpired = useAppSelector((state) => state.session.status === 'expired');
@@ -14,7 +19,7 @@ export function SignInPrompt() {
     <EmptyState
       icon="person-circle-outline"
       title={t(`${reason}.title`)}
-      message={t(`${reason}.message`)}
+      message={purpose && !isExpired ? purpose : t(`${reason}.message`)}
       action={{ label: t('signIn'), onPress: () => navigation.navigate('SignIn') }}
     />
   );

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { type EventSummary, useListEventsQuery } from '../../api/generated/endpoints';
 import { QueryView } from '../../components/feedback/QueryView';
-import { RequireAccess } from '../../components/feedback/RequireAccess';
+import { SignInPrompt } from '../../components/feedback/SignInPrompt';
 import { Header, Screen, ScrollContent } from '../../components/layout';
 import { EmptyState, ListGroup, ListRow, Skeleton } from '../../components/ui';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMyRegistrations } from '../../hooks/useMyRegistrations';
 import { useRegistrationDrafts } from '../../hooks/useRegistrationDrafts';
@@ -84,11 +85,10 @@ function EntryList() {
 
 export function EntriesScreen() {
   const { t } = useTranslation('registration');
+  const user = useCurrentUser();
   return (
     <Screen header={<Header title={t('entries.title')} size="large" />}>
-      <RequireAccess access="signedIn">
-        <EntryList />
-      </RequireAccess>
+      {user ? <EntryList /> : <SignInPrompt purpose={t('entries.empty.message')} />}
     </Screen>
   );
 }

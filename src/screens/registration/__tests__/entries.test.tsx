@@ -24,6 +24,12 @@ describe('EntriesScreen', () => {
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
+  it('tells a visitor what the tab is for', async () => {
+    await renderWithProviders(<EntriesScreen />);
+
+    expect(screen.getByText(/^Enter a rally in a few minutes/)).toBeOnTheScreen();
+  });
+
   it('lists an entry with its next step', async () => {
     const responses = { 'GET /me/registrations': [entry] };
     await renderWithProviders(<EntriesScreen />, { user, responses });
