@@ -27,6 +27,8 @@ test('shows distances in miles once they are chosen in Account', async ({ page, 
   await expect(page.getByRole('tab', { name: 'Miles', selected: true })).toBeVisible();
   await page.goto(`/events/${event.id}?tab=info`);
 
-  await expect(page.getByText(`${expectedMiles} mi`).first()).toBeVisible();
+  await expect(
+    page.getByText(`${expectedMiles} mi`).filter({ visible: true }).first(),
+  ).toBeVisible();
   await expect(page.getByText(/\d km/)).toHaveCount(0);
 });

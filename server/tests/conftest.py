@@ -146,6 +146,8 @@ async def connect_socket(server_url, factory):
     sockets = []
 
     async def connect(user=None):
+        # Lets the server finish emitting what the test's set-up published.
+        await asyncio.sleep(0.1)
         auth = {"token": (await factory.sign_in(user)).access_token} if user else None
         sockets.append(RecordingSocket())
         await sockets[-1].connect(server_url, auth=auth, transports=["websocket"], wait_timeout=10)

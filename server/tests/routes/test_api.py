@@ -177,7 +177,8 @@ async def test_a_route_is_public_from_its_release_time(client, clock, unreleased
     assert (await client.get(f"/routes/{unreleased_route.id}")).status_code == 200
 
 
-async def test_a_release_is_announced(context, connect_socket, clock, stage, unreleased_route):
+async def test_a_release_is_announced(context, clock, stage, unreleased_route, connect_socket):
+    # The server starts after the route is stored, so it never sees the upload's own messages.
     socket = await connect_socket()
     await socket.call("join", str(stage.event_id))
     clock.advance(hours=1)
