@@ -27,18 +27,17 @@ import type { StageViewProps } from './StagePanel';
 interface SplitItemProps {
   row: SplitRow;
   detail: string;
-  leaderCaption: string;
   isOwn: boolean;
 }
 
-function SplitItem({ row, detail, leaderCaption, isOwn }: SplitItemProps) {
-  const { t } = useTranslation('results');
+function SplitItem({ row, detail, isOwn }: SplitItemProps) {
+  const { t } = useTranslation(['results', 'control']);
   const navigation = useNavigation();
   const format = useFormatters();
   const tableStyles = useTableStyles();
   const { competitorId, rank, raceNumber, name } = row;
   const time = formatDuration(row.elapsedMs);
-  const gap = rank === 1 ? leaderCaption : formatGap(row.gapMs);
+  const gap = row.gapMs === 0 ? t('control:splits.fastest') : formatGap(row.gapMs);
   const competitorLabel = t('competitorLabel', { raceNumber, name });
 
   return (
@@ -62,7 +61,7 @@ export function SplitsView({ stage, filter }: StageViewProps) {
   const { t } = useTranslation(['control', 'results']);
   const formatMark = useDistanceMark();
   const ownId = useOwnCompetitorId(stage.eventId);
-  /** Null compares every vehicle at its latest split. */
+  /** Null lists every vehicle at its latest split, the furthest first. */
   const [splitIndex, setSplitIndex] = useState<number | null>(null);
   const query = useGetSplitsQuery({ stageId: stage.id, categoryId: filter.categoryId, splitIndex });
   if (getErrorCode(query.error) === 'route_not_released') return <UnreleasedRouteState />;
@@ -72,7 +71,7 @@ export function SplitsView({ stage, filter }: StageViewProps) {
   const pointLabels = points.map(({ name, distanceKm }, index) =>
     index === points.length - 1 ? t('splits.finish') : joinDetails(formatMark(distanceKm), name),
   );
-  const isVirtual = splitIndex === null;
+  const isLatest = splitIndex === null;
 
   return (
     <>
@@ -80,7 +79,7 @@ export function SplitsView({ stage, filter }: StageViewProps) {
         <ChipRow>
           <Chip
             label={t('splits.latest')}
-            selected={isVirtual}
+            selected={isLatest}
             onPress={() => setSplitIndex(null)}
           />
           {pointLabels.map((label, index) => (
@@ -114,8 +113,7 @@ export function SplitsView({ stage, filter }: StageViewProps) {
               renderRow={(row) => (
                 <SplitItem
                   row={row}
-                  detail={isVirtual ? (pointLabels[row.splitIndex] ?? '') : row.vehicle}
-                  leaderCaption={t(isVirtual ? 'splits.virtualLeader' : 'splits.fastest')}
+                  detail={isLatest ? (pointLabels[row.splitIndex] ?? '') : row.vehicle}
                   isOwn={row.competitorId === ownId}
                 />
               )}
@@ -131,7 +129,7 @@ export function SplitsView({ stage, filter }: StageViewProps) {
               ListEmptyComponent={<NoMatches filter={filter} />}
               ListFooterComponent={
                 <Text variant="caption" color="textSecondary" align="center" style={styles.footer}>
-                  {t('splits.source')}
+                  {t(isLatest ? 'splits.latestSource' : 'splits.source')}
                 </Text>
               }
             />

@@ -15,43 +15,32 @@ class SplitRank(NamedTuple):
     gap_ms: int
 
 
-def _rank_differences(differences: list[tuple[int, int, int]]) -> list[SplitRank]:
-    """Each item is a time difference, a race number and a split index."""
-    differences = sorted(differences)
-    ranks = assign_ranks(difference_ms for difference_ms, _, _ in differences)
+def _rank_at_indexes(
+    times: Mapping[int, Elapsed], split_indexes: Mapping[int, int]
+) -> list[SplitRank]:
+    """Rank each race number of `split_indexes` at its split: the furthest first, then by time."""
+    best_ms = {
+        index: min(elapsed[index] for elapsed in times.values() if index in elapsed)
+        for index in set(split_indexes.values())
+    }
+    sort_keys = {number: (-index, times[number][index]) for number, index in split_indexes.items()}
+    race_numbers = sorted(sort_keys, key=lambda number: (sort_keys[number], number))
+    ranks = assign_ranks(sort_keys[number] for number in race_numbers)
+    indexes = [split_indexes[number] for number in race_numbers]
     return [
-        SplitRank(race_number, rank, split_index, difference_ms - differences[0][0])
-        for (difference_ms, race_number, split_index), rank in zip(differences, ranks, strict=True)
+        SplitRank(number, rank, index, gap_ms=times[number][index] - best_ms[index])
+        for number, rank, index in zip(race_numbers, ranks, indexes, strict=True)
     ]
 
 
 def rank_at_split(times: Mapping[int, Elapsed], split_index: int) -> list[SplitRank]:
-    return _rank_differences(
-        [
-            (elapsed[split_index], race_number, split_index)
-            for race_number, elapsed in times.items()
-            if split_index in elapsed
-        ]
+    return _rank_at_indexes(
+        times, {number: split_index for number, elapsed in times.items() if split_index in elapsed}
     )
 
 
-def rank_virtually(times: Mapping[int, Elapsed]) -> list[SplitRank]:
-    """Compare each vehicle, at its latest split, with the fastest of those furthest along.
-
-    A later starter therefore leads as soon as it beats that vehicle's time at a split. Where the
-    reference has no time, the best time at the split stands in.
-    """
-    latest_indexes = {number: max(elapsed) for number, elapsed in times.items() if elapsed}
-    if not latest_indexes:
-        return []
-    reference = times[rank_at_split(times, max(latest_indexes.values()))[0].race_number]
-    reference_ms = {
-        index: reference.get(index) or min(each[index] for each in times.values() if index in each)
-        for index in set(latest_indexes.values())
-    }
-    return _rank_differences(
-        [
-            (times[number][index] - reference_ms[index], number, index)
-            for number, index in latest_indexes.items()
-        ]
+def rank_by_progress(times: Mapping[int, Elapsed]) -> list[SplitRank]:
+    """Rank each vehicle at its latest split. `gap_ms` is to the best time at that split."""
+    return _rank_at_indexes(
+        times, {number: max(elapsed) for number, elapsed in times.items() if elapsed}
     )

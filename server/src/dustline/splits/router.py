@@ -31,7 +31,7 @@ async def get_splits(
         int | None, Query(alias="splitIndex", ge=0, le=MAX_WAYPOINT_COUNT)
     ] = None,
 ) -> Response | SplitTable:
-    """The order at one split, or without `splitIndex` the virtual order of the whole field."""
+    """The order at one split, or without `splitIndex` each vehicle's latest, furthest first."""
     if route is None:
         return SplitTable(points=[], rows=[])
 

@@ -40,7 +40,7 @@ class SplitRow(CompetitorSummary):
 
 
 class SplitTable(ApiModel):
-    """Unofficial. The first row is the virtual leader."""
+    """Unofficial. A row's `gapMs` is to the best time at the row's split."""
 
     points: list[SplitPoint]
     rows: list[SplitRow]

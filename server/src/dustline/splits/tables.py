@@ -15,7 +15,7 @@ from dustline.routes.models import Route
 from dustline.routes.waypoints import WaypointType
 from dustline.splits.course import START_ZONE_M, Course, load_course
 from dustline.splits.models import RunPhase, StageRun
-from dustline.splits.ranking import Elapsed, rank_at_split, rank_virtually
+from dustline.splits.ranking import Elapsed, rank_at_split, rank_by_progress
 from dustline.splits.run_state import Passage, RunState
 from dustline.splits.schemas import (
     SplitPoint,
@@ -79,7 +79,7 @@ def _build_table(course: Course, runs: Sequence[RowMapping], split_index: int | 
         in_race = (None, TimeStatus.FINISHED)
         runs = [run for run in runs if run["time_status"] in in_race]
     times = {run["race_number"]: _compute_elapsed(course, run) for run in runs}
-    ranks = rank_virtually(times) if split_index is None else rank_at_split(times, split_index)
+    ranks = rank_by_progress(times) if split_index is None else rank_at_split(times, split_index)
     return SplitTable(
         points=[
             SplitPoint(name=point.name, distance_km=round(point.along_m / 1000, 1))

@@ -29,10 +29,10 @@ async function openSplits(response: FakeResponses[string] = table) {
   return result;
 }
 
-it('shows the virtual leader, labelled unofficial', async () => {
+it('shows each vehicle at its latest split, labelled unofficial', async () => {
   await openSplits();
 
-  expect(await screen.findByLabelText(/km 42 · Dry Lake, 30:00, Virtual leader/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/km 42 · Dry Lake, 30:00, Fastest/)).toBeOnTheScreen();
   expect(screen.getByText('Unofficial')).toBeOnTheScreen();
 });
 
