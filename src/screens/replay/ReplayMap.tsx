@@ -11,6 +11,7 @@ import type { GeoPoint } from '../../utils/geo';
 import type { MapViewport } from '../../utils/mapCamera';
 import { useRouteOverview } from '../map/useRouteOverview';
 import type { Entrant } from '../map/vehicles';
+import { ComparedVehicles } from './ComparedVehicles';
 import { interpolateTrack } from './interpolateTrack';
 
 const PADDING = { top: 80, right: 44, bottom: 44, left: 44 };
@@ -23,7 +24,7 @@ interface ReplayMapProps {
   entrants: Entrant[];
   tracks: ReplayTrack[];
   timeS: number;
-  /** A comparison shows each plate, also where they overlap. */
+  /** False for a comparison, which shows every plate. */
   isClustered: boolean;
 }
 
@@ -38,7 +39,7 @@ export function ReplayMap({ stage, entrants, tracks, timeS, isClustered }: Repla
     const track = tracksById.get(entrant.competitor.id);
     return track ? { ...entrant, position: interpolateTrack(track, timeS) } : [];
   });
-  const isSeparate = ({ competitor }: Entrant) => !isClustered || competitor.id === selectedId;
+  const isSeparate = ({ competitor }: Entrant) => competitor.id === selectedId;
   const groupedVehicles = vehicles.filter((vehicle) => !isSeparate(vehicle));
   const clusters = [
     ...(viewport ? clusterItems(groupedVehicles, viewport) : []),
@@ -80,32 +81,41 @@ export function ReplayMap({ stage, entrants, tracks, timeS, isClustered }: Repla
     >
       <RouteLine segments={route.segments} isDashed={!route.hasLine} />
       <RouteEndMarkers points={route.points} />
-      {clusters.map(([{ competitor, category, position }, ...others]) =>
-        others.length > 0 ? (
-          <ClusterMarker
-            key={competitor.id}
-            anchorId={competitor.id}
-            anchorRaceNumber={competitor.raceNumber}
-            anchorColour={category?.colour}
-            vehicleCount={others.length + 1}
-            {...position}
-            staleMinutes={null}
-            onPress={zoomToCluster}
-          />
-        ) : (
-          <VehicleMarker
-            key={competitor.id}
-            competitorId={competitor.id}
-            raceNumber={competitor.raceNumber}
-            name={competitor.name}
-            colour={category?.colour}
-            {...position}
-            staleMinutes={null}
-            isSelected={competitor.id === selectedId}
-            onPress={setSelectedId}
-          />
-        ),
+      {!isClustered && viewport && (
+        <ComparedVehicles
+          vehicles={vehicles}
+          zoom={viewport.camera.zoom}
+          selectedId={selectedId}
+          onSelect={setSelectedId}
+        />
       )}
+      {isClustered &&
+        clusters.map(([{ competitor, category, position }, ...others]) =>
+          others.length > 0 ? (
+            <ClusterMarker
+              key={competitor.id}
+              anchorId={competitor.id}
+              anchorRaceNumber={competitor.raceNumber}
+              anchorColour={category?.colour}
+              vehicleCount={others.length + 1}
+              {...position}
+              staleMinutes={null}
+              onPress={zoomToCluster}
+            />
+          ) : (
+            <VehicleMarker
+              key={competitor.id}
+              competitorId={competitor.id}
+              raceNumber={competitor.raceNumber}
+              name={competitor.name}
+              colour={category?.colour}
+              {...position}
+              staleMinutes={null}
+              isSelected={competitor.id === selectedId}
+              onPress={setSelectedId}
+            />
+          ),
+        )}
     </RallyMap>
   );
 }
