@@ -8,6 +8,7 @@ import { createStyles, shadows, spacing } from '../../theme';
 import { Refresher, useBottomInset } from '../layout';
 import { Touchable } from '../ui';
 import { useScrollReport } from './CollapsibleFilters';
+import { SlidingRow } from './SlidingRow';
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 60, minimumViewTime: 0 };
 
@@ -41,6 +42,7 @@ export function DockingList<Row extends { competitorId: string }>({
   const [viewableIndexes, setViewableIndexes] = useState<(number | null)[]>();
   const ownIndex = ownRow ? rows.indexOf(ownRow) : -1;
   const isDocked = ownIndex >= 0 && viewableIndexes?.includes(ownIndex) === false;
+  const getCellOffset = (index: number) => listRef.current?.getLayout(index)?.y;
 
   return (
     <View style={styles.container}>
@@ -49,7 +51,11 @@ export function DockingList<Row extends { competitorId: string }>({
         ref={listRef}
         data={rows}
         keyExtractor={({ competitorId }) => competitorId}
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={({ item, index }) => (
+          <SlidingRow rowId={item.competitorId} index={index} getCellOffset={getCellOffset}>
+            {renderRow(item)}
+          </SlidingRow>
+        )}
         onScroll={reportScroll}
         viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={({ viewableItems }) =>
