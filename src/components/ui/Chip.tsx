@@ -1,11 +1,39 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { createContext, use, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { createStyles, MIN_TOUCH_SIZE, radius, shadows, spacing } from '../../theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Scrolls the enclosing `ChipRow` until `centerX` of its content is in the middle. */
+const CenterInRowContext = createContext<((centerX: number) => void) | null>(null);
+
+/** Returns the `onLayout` handler of a chip that scrolls into view when it becomes selected. */
+function useScrollIntoView(isSelected: boolean) {
+  const centerInRow = use(CenterInRowContext);
+  const centerXRef = useRef<number>(null);
+
+  useEffect(() => {
+    if (isSelected && centerXRef.current !== null) centerInRow?.(centerXRef.current);
+  }, [isSelected, centerInRow]);
+
+  return ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A label with a live count is laid out again and again, which must not undo the user's scroll.
+    const isFirstLayout = centerXRef.current === null;
+    centerXRef.current = layout.x + layout.width / 2;
+    if (isSelected && isFirstLayout) centerInRow?.(centerXRef.current);
+  };
+}
 
 interface ChipProps {
   label: string;
@@ -31,11 +59,13 @@ export function Chip({
   style,
 }: ChipProps) {
   const styles = useStyles();
+  const handleLayout = useScrollIntoView(selected ?? false);
   const foreground = selected ? 'textInverse' : 'text';
   return (
     <Touchable
       haptic="selection"
       onPress={() => onPress()}
+      onLayout={handleLayout}
       accessibilityLabel={label}
       aria-selected={selected}
       style={[styles.target, style]}
@@ -60,15 +90,27 @@ interface ChipRowProps {
 
 export function ChipRow({ children, style }: ChipRowProps) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const centerInRow = useCallback(
+    (centerX: number) => {
+      const x = Math.max(0, centerX - width / 2);
+      scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
+    },
+    [width, isMotionReduced],
+  );
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.row, style]}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <CenterInRowContext value={centerInRow}>{children}</CenterInRowContext>
     </ScrollView>
   );
 }
