@@ -1,5 +1,6 @@
 import { createContext, type ReactNode, use, useEffect } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -38,16 +39,24 @@ export function Overlay({ onDismiss, alignment, children }: OverlayProps) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onDismiss}
-        style={[styles.content, { justifyContent: alignment }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        {children}
-      </KeyboardAvoidingView>
-      {renderNotices(onDismiss)}
+      {/* On Android a modal is a separate window, which the app's gesture root does not cover. */}
+      <GestureHandlerRootView>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          onAccessibilityEscape={onDismiss}
+          style={[styles.content, { justifyContent: alignment }]}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </KeyboardAvoidingView>
+        {renderNotices(onDismiss)}
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -1,16 +1,17 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '../../theme';
 
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SheetHandle } from './SheetHandle';
 import { Text } from './Text';
-
-const ENTRY_OFFSET = 80;
+import { useSheetDrag } from './useSheetDrag';
 
 interface SheetProps {
   visible: boolean;
@@ -36,12 +37,7 @@ function OpenSheet({
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const offset = useSharedValue(ENTRY_OFFSET);
-  const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-
-  useEffect(() => {
-    offset.set(withTiming(0, { duration: 200 }));
-  }, [offset]);
+  const { dragGesture, slideStyle } = useSheetDrag(onClose);
 
   return (
     <Overlay alignment="flex-end" onDismiss={onClose}>
@@ -50,15 +46,21 @@ function OpenSheet({
           styles.sheet,
           { marginTop: insets.top + spacing.xxxl, paddingBottom: insets.bottom },
           !isScrollable && styles.tall,
-          entryStyle,
+          slideStyle,
         ]}
       >
-        <View style={styles.header}>
-          <Text variant="heading" accessibilityRole="header" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon="close" label={t('close')} onPress={onClose} />
-        </View>
+        {/* Only the header drags, because the content can scroll or hold a picker wheel. */}
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.dragArea}>
+            <SheetHandle />
+            <View style={styles.header}>
+              <Text variant="heading" accessibilityRole="header" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('close')} onPress={onClose} />
+            </View>
+          </View>
+        </GestureDetector>
         {isScrollable ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
@@ -80,10 +82,11 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   tall: { flex: 1 },
+  dragArea: { paddingVertical: spacing.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    padding: spacing.sm,
+    paddingRight: spacing.sm,
     paddingLeft: spacing.lg,
   },
   title: { flex: 1 },

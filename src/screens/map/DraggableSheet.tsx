@@ -1,19 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useEffect, useMemo } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { type ReactNode, useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { useBottomInset } from '../../components/layout';
-import { createStyles, radius, shadows, spacing } from '../../theme';
-
-const ENTRY_OFFSET = 80;
-const SLIDE_TIMING = { duration: 200 };
-/** A shorter movement stays a tap on the sheet's buttons. */
-const MIN_DRAG_DISTANCE = 10;
-const CLOSING_DISTANCE = 80;
-const CLOSING_VELOCITY = 800;
+import { SheetHandle, useSheetDrag } from '../../components/ui';
+import { createStyles, shadows, spacing } from '../../theme';
 
 interface DraggableSheetProps {
   /** False while another tab covers the sheet, which then leaves the back button alone. */
@@ -32,10 +25,7 @@ export function DraggableSheet({
 }: DraggableSheetProps) {
   const styles = useStyles();
   const paddingBottom = useBottomInset() + spacing.lg;
-  const offset = useSharedValue(ENTRY_OFFSET);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-
-  useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
+  const { dragGesture, slideStyle } = useSheetDrag(onClose);
 
   useFocusEffect(
     useCallback(() => {
@@ -48,28 +38,14 @@ export function DraggableSheet({
     }, [isActive, onClose]),
   );
 
-  const drag = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('sheet-drag')
-        .activeOffsetY(MIN_DRAG_DISTANCE)
-        .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
-        .onEnd(({ translationY, velocityY }) => {
-          if (translationY > CLOSING_DISTANCE || velocityY > CLOSING_VELOCITY)
-            scheduleOnRN(onClose);
-          else offset.set(withTiming(0, SLIDE_TIMING));
-        }),
-    [offset, onClose],
-  );
-
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={dragGesture}>
       <Animated.View
         style={[styles.sheet, { paddingBottom }, slideStyle]}
         onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
         onAccessibilityEscape={onClose}
       >
-        <View style={styles.handle} />
+        <SheetHandle />
         {children}
       </Animated.View>
     </GestureDetector>
@@ -89,12 +65,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: 24,
     backgroundColor: colors.card,
     ...shadows.floating,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    borderRadius: radius.pill,
-    backgroundColor: colors.borderStrong,
   },
 }));
