@@ -3,17 +3,20 @@ import { z } from 'zod/v3';
 import type { KeyValueStorage } from '../adapters/storage';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { parseStoredJson } from '../utils/parseStoredJson';
+import { RESPONSE_MIGRATIONS } from './responseMigrations';
 
 // Android's AsyncStorage holds 6 MB in total and cannot read a row above about 2 MB.
 const DEFAULT_LIMITS = { maxEntryCount: 300, maxEntryLength: 1e6, maxTotalLength: 3e6 };
-/** Without the crew's list of races, an offline start has no sharing toggle and no SOS button. */
-const PINNED_CACHE_KEY = 'listMyRaces(undefined)';
+/** Never evicted: without it, an offline start has no sharing toggle and no SOS button. */
+export const MY_RACES_CACHE_KEY = 'listMyRaces(undefined)';
 
 const INDEX_KEY = 'responses';
 
 /** Cache keys with the length of each entry, oldest first. */
 const indexSchema = z.array(z.tuple([z.string(), z.number()]));
 const responseSchema = z.object({ data: z.unknown(), savedAt: z.number() });
+/** Version 1.0.0 of the app wrote no `version`. */
+const rowSchema = responseSchema.extend({ version: z.number().default(0) });
 
 export type CachedResponse = z.infer<typeof responseSchema>;
 
@@ -28,9 +31,13 @@ export interface ResponseCache {
 export function createResponseCache(
   storage: KeyValueStorage,
   limits = DEFAULT_LIMITS,
+  migrationsByEndpoint = RESPONSE_MIGRATIONS,
 ): ResponseCache {
   const enqueue = createTaskQueue();
   const getRowKey = (cacheKey: string) => `response:${cacheKey}`;
+  // RTK Query's cache keys have the form `endpointName(arguments)`.
+  const getMigrations = (cacheKey: string) =>
+    migrationsByEndpoint[cacheKey.replace(/\(.*/, '')] ?? [];
 
   async function readIndex() {
     return parseStoredJson(await storage.getItem(INDEX_KEY), indexSchema) ?? [];
@@ -40,7 +47,13 @@ export function createResponseCache(
     // clear() cannot find a row that a corrupt index has lost, so such a row must stay unread.
     const isIndexed = (await readIndex()).some(([indexedKey]) => indexedKey === cacheKey);
     if (!isIndexed) return null;
-    return parseStoredJson(await storage.getItem(getRowKey(cacheKey)), responseSchema);
+    const row = parseStoredJson(await storage.getItem(getRowKey(cacheKey)), rowSchema);
+    const migrations = getMigrations(cacheKey);
+    if (!row || row.version > migrations.length) return null;
+
+    let { data } = row;
+    for (const migrate of migrations.slice(row.version)) data = migrate(data as never);
+    return { data, savedAt: row.savedAt };
   }
 
   /** Applies `edit` to the index, then evicts the oldest entries until the limits hold. */
@@ -52,7 +65,7 @@ export function createResponseCache(
     let totalLength = [...lengths.values()].reduce((sum, length) => sum + length, 0);
     for (const [cacheKey, length] of lengths) {
       if (lengths.size <= limits.maxEntryCount && totalLength <= limits.maxTotalLength) break;
-      if (cacheKey === PINNED_CACHE_KEY) continue;
+      if (cacheKey === MY_RACES_CACHE_KEY) continue;
       lengths.delete(cacheKey);
       totalLength -= length;
     }
@@ -64,7 +77,7 @@ export function createResponseCache(
   }
 
   async function write(cacheKey: string, response: CachedResponse) {
-    const text = JSON.stringify(response);
+    const text = JSON.stringify({ ...response, version: getMigrations(cacheKey).length });
     const isWithinLimit = text.length <= limits.maxEntryLength;
     await updateIndex((lengths) => {
       lengths.delete(cacheKey);

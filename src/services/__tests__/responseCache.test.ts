@@ -1,5 +1,6 @@
 import { InMemoryStorage } from '../../../test/InMemoryStorage';
 import { createResponseCache } from '../createResponseCache';
+import type { ResponseMigration } from '../responseMigrations';
 
 const limits = { maxEntryCount: 3, maxEntryLength: 200, maxTotalLength: 300 };
 
@@ -54,4 +55,29 @@ it('does not reject when the storage is full', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
 
   await expect(cache.write('a', { data: '', savedAt: 1 })).resolves.toBeUndefined();
+});
+
+describe('migrations', () => {
+  const cacheKey = 'getEvent({"eventId":"1"})';
+  const appendA = (data: string) => `${data}a`;
+  const appendB = (data: string) => `${data}b`;
+
+  async function readAfterUpdate(before: ResponseMigration[], after: ResponseMigration[]) {
+    const storage = new InMemoryStorage();
+    const response = { data: 'saved:', savedAt: 1 };
+    await createResponseCache(storage, limits, { getEvent: before }).write(cacheKey, response);
+    return createResponseCache(storage, limits, { getEvent: after }).read(cacheKey);
+  }
+
+  it('applies the migrations in order', async () => {
+    expect(await readAfterUpdate([], [appendA, appendB])).toEqual({ data: 'saved:ab', savedAt: 1 });
+  });
+
+  it('skips a migration that is older than the row', async () => {
+    expect((await readAfterUpdate([appendA], [appendA, appendB]))?.data).toBe('saved:b');
+  });
+
+  it('reads a row from a later version of the app as missing', async () => {
+    expect(await readAfterUpdate([appendA], [])).toBeNull();
+  });
 });
