@@ -37,6 +37,8 @@ const baseQuery: BaseQueryFn<HttpRequest, unknown, FetchBaseQueryError> = async 
 export const baseApi = createApi({
   baseQuery,
   refetchOnMountOrArgChange: FRESHNESS_SECONDS,
+  // The default waits until no request is pending, so one slow request delays live results.
+  invalidationBehavior: 'immediately',
   refetchOnFocus: true,
   refetchOnReconnect: true,
   endpoints: () => ({}),
