@@ -45,6 +45,19 @@ it('keeps an entry through a server error and sends it again', async () => {
   expect([api.getRequests(ROUTE).length, getEntries()]).toEqual([2, []]);
 });
 
+it('sends a later entry while two earlier ones keep getting a server error', async () => {
+  const { getEntries, queueTime } = await startOutbox({
+    [ROUTE]: respondWithError(500, 'internal_error'),
+    'PUT /stages/s1/times/c2': respondWithError(500, 'internal_error'),
+    'PUT /stages/s1/times/c3': { ...savedTime, competitorId: 'c3' },
+  });
+  for (const competitorId of ['c1', 'c2', 'c3']) await queueTime({ competitorId });
+
+  await act(() => jest.advanceTimersByTimeAsync(3 * RETRY_DELAY_MS));
+
+  expect(getEntries().map(({ competitorId }) => competitorId)).toEqual(['c1', 'c2']);
+});
+
 it('holds a refused entry without blocking the next one', async () => {
   const { getEntries, queueTime } = await startOutbox({
     [ROUTE]: respondWithError(409, 'version_conflict'),

@@ -11,6 +11,8 @@ export function syncTimeOutbox({ dispatch, getState, subscribe }: AppStore): () 
   let isSending = false;
   let isStopped = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  /** The entries whose request got no verdict, the least recently failed first. */
+  let failedIds: string[] = [];
 
   // Keeps the time on screen between the acknowledgement and the refetch, which may never come.
   function applyToTimingSheet({ stageId, competitorId, status, timeMs, version }: StageTimeRead) {
@@ -51,13 +53,17 @@ export function syncTimeOutbox({ dispatch, getState, subscribe }: AppStore): () 
   async function sendNextEntry() {
     const { timeOutbox, session, connectivity } = getState();
     if (isSending || isStopped || !connectivity.isOnline) return;
-    const entry = timeOutbox.entries.find(
-      ({ userId, errorCode }) => userId === session.user?.id && !errorCode,
-    );
+    // A failed entry moves to the end, so that it cannot block the times of other competitors.
+    const [entry] = timeOutbox.entries
+      .filter(({ userId, errorCode }) => userId === session.user?.id && !errorCode)
+      .sort((first, second) => failedIds.indexOf(first.id) - failedIds.indexOf(second.id));
     if (!entry) return;
     isSending = true;
-    if (await sendEntry(entry)) resumeSending();
-    else if (!isStopped) retryTimer = setTimeout(resumeSending, RETRY_DELAY_MS);
+    const isDecided = await sendEntry(entry);
+    failedIds = failedIds.filter((id) => id !== entry.id);
+    if (isDecided) return resumeSending();
+    failedIds.push(entry.id);
+    if (!isStopped) retryTimer = setTimeout(resumeSending, RETRY_DELAY_MS);
   }
 
   const unsubscribe = subscribe(() => void sendNextEntry());
