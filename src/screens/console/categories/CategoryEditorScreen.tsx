@@ -2,14 +2,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
-import { combineQueries } from '../../../api/combineQueries';
 import {
   useCreateCategoryMutation,
   useDeleteCategoryMutation,
   useListCategoriesQuery,
   useUpdateCategoryMutation,
   type CategoryRead,
-  type EventRead,
 } from '../../../api/generated/endpoints';
 import { MAX_NAME_LENGTH } from '../../../api/limits';
 import { ColorField, TextField } from '../../../components/form';
@@ -17,12 +15,10 @@ import { ListGroup, ListRow, NumberPlate } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
 import { CATEGORY_COLORS } from '../../../theme';
 import { DeleteButton } from '../editing/DeleteButton';
-import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
+import { EventItemLoader, type EventItemFormProps } from '../editing/EventItemLoader';
 import { requiredText } from '../editing/rules';
-import { selectItem } from '../editing/selectItem';
 import { useEditor } from '../editing/useEditor';
-import { useConsoleEvent } from '../useConsoleEvent';
 
 const PREVIEW_RACE_NUMBER = 204;
 
@@ -36,32 +32,21 @@ function findUnusedColor(categories: CategoryRead[]): string {
 export function CategoryEditorScreen({ route }: RootScreenProps<'CategoryEditor'>) {
   const { t } = useTranslation('console');
   const { eventId, categoryId } = route.params;
-  const eventQuery = useConsoleEvent(eventId);
   const listQuery = useListCategoriesQuery({ eventId });
-  const query = combineQueries({ event: eventQuery, selection: selectItem(listQuery, categoryId) });
   const title = t(categoryId ? 'categories.edit' : 'categories.newTitle');
   return (
-    <EditorLoader title={title} query={query}>
-      {({ event, selection }) => (
-        <CategoryForm
-          title={title}
-          event={event}
-          categories={selection.items}
-          category={selection.item}
-        />
-      )}
-    </EditorLoader>
+    <EventItemLoader title={title} eventId={eventId} listQuery={listQuery} itemId={categoryId}>
+      {(props) => <CategoryForm {...props} />}
+    </EventItemLoader>
   );
 }
 
-interface CategoryFormProps {
-  title: string;
-  event: EventRead;
-  categories: CategoryRead[];
-  category?: CategoryRead;
-}
-
-function CategoryForm({ title, event, categories, category }: CategoryFormProps) {
+function CategoryForm({
+  title,
+  event,
+  items: categories,
+  item: category,
+}: EventItemFormProps<CategoryRead>) {
   const { t } = useTranslation('console');
   const [createCategory] = useCreateCategoryMutation();
   const [updateCategory] = useUpdateCategoryMutation();

@@ -1,49 +1,37 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
-import { combineQueries } from '../../../api/combineQueries';
 import {
   useCreateLogisticsOptionMutation,
   useDeleteLogisticsOptionMutation,
   useListLogisticsOptionsQuery,
   useUpdateLogisticsOptionMutation,
-  type EventRead,
   type LogisticsOptionRead,
 } from '../../../api/generated/endpoints';
 import { MAX_MULTILINE_TEXT_LENGTH, MAX_NAME_LENGTH } from '../../../api/limits';
 import { MoneyField, TextField } from '../../../components/form';
 import type { RootScreenProps } from '../../../navigation/types';
 import { DeleteButton } from '../editing/DeleteButton';
-import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
+import { EventItemLoader, type EventItemFormProps } from '../editing/EventItemLoader';
 import { money, requiredText, toMoneyValue } from '../editing/rules';
-import { selectItem } from '../editing/selectItem';
 import { useEditor } from '../editing/useEditor';
-import { useConsoleEvent } from '../useConsoleEvent';
 
 const schema = z.object({ name: requiredText, description: z.string(), price: money });
 
 export function LogisticsOptionEditorScreen({ route }: RootScreenProps<'LogisticsOptionEditor'>) {
   const { t } = useTranslation('console');
   const { eventId, optionId } = route.params;
-  const eventQuery = useConsoleEvent(eventId);
   const listQuery = useListLogisticsOptionsQuery({ eventId });
-  const query = combineQueries({ event: eventQuery, selection: selectItem(listQuery, optionId) });
   const title = t(optionId ? 'logistics.edit' : 'logistics.newTitle');
   return (
-    <EditorLoader title={title} query={query}>
-      {({ event, selection }) => <OptionForm title={title} event={event} option={selection.item} />}
-    </EditorLoader>
+    <EventItemLoader title={title} eventId={eventId} listQuery={listQuery} itemId={optionId}>
+      {(props) => <OptionForm {...props} />}
+    </EventItemLoader>
   );
 }
 
-interface OptionFormProps {
-  title: string;
-  event: EventRead;
-  option?: LogisticsOptionRead;
-}
-
-function OptionForm({ title, event, option }: OptionFormProps) {
+function OptionForm({ title, event, item: option }: EventItemFormProps<LogisticsOptionRead>) {
   const { t } = useTranslation('console');
   const [createOption] = useCreateLogisticsOptionMutation();
   const [updateOption] = useUpdateLogisticsOptionMutation();

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
-import { combineQueries } from '../../../api/combineQueries';
 import {
   useCreateScheduleItemMutation,
   useDeleteScheduleItemMutation,
   useListScheduleItemsQuery,
   useUpdateScheduleItemMutation,
-  type EventRead,
   type ScheduleItemRead,
 } from '../../../api/generated/endpoints';
 import { MAX_NAME_LENGTH } from '../../../api/limits';
@@ -16,12 +14,10 @@ import { Text } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
 import { dropSeconds, getTimeZoneCity } from '../../../utils/format';
 import { DeleteButton } from '../editing/DeleteButton';
-import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
+import { EventItemLoader, type EventItemFormProps } from '../editing/EventItemLoader';
 import { requiredText } from '../editing/rules';
-import { selectItem } from '../editing/selectItem';
 import { useEditor } from '../editing/useEditor';
-import { useConsoleEvent } from '../useConsoleEvent';
 
 const schema = z.object({
   title: requiredText,
@@ -33,25 +29,16 @@ const schema = z.object({
 export function ScheduleItemEditorScreen({ route }: RootScreenProps<'ScheduleItemEditor'>) {
   const { t } = useTranslation('console');
   const { eventId, itemId } = route.params;
-  const eventQuery = useConsoleEvent(eventId);
   const listQuery = useListScheduleItemsQuery({ eventId });
-  const query = combineQueries({ event: eventQuery, selection: selectItem(listQuery, itemId) });
   const title = t(itemId ? 'schedule.edit' : 'schedule.newTitle');
   return (
-    <EditorLoader title={title} query={query}>
-      {({ event, selection }) => <ScheduleItemForm title={title} event={event} {...selection} />}
-    </EditorLoader>
+    <EventItemLoader title={title} eventId={eventId} listQuery={listQuery} itemId={itemId}>
+      {(props) => <ScheduleItemForm {...props} />}
+    </EventItemLoader>
   );
 }
 
-interface ScheduleItemFormProps {
-  title: string;
-  event: EventRead;
-  items: ScheduleItemRead[];
-  item?: ScheduleItemRead;
-}
-
-function ScheduleItemForm({ title, event, items, item }: ScheduleItemFormProps) {
+function ScheduleItemForm({ title, event, items, item }: EventItemFormProps<ScheduleItemRead>) {
   const { t } = useTranslation('console');
   const [createItem] = useCreateScheduleItemMutation();
   const [updateItem] = useUpdateScheduleItemMutation();

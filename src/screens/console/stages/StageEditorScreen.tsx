@@ -2,13 +2,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
-import { combineQueries } from '../../../api/combineQueries';
 import {
   useCreateStageMutation,
   useDeleteStageMutation,
   useListStagesQuery,
   useUpdateStageMutation,
-  type EventRead,
   type StageRead,
 } from '../../../api/generated/endpoints';
 import { MAX_NAME_LENGTH } from '../../../api/limits';
@@ -17,12 +15,10 @@ import { Notice } from '../../../components/ui';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { RootScreenProps } from '../../../navigation/types';
 import { DeleteButton } from '../editing/DeleteButton';
-import { EditorLoader } from '../editing/EditorLoader';
 import { EditorScreen } from '../editing/EditorScreen';
+import { EventItemLoader, type EventItemFormProps } from '../editing/EventItemLoader';
 import { requiredNumber, requiredText } from '../editing/rules';
-import { selectItem } from '../editing/selectItem';
 import { useEditor } from '../editing/useEditor';
-import { useConsoleEvent } from '../useConsoleEvent';
 import { suggestNextStage } from './suggestNextStage';
 
 const MAX_STAGE_NUMBER_DIGITS = 2;
@@ -32,27 +28,16 @@ const schema = z.object({ name: requiredText, number: requiredNumber, date: requ
 export function StageEditorScreen({ route }: RootScreenProps<'StageEditor'>) {
   const { t } = useTranslation('console');
   const { eventId, stageId } = route.params;
-  const eventQuery = useConsoleEvent(eventId);
   const listQuery = useListStagesQuery({ eventId });
-  const query = combineQueries({ event: eventQuery, selection: selectItem(listQuery, stageId) });
   const title = t(stageId ? 'stages.edit' : 'stages.newTitle');
   return (
-    <EditorLoader title={title} query={query}>
-      {({ event, selection }) => (
-        <StageForm title={title} event={event} stages={selection.items} stage={selection.item} />
-      )}
-    </EditorLoader>
+    <EventItemLoader title={title} eventId={eventId} listQuery={listQuery} itemId={stageId}>
+      {(props) => <StageForm {...props} />}
+    </EventItemLoader>
   );
 }
 
-interface StageFormProps {
-  title: string;
-  event: EventRead;
-  stages: StageRead[];
-  stage?: StageRead;
-}
-
-function StageForm({ title, event, stages, stage }: StageFormProps) {
+function StageForm({ title, event, items: stages, item: stage }: EventItemFormProps<StageRead>) {
   const { t } = useTranslation('console');
   const format = useFormatters();
   const [createStage] = useCreateStageMutation();
