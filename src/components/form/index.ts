@@ -2,6 +2,7 @@ export { ChoiceField } from './ChoiceField';
 export { ColorField } from './ColorField';
 export { DateField, TimeField } from './DateField';
 export { FieldFrame, FieldRow } from './FieldFrame';
+export { FilterBar } from './FilterBar';
 export { Input } from './Input';
 export { OptionSheet } from './OptionSheet';
 export { CountryField, SelectField, TimeZoneField } from './SelectField';

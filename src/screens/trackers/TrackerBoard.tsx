@@ -10,13 +10,13 @@ import type {
   VehicleHealth,
   VehicleStatus,
 } from '../../api/generated/endpoints';
+import { FilterBar } from '../../components/form';
 import { Refresher, useBottomInset } from '../../components/layout';
 import { RallyMap, type RallyMapHandle } from '../../components/map/RallyMap';
 import { RouteEndMarkers } from '../../components/map/RouteEndMarkers';
 import { RouteLine } from '../../components/map/RouteLine';
-import { Chip, ChipRow, EmptyState, SearchField } from '../../components/ui';
+import { Chip, EmptyState } from '../../components/ui';
 import { useServerTime } from '../../hooks/useServerTime';
-import { spacing } from '../../theme';
 import type { MapViewport } from '../../utils/mapCamera';
 import { matchesSearch } from '../../utils/search';
 import { useRouteOverview } from '../map/useRouteOverview';
@@ -78,13 +78,11 @@ export function TrackerBoard({ event, health, ...props }: TrackerBoardProps) {
 
   return (
     <>
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
+      <FilterBar
+        searchText={searchText}
+        onSearchTextChange={setSearchText}
         placeholder={t('trackers.search')}
-        style={styles.search}
-      />
-      <ChipRow style={styles.filters}>
+      >
         <Chip
           label={t('trackers.all', { total: health.length })}
           selected={status === null}
@@ -101,7 +99,7 @@ export function TrackerBoard({ event, health, ...props }: TrackerBoardProps) {
             onPress={() => setStatus(each)}
           />
         ))}
-      </ChipRow>
+      </FilterBar>
       <RallyMap
         ref={mapRef}
         initialPoints={route.points.length > 0 ? route.points : firstPositions}
@@ -159,8 +157,6 @@ export function TrackerBoard({ event, health, ...props }: TrackerBoardProps) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginTop: spacing.md },
-  filters: { marginVertical: spacing.xs },
   map: { flex: 2 },
   list: { flex: 3 },
 });

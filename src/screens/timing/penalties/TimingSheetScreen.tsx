@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { TimingSheet } from '../../../api/generated/endpoints';
+import { FilterBar } from '../../../components/form';
 import { Screen, useBottomInset } from '../../../components/layout';
 import { useTableStyles } from '../../../components/results/table';
-import { Chip, ChipRow, Divider, EmptyState, SearchField } from '../../../components/ui';
+import { Chip, Divider, EmptyState } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
-import { spacing } from '../../../theme';
 import { matchesSearch } from '../../../utils/search';
 import { OutboxStatus } from '../OutboxStatus';
 import { TimingRowItem } from '../TimingRowItem';
@@ -46,13 +46,11 @@ function CompetitorTimes({ sheet }: { sheet: TimingSheet }) {
 
   return (
     <>
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
+      <FilterBar
+        searchText={searchText}
+        onSearchTextChange={setSearchText}
         placeholder={t('sheet.search')}
-        style={styles.search}
-      />
-      <ChipRow style={styles.filters}>
+      >
         {(['all', 'missing', 'penalized'] as const).map((name) => (
           <Chip
             key={name}
@@ -61,7 +59,7 @@ function CompetitorTimes({ sheet }: { sheet: TimingSheet }) {
             onPress={() => setGroupName(name)}
           />
         ))}
-      </ChipRow>
+      </FilterBar>
       <View style={tableStyles.panel}>
         <FlashList
           key={groupName}
@@ -98,8 +96,3 @@ function CompetitorTimes({ sheet }: { sheet: TimingSheet }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginTop: spacing.md },
-  filters: { marginVertical: spacing.xs },
-});
