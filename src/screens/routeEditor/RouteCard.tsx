@@ -15,6 +15,8 @@ import { RouteWarnings } from './RouteWarnings';
 
 // More would hide the line.
 const MAX_MARKER_COUNT = 6;
+/** The server's `MAX_OFFSET_M`: it drops a waypoint that is further from the line. */
+const MAX_WAYPOINT_OFFSET_KM = 2;
 const MAP_PADDING = { top: 24, right: 24, bottom: 32, left: 24 };
 
 export type EditableRoute = Omit<ImportedRoute, 'distantWaypointCount' | 'warnings'> &
@@ -58,7 +60,12 @@ export function RouteCard({ route }: { route: EditableRoute }) {
         <Notice tone="info" message={t('editor.noWaypoints')} />
       )}
       {distantWaypointCount > 0 && (
-        <Notice message={t('editor.distantWaypoints', { count: distantWaypointCount })} />
+        <Notice
+          message={t('editor.distantWaypoints', {
+            count: distantWaypointCount,
+            distance: format.distance(MAX_WAYPOINT_OFFSET_KM),
+          })}
+        />
       )}
       {route.warnings && <RouteWarnings warnings={route.warnings} />}
     </>

@@ -32,7 +32,7 @@ export function WaypointRow({
         title={name}
         subtitle={joinDetails(
           format.distance(alongM / 1000),
-          t('editor.waypoint.radiusValue', { radius: format.number(radiusM) }),
+          t('editor.waypoint.radiusValue', { radius: format.shortDistance(radiusM) }),
           type !== 'standard' && t(`waypointTypes.${type}`),
         )}
         onPress={onPress}

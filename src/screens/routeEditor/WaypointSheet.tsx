@@ -24,25 +24,26 @@ interface WaypointSheetProps {
 export function WaypointSheet({ waypoint, onApply, onClose }: WaypointSheetProps) {
   const { t } = useTranslation('guidance');
   const format = useFormatters();
+  const { shortUnit } = format;
   const { number, name, radiusM, guidance } = waypoint;
   const radiusError = t('editor.waypoint.radiusRange', {
-    min: MIN_RADIUS_M,
-    max: format.number(MAX_RADIUS_M),
+    min: format.shortDistance(MIN_RADIUS_M),
+    max: format.shortDistance(MAX_RADIUS_M),
   });
   const schema = z.object({
     name: z.string().trim().min(1, t('editor.waypoint.nameRequired')),
-    radiusM: z
+    radius: z
       .number({ message: radiusError })
-      .min(MIN_RADIUS_M, radiusError)
-      .max(MAX_RADIUS_M, radiusError),
+      .min(shortUnit.fromMeters(MIN_RADIUS_M), radiusError)
+      .max(shortUnit.fromMeters(MAX_RADIUS_M), radiusError),
   });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { name, radiusM },
+    defaultValues: { name, radius: shortUnit.fromMeters(radiusM) },
   });
 
   const applyEdit = handleSubmit((values) => {
-    onApply({ number, ...values });
+    onApply({ number, name: values.name, radiusM: shortUnit.toMeters(values.radius) });
     onClose();
   });
 
@@ -61,10 +62,10 @@ export function WaypointSheet({ waypoint, onApply, onClose }: WaypointSheetProps
       />
       <NumberField
         control={control}
-        name="radiusM"
+        name="radius"
         label={t('editor.waypoint.radius')}
         hint={t('editor.waypoint.radiusHint')}
-        unit={t('editor.waypoint.radiusUnit')}
+        unit={shortUnit.symbol}
       />
       {guidance !== 'always' && (
         <Notice

@@ -7,6 +7,7 @@ import { getDateTimeFormat, getNumberFormat } from './intlFormats';
 
 const KM_PER_MILE = 1.609344;
 const FEET_PER_MILE = 5280;
+const METERS_PER_FOOT = 0.3048;
 
 const intlTagsByLanguage = { en: 'en-GB', es: 'es-ES', fr: 'fr-FR' };
 
@@ -34,6 +35,14 @@ export function createFormatters({ language, units, t }: FormatterSettings) {
   const countryNames = countryNamesByLanguage[language];
   const isMetric = units === 'metric';
 
+  const metersPerShortUnit = isMetric ? 1 : METERS_PER_FOOT;
+  /** Whole metres or feet, for a length that the user edits. */
+  const shortUnit = {
+    symbol: t(isMetric ? 'units.meter' : 'units.foot'),
+    fromMeters: (distanceM: number) => Math.round(distanceM / metersPerShortUnit),
+    toMeters: (distance: number) => Math.round(distance * metersPerShortUnit),
+  };
+
   function formatNumber(value: number, maximumFractionDigits = 0, minimumFractionDigits = 0) {
     return getNumberFormat({ tag, maximumFractionDigits, minimumFractionDigits }).format(value);
   }
@@ -42,10 +51,7 @@ export function createFormatters({ language, units, t }: FormatterSettings) {
     const distance = isMetric ? distanceKm : distanceKm / KM_PER_MILE;
     const shortDistance = Math.round(distance * (isMetric ? 1000 : FEET_PER_MILE));
     if (shortDistance < 1000) {
-      return {
-        value: formatNumber(shortDistance),
-        unit: t(isMetric ? 'units.meter' : 'units.foot'),
-      };
+      return { value: formatNumber(shortDistance), unit: shortUnit.symbol };
     }
     const fractionDigits = distance < 10 ? 2 : distance < 100 ? 1 : 0;
     return {
@@ -109,6 +115,12 @@ export function createFormatters({ language, units, t }: FormatterSettings) {
     number: formatNumber,
     distance: (distanceKm: number) => joinQuantity(getDistanceParts(distanceKm)),
     distanceParts: getDistanceParts,
+    shortDistance: (distanceM: number) =>
+      joinQuantity({
+        value: formatNumber(shortUnit.fromMeters(distanceM)),
+        unit: shortUnit.symbol,
+      }),
+    shortUnit,
     speed: (speedKmh: number) => joinQuantity(getSpeedParts(speedKmh)),
     speedParts: getSpeedParts,
     wholeDistanceParts: getWholeDistanceParts,

@@ -7,6 +7,7 @@ import { type FakeResponses, respondWithError } from '../../../../test/FakeApi';
 import { buildPickedFile, createFakeFilePicker } from '../../../../test/mediaFakes';
 import { pressButton } from '../../../../test/pressButton';
 import { renderRoute } from '../../../../test/render';
+import { settingsChanged } from '../../../store/settingsSlice';
 
 const route = buildRoute({ stageId: 's1', version: 4 });
 const overview = { ...route, segments: [route.points] };
@@ -35,8 +36,14 @@ function renderEditor(responses: FakeResponses = {}) {
   );
 }
 
+async function renderEditorInMiles(responses: FakeResponses = {}) {
+  const view = await renderEditor(responses);
+  await act(async () => view.store.dispatch(settingsChanged({ units: 'imperial' })));
+  return view;
+}
+
 async function editFirstWaypoint(label: string, text: string) {
-  await pressButton(/^2 km · 90 m radius/);
+  await pressButton(/^(2 km · 90 m|1.24 mi · 295 ft) radius/);
   fireEvent.changeText(screen.getByLabelText(label), text);
   await pressButton('Done');
   await act(async () => {});
@@ -127,7 +134,39 @@ it('refuses a radius below 5 m', async () => {
 
   await editFirstWaypoint('Radius', '2');
 
-  expect(screen.getByText('Enter a radius from 5 to 10,000 m.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a radius from 5 m to 10,000 m.')).toBeOnTheScreen();
+});
+
+it('converts a radius typed in feet to metres', async () => {
+  const { api } = await renderEditorInMiles();
+  await editFirstWaypoint('Radius', '500');
+
+  await saveRoute();
+
+  expect(api.getRequests('PATCH /routes/route-1')[0]?.body).toMatchObject({
+    waypoints: [{ radiusM: 152 }],
+  });
+});
+
+it('keeps the radius when only the name is edited in imperial units', async () => {
+  const { api } = await renderEditorInMiles();
+  await editFirstWaypoint('Name', 'Dry Lake');
+
+  await saveRoute();
+
+  expect(api.getRequests('PATCH /routes/route-1')[0]?.body).toMatchObject({
+    waypoints: [{ radiusM: 90 }],
+  });
+});
+
+it('gives the offset limit of omitted waypoints in miles', async () => {
+  await renderEditorInMiles({
+    'POST /routes/preview': { ...preview, route: { ...preview.route, distantWaypointCount: 2 } },
+  });
+
+  await pressButton(/GPX file/);
+
+  expect(await screen.findByText(/more than 1.24 mi from this track/)).toBeOnTheScreen();
 });
 
 it("sends the release time on the event's clock", async () => {
