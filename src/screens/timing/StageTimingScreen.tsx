@@ -7,7 +7,7 @@ import { useStageLabel } from '../../components/event/useStageLabel';
 import { Screen, ScrollContent } from '../../components/layout';
 import { ExportButton } from '../../components/results/ExportButton';
 import { StageStatusBadge } from '../../components/results/StageStatusBadge';
-import { Button, Card, ListGroup, ListRow, ProgressBar, Stat } from '../../components/ui';
+import { Button, Card, ListGroup, ListRow, ProgressBar, Stat, Text } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { LockedStageNotice } from './LockedStageNotice';
@@ -24,14 +24,11 @@ export function StageTimingScreen({ route }: RootScreenProps<'StageTiming'>) {
     <TimingSheetLoader
       stageId={stageId}
       title={t('stage.title')}
-      renderTrailing={({ status, number, name }) => (
-        <>
-          <StageStatusBadge status={status} />
-          <ExportButton
-            path={`/stages/${stageId}/results`}
-            nameParts={[getStageLabel(number), name]}
-          />
-        </>
+      renderTrailing={({ number, name }) => (
+        <ExportButton
+          path={`/stages/${stageId}/results`}
+          nameParts={[getStageLabel(number), name]}
+        />
       )}
     >
       {(sheet, header) => (
@@ -54,19 +51,21 @@ function StageOverview({ sheet }: { sheet: TimingSheet }) {
   const finishedCount = rows.filter((row) => row.status === 'finished').length;
   const starterCount = rows.filter(({ startAt }) => startAt).length;
   const total = timeCount + missingRows.length;
+  const progressLabel = t('progress', { timeCount, total });
 
   return (
     <ScrollContent>
       <Card style={styles.summary}>
+        <View style={styles.heading}>
+          <Text variant="bodyStrong">{progressLabel}</Text>
+          <StageStatusBadge status={status} />
+        </View>
+        <ProgressBar progress={total > 0 ? timeCount / total : 0} label={progressLabel} />
         <View style={styles.stats}>
           <Stat label={t('stage.finished')} value={finishedCount} />
           <Stat label={t('stage.out')} value={timeCount - finishedCount} />
           <Stat label={t('stage.missing')} value={missingRows.length} />
         </View>
-        <ProgressBar
-          progress={total > 0 ? timeCount / total : 0}
-          label={t('progress', { timeCount, total })}
-        />
         {isEditable && (
           <Button
             icon="keypad"
@@ -115,5 +114,12 @@ function StageOverview({ sheet }: { sheet: TimingSheet }) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   stats: { flexDirection: 'row', gap: spacing.sm },
 });
