@@ -69,7 +69,8 @@ async def run_demo(
             "mediaDirectory": str(context.settings.media_directory),
             "databaseName": get_database_name(context.settings.database_url),
         }
-        print("READY", json.dumps(addresses), flush=True)
+        # One argument, because unbuffered output would split the marker that readers look for.
+        print(f"READY {json.dumps(addresses)}", flush=True)
         if simulate:
             try:
                 await simulate_race(context, api, api_url)
