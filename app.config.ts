@@ -7,6 +7,10 @@ const BRAND_BACKGROUND = '#0a1a14';
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY || undefined;
 
+// Only an HTTPS server can prove to the platforms that its shared links belong to the app.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const linkHost = apiUrl?.startsWith('https://') ? new URL(apiUrl).hostname : undefined;
+
 const locales = Object.fromEntries(
   Object.entries(permissionTexts).map(([language, texts]) => [
     language,
@@ -35,6 +39,8 @@ const config: ExpoConfig = {
   locales,
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // An empty list would still need the entitlement, which a free Apple account cannot sign.
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // The share sheet's "Save Image" action needs this text.
@@ -43,6 +49,16 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: linkHost, pathPrefix: '/share/' }],
+          },
+        ]
+      : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
 
 import type { Adapters } from '../src/adapters/types';
 import { baseApi } from '../src/api/baseApi';
@@ -71,6 +72,12 @@ export function renderWithProviders(element: ReactElement, options: RenderOption
     </NavigationContainer>,
     options,
   );
+}
+
+/** Renders the app's own navigator, as when a link to `url` starts the app. */
+export function renderLink(url: string, options: RenderOptions = {}) {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(url);
+  return renderApp(<AppNavigation />, options);
 }
 
 /** Renders the app's own navigator, opened at the route `name`. */

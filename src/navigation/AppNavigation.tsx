@@ -9,14 +9,17 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAdapters } from '../hooks/useAdapters';
 import { useTheme } from '../theme';
 import { AppFrame } from './AppFrame';
-import { linking } from './linking';
+import { createLinking } from './linking';
 import { RootNavigator } from './RootNavigator';
 
 export function AppNavigation({ initialState }: { initialState?: InitialState }) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
+  const { apiUrl } = useAdapters();
+  const linking = useMemo(() => createLinking(apiUrl), [apiUrl]);
 
   const theme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;

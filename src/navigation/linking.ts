@@ -1,5 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
+import { getShareUrl } from '../utils/links';
 import { stackScreens } from './stackScreens';
 import type { RootParamList, TabParamList } from './types';
 
@@ -16,11 +17,12 @@ const stackPaths = Object.fromEntries(
   stackScreens.flatMap(([name, { path, parse }]) => (path ? [[name, { path, parse }]] : [])),
 );
 
-export const linking: LinkingOptions<RootParamList> = {
-  prefixes: ['dustline://'],
-  config: {
-    // A screen that was opened from a link goes back to the tabs.
-    initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: tabPaths }, ...stackPaths },
-  },
+export const linkingConfig: LinkingOptions<RootParamList>['config'] = {
+  // A screen that was opened from a link goes back to the tabs.
+  initialRouteName: 'Tabs',
+  screens: { Tabs: { screens: tabPaths }, ...stackPaths },
 };
+
+export function createLinking(apiUrl: string): LinkingOptions<RootParamList> {
+  return { prefixes: ['dustline://', getShareUrl(apiUrl, '')], config: linkingConfig };
+}

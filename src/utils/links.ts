@@ -11,3 +11,8 @@ export function parseLinkAddress(input: string): string | null {
   if (/^[^\s@/:.]+(?:\.[^\s@/:.]+)+(?:[/?#]\S*)?$/.test(address)) return `https://${address}`;
   return null;
 }
+
+/** The web link to a screen's `path`. It opens the app, or else the server's page for it. */
+export function getShareUrl(apiUrl: string, path: string): string {
+  return `${apiUrl}/share/${path}`;
+}

@@ -32,6 +32,7 @@ import dustline.routes.router
 import dustline.routes.tasks
 import dustline.schedule.router
 import dustline.series.router
+import dustline.share_links.router
 import dustline.sos.router
 import dustline.sos.tasks
 import dustline.splits.router
@@ -71,6 +72,7 @@ ROUTERS: list[APIRouter] = [
     dustline.routes.router.router,
     dustline.schedule.router.router,
     dustline.series.router.router,
+    dustline.share_links.router.router,
     dustline.sos.router.router,
     dustline.splits.router.router,
     dustline.stages.router.router,

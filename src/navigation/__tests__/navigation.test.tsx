@@ -1,10 +1,11 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildEvent } from '../../../test/buildEvent';
 import { buildUser } from '../../../test/buildUser';
-import { renderRoute, renderWithProviders } from '../../../test/render';
+import { renderLink, renderRoute, renderWithProviders } from '../../../test/render';
 import { Text } from '../../components/ui';
-import { linking } from '../linking';
+import { linkingConfig } from '../linking';
 import { ScreenGuard } from '../ScreenGuard';
 import { stackScreens } from '../stackScreens';
 
@@ -24,8 +25,19 @@ describe('tab bar', () => {
 });
 
 describe('links', () => {
+  it.each(['http://localhost/share/events/e1', 'dustline://events/e1'])(
+    'opens the event of %s',
+    async (url) => {
+      const responses = { 'GET /events/e1': buildEvent({ id: 'e1', name: 'Linked Rally' }) };
+
+      await renderLink(url, { responses });
+
+      expect(await screen.findByRole('header', { name: 'Linked Rally' })).toBeOnTheScreen();
+    },
+  );
+
   it('opens a linked screen over the tabs', () => {
-    const state = getStateFromPath('/sign-in', linking.config);
+    const state = getStateFromPath('/sign-in', linkingConfig);
 
     expect(state?.routes.map((route) => route.name)).toEqual(['Tabs', 'SignIn']);
   });

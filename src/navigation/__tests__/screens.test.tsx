@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { buildUser } from '../../../test/buildUser';
 import { renderRoute } from '../../../test/render';
 import { i18n } from '../../i18n/i18n';
-import { linking } from '../linking';
+import { linkingConfig } from '../linking';
 import { stackScreens } from '../stackScreens';
 
 const organizer = buildUser({ role: 'organizer' });
-const tabNames = Object.keys((linking.config?.screens.Tabs as { screens: object }).screens);
+const tabNames = Object.keys((linkingConfig?.screens.Tabs as { screens: object }).screens);
 
 /** Every screen finds the ids that it reads among these. */
 const params = {

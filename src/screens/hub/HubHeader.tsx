@@ -6,8 +6,10 @@ import { useStageProgress } from '../../components/event/useStageProgress';
 import { showErrorToast } from '../../components/feedback/toast';
 import { Header, ScrollableTabs } from '../../components/layout';
 import { EventStatusBadge, IconButton } from '../../components/ui';
+import { useAdapters } from '../../hooks/useAdapters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/format';
+import { getShareUrl } from '../../utils/links';
 import { hubTabs } from './hubTabs';
 import type { HubTabKey } from './types';
 
@@ -20,6 +22,7 @@ interface HubHeaderProps {
 export function HubHeader({ event, activeKey, onTabChange }: HubHeaderProps) {
   const { t } = useTranslation('events');
   const format = useFormatters();
+  const { apiUrl } = useAdapters();
   const stageProgress = useStageProgress(event);
   const subtitle =
     event.status === 'live' && stageProgress
@@ -27,7 +30,7 @@ export function HubHeader({ event, activeKey, onTabChange }: HubHeaderProps) {
       : joinDetails(format.dateRange(event.startDate, event.endDate), event.location);
 
   function shareEvent() {
-    const url = `dustline://events/${event.id}`;
+    const url = getShareUrl(apiUrl, `events/${event.id}`);
     Share.share({ message: t('hub.shareMessage', { name: event.name, url }) }).catch(
       showErrorToast,
     );

@@ -4,10 +4,11 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from pydantic import AnyUrl, Field, SecretStr, UrlConstraints, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
+Sha256Fingerprint = Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
 
 
 class DatabaseSettings(BaseSettings):
@@ -43,6 +44,17 @@ class Settings(DatabaseSettings):
     tile_source_attribution: str = ""
     tile_source_max_zoom: int = Field(default=15, ge=1, le=22)
     tile_source_tile_size: int = Field(default=256, ge=256, le=512, multiple_of=256)
+
+    ios_app_id: str | None = Field(default=None, pattern=r"^[A-Z0-9]{10}\.[\w.-]+$")
+    android_package_name: str | None = Field(default=None, pattern=r"^\w+(\.\w+)+$")
+    android_certificate_fingerprints: Annotated[list[Sha256Fingerprint], NoDecode] = []
+    app_store_url: str | None = Field(default=None, pattern=r"^https://")
+    play_store_url: str | None = Field(default=None, pattern=r"^https://")
+
+    @field_validator("android_certificate_fingerprints", mode="before")
+    @classmethod
+    def split_fingerprints(cls, value: object) -> object:
+        return value.upper().replace(",", " ").split() if isinstance(value, str) else value
 
     @field_validator("public_url")
     @classmethod

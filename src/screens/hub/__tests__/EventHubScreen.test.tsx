@@ -78,6 +78,6 @@ it('shares a link to the event', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Share event' }));
 
   expect(share).toHaveBeenCalledWith({
-    message: 'Follow Badwater 500 on Dustline: dustline://events/e1',
+    message: 'Follow Badwater 500 on Dustline: http://localhost/share/events/e1',
   });
 });
