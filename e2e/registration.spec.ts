@@ -5,6 +5,7 @@ import { createEmail } from './support/accounts';
 import type { ApiClient } from './support/ApiClient';
 import { createRally } from './support/builders';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/forms';
 import { readMail, readSignInCode } from './support/mail';
 import { setOffline } from './support/network';
 import {
@@ -113,4 +114,30 @@ test('keeps the draft after a restart without a network', async ({ page, organiz
   await page.reload();
 
   await expect(page.getByRole('textbox', { name: 'Licence number' })).toHaveValue('MA-20417');
+});
+
+test('a crew withdraws after its approval, and enters again without paying twice', async ({
+  page,
+  organizer,
+  signIn,
+}) => {
+  const event = await createOpenEvent(organizer);
+  const crew = await signIn(page, createEmail());
+  await page.goto(`/events/${event.id}/register`);
+  await submitAndPay(page);
+  await expect(page.getByText('Paid', { exact: true })).toBeVisible();
+  const [registration] = await crew.get<RegistrationProgress[]>('/me/registrations');
+  await organizer.post(`/registrations/${registration?.id}/approve`, {});
+  await expect(page.getByText("You're in")).toBeVisible();
+
+  await pressButton(page, 'Withdraw entry');
+  await pressButton(page, 'Withdraw');
+  await pressButton(page, 'Enter again');
+  for (const stepNumber of [1, 2, 3, 4]) {
+    await expect(page.getByText(`Step ${stepNumber} of 5`)).toBeVisible();
+    await continueFlow(page);
+  }
+  await pressButton(page, 'Submit entry');
+
+  await expect(page.getByText('Awaiting approval')).toBeVisible();
 });

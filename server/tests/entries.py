@@ -45,6 +45,14 @@ class Applicant:
         (await self.api.post(f"{path}/pay")).raise_for_status()
         return path
 
+    async def create_approved_entry(self, organizer_client):
+        path = await self.create_paid_entry()
+        (await organizer_client.post(f"{path}/approve")).raise_for_status()
+        return path
+
+    async def list_competitors(self):
+        return (await self.api.get(f"/events/{self.event.id}/competitors")).json()
+
     async def get_entry(self, path):
         return (await self.api.get(path)).raise_for_status().json()
 

@@ -87,6 +87,7 @@ ROUTES_BY_CALLERS = {
         "PUT /events/{eventId}/sos/{clientId}",
         "PUT /registrations/{registrationId}",
         "POST /registrations/{registrationId}/pay",
+        "POST /registrations/{registrationId}/withdraw",
     ],
     OWNER_OR_ORGANIZER: [
         "GET /competitors/{competitorId}/trail/export",
@@ -137,6 +138,7 @@ ROUTES_BY_CALLERS = {
         "POST /registrations/{registrationId}/approve",
         "POST /registrations/{registrationId}/external-payment",
         "POST /registrations/{registrationId}/reject",
+        "POST /registrations/{registrationId}/reopen",
         "POST /routes/preview",
         "PATCH /routes/{routeId}",
         "DELETE /routes/{routeId}",

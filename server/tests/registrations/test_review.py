@@ -8,16 +8,12 @@ from dustline.core.errors import UnavailableError
 from dustline.outbox.tasks import send_queued_mails
 
 
-async def list_competitors(applicant):
-    return (await applicant.api.get(f"/events/{applicant.event.id}/competitors")).json()
-
-
 async def test_approval_creates_the_competitor(applicant, organizer_client):
     path = await applicant.create_paid_entry()
 
     await organizer_client.post(f"{path}/approve", json={"raceNumber": 7})
 
-    [competitor] = await list_competitors(applicant)
+    [competitor] = await applicant.list_competitors()
     assert (competitor["raceNumber"], competitor["vehicle"]) == (7, "Toyota Hilux")
     assert (await applicant.get_entry(path))["competitorId"] == competitor["id"]
 
@@ -45,7 +41,7 @@ async def test_parallel_approvals_create_one_competitor(applicant, organizer_cli
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
-    assert len(await list_competitors(applicant)) == 1
+    assert len(await applicant.list_competitors()) == 1
 
 
 async def test_approval_with_a_taken_number_changes_nothing(applicant, organizer_client, factory):
@@ -123,4 +119,4 @@ async def test_counts_are_per_status(applicant, create_applicant, organizer_clie
 
     response = await organizer_client.get(f"/events/{applicant.event.id}/registration-counts")
 
-    assert response.json() == {"submitted": 1, "paid": 1, "approved": 0, "rejected": 0}
+    assert response.json() == {"draft": 0, "submitted": 1, "paid": 1, "approved": 0, "rejected": 0}

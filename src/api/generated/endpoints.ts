@@ -702,6 +702,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["registrations"],
       }),
+      withdrawRegistration: build.mutation<
+        WithdrawRegistrationApiResponse,
+        WithdrawRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.registrationId))}/withdraw`,
+          method: "POST",
+        }),
+        invalidatesTags: ["registrations", "competitors"],
+      }),
       approveRegistration: build.mutation<
         ApproveRegistrationApiResponse,
         ApproveRegistrationApiArg
@@ -723,6 +733,17 @@ const injectedRtkApi = api
           body: queryArg.rejection,
         }),
         invalidatesTags: ["registrations"],
+      }),
+      reopenRegistration: build.mutation<
+        ReopenRegistrationApiResponse,
+        ReopenRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations/${encodeURIComponent(String(queryArg.registrationId))}/reopen`,
+          method: "POST",
+          body: queryArg.versionedUpdate,
+        }),
+        invalidatesTags: ["registrations", "competitors"],
       }),
       getReplay: build.query<GetReplayApiResponse, GetReplayApiArg>({
         query: (queryArg) => ({
@@ -1699,6 +1720,11 @@ export type CorrectRegistrationApiArg = {
   registrationId: string;
   registrationCreate: RegistrationCreate;
 };
+export type WithdrawRegistrationApiResponse =
+  /** status 200 Successful Response */ RegistrationRead;
+export type WithdrawRegistrationApiArg = {
+  registrationId: string;
+};
 export type ApproveRegistrationApiResponse =
   /** status 200 Successful Response */ RegistrationRead;
 export type ApproveRegistrationApiArg = {
@@ -1710,6 +1736,12 @@ export type RejectRegistrationApiResponse =
 export type RejectRegistrationApiArg = {
   registrationId: string;
   rejection: Rejection;
+};
+export type ReopenRegistrationApiResponse =
+  /** status 200 Successful Response */ RegistrationRead;
+export type ReopenRegistrationApiArg = {
+  registrationId: string;
+  versionedUpdate: VersionedUpdate;
 };
 export type GetReplayApiResponse = /** status 200 Successful Response */ Replay;
 export type GetReplayApiArg = {
@@ -2663,6 +2695,7 @@ export type RegistrationSummary = {
   submittedAt: string;
 };
 export type RegistrationCounts = {
+  draft?: number;
   submitted?: number;
   paid?: number;
   approved?: number;
@@ -2708,6 +2741,9 @@ export type Approval = {
 export type Rejection = {
   version?: number | null;
   reason: string;
+};
+export type VersionedUpdate = {
+  version?: number | null;
 };
 export type ReplayRun = {
   competitorId: string;
@@ -3448,8 +3484,10 @@ export const {
   useGetRegistrationQuery,
   useLazyGetRegistrationQuery,
   useCorrectRegistrationMutation,
+  useWithdrawRegistrationMutation,
   useApproveRegistrationMutation,
   useRejectRegistrationMutation,
+  useReopenRegistrationMutation,
   useGetReplayQuery,
   useLazyGetReplayQuery,
   useGetReplayWindowQuery,

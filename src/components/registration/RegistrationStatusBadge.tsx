@@ -11,6 +11,7 @@ const statusTones: Record<RegistrationStatus, Tone> = {
   rejected: 'danger',
 };
 
+/** An entry on the server is a `draft` only after it was withdrawn, and is labelled so. */
 export function RegistrationStatusBadge({ status }: { status: RegistrationStatus }) {
   const { t } = useTranslation('registration');
   return <Badge label={t(`status.${status}`)} tone={statusTones[status]} />;

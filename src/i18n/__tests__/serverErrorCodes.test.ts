@@ -32,10 +32,7 @@ const { MediaKind, RegistrationStatus, StageStatus } = openapi.components.schema
 /** The codes that each f-string of the server can produce; `*` stands for its placeholder. */
 const codesByTemplate = {
   '*_required': MediaKind.enum.map((kind) => `${kind}_required`),
-  // A draft exists only on the phone.
-  'registration_is_*': RegistrationStatus.enum
-    .filter((status) => status !== 'draft')
-    .map((status) => `registration_is_${status}`),
+  'registration_is_*': RegistrationStatus.enum.map((status) => `registration_is_${status}`),
   'stage_*': StageStatus.enum
     .filter((status) => status !== 'provisional')
     .map((status) => `stage_${status}`),

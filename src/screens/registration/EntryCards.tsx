@@ -1,12 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RegistrationProgress } from '../../api/generated/endpoints';
 import { EntryPlate } from '../../components/registration/EntryPlate';
 import { RegistrationStatusBadge } from '../../components/registration/RegistrationStatusBadge';
-import { Button, Card, ConfirmDialog, Divider, Icon, ProgressBar, Text } from '../../components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  ConfirmDialog,
+  Divider,
+  Icon,
+  ProgressBar,
+  Text,
+} from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppDispatch } from '../../store/hooks';
 import { draftRemoved, type RegistrationDraft } from '../../store/registrationDraftsSlice';
@@ -17,10 +26,10 @@ import { STEPS } from './flow/entryRules';
 interface CardHeadingProps {
   title: string;
   subtitle: string;
-  status: RegistrationProgress['status'];
+  badge: ReactNode;
 }
 
-function CardHeading({ title, subtitle, status }: CardHeadingProps) {
+function CardHeading({ title, subtitle, badge }: CardHeadingProps) {
   return (
     <View style={styles.row}>
       <View style={styles.fill}>
@@ -29,7 +38,7 @@ function CardHeading({ title, subtitle, status }: CardHeadingProps) {
           {subtitle}
         </Text>
       </View>
-      <RegistrationStatusBadge status={status} />
+      {badge}
     </View>
   );
 }
@@ -49,7 +58,7 @@ export function RegistrationCard({ registration }: { registration: RegistrationP
       <CardHeading
         title={registration.eventName}
         subtitle={format.dateRange(eventStartDate, eventEndDate, { hasYear: true })}
-        status={status}
+        badge={<RegistrationStatusBadge status={status} />}
       />
       <Divider />
       <View style={styles.row}>
@@ -81,7 +90,7 @@ export function DraftCard({ draft }: { draft: RegistrationDraft }) {
       <CardHeading
         title={eventName}
         subtitle={joinDetails(stepText, t('entries.onThisPhone'))}
-        status="draft"
+        badge={<Badge label={t('entries.unsent')} tone="neutral" />}
       />
       <ProgressBar progress={(stepIndex + 1) / STEPS.length} label={stepText} />
       <View style={styles.row}>

@@ -16,6 +16,7 @@ import { StatusActions } from './StatusActions';
 import { StatusSummary } from './StatusSummary';
 import { StatusTimeline } from './StatusTimeline';
 import { useCanPayInApp, usePayment } from './usePayment';
+import { WithdrawButton } from './WithdrawButton';
 
 const skeleton = [170, 230, 130].map((height) => (
   <Skeleton key={height} height={height} borderRadius={radius.lg} />
@@ -59,6 +60,7 @@ export function RegistrationStatusScreen({ route }: RootScreenProps<'Registratio
         <StatusSummary registration={registration} />
         <StatusTimeline registration={registration} />
         <PriceSummary price={registration} />
+        <WithdrawButton registration={registration} />
       </>
     );
   }

@@ -20,6 +20,9 @@ export function StatusActions({ registration }: { registration: RegistrationProg
   if (status === 'rejected' && registrationOpen) {
     return <Button label={t('summary.correct')} onPress={openFlow} style={styles.main} />;
   }
+  if (status === 'draft' && registrationOpen) {
+    return <Button label={t('summary.enterAgain')} onPress={openFlow} style={styles.main} />;
+  }
 
   const amount = format.money(registration.amountDue, registration.currency);
   return (

@@ -16,30 +16,27 @@ const stateIcons = {
 } satisfies Record<string, { name: IconName; color: ColorName }>;
 
 interface Milestone {
-  status: RegistrationStatus;
+  status: RegistrationStatus | 'withdrawn';
   state: keyof typeof stateIcons;
   reachedAt: string | null;
 }
 
+const lastMilestones: Record<RegistrationStatus, Omit<Milestone, 'reachedAt'>> = {
+  draft: { status: 'withdrawn', state: 'failed' },
+  submitted: { status: 'approved', state: 'ahead' },
+  paid: { status: 'approved', state: 'current' },
+  approved: { status: 'approved', state: 'done' },
+  rejected: { status: 'rejected', state: 'failed' },
+};
+
 function listMilestones(registration: RegistrationProgress): Milestone[] {
   const { status, submittedAt, paidAt, decidedAt } = registration;
   const unpaidState = status === 'submitted' ? 'current' : 'ahead';
-  const decisionStates = {
-    draft: 'ahead',
-    submitted: 'ahead',
-    paid: 'current',
-    approved: 'done',
-    rejected: 'failed',
-  } as const;
   return [
     { status: 'draft', state: 'done', reachedAt: null },
     { status: 'submitted', state: 'done', reachedAt: submittedAt },
     { status: 'paid', state: paidAt ? 'done' : unpaidState, reachedAt: paidAt },
-    {
-      status: status === 'rejected' ? 'rejected' : 'approved',
-      state: decisionStates[status],
-      reachedAt: decidedAt,
-    },
+    { ...lastMilestones[status], reachedAt: decidedAt },
   ];
 }
 

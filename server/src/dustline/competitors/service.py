@@ -24,6 +24,7 @@ from dustline.media.service import get_media_of_kind
 from dustline.media.storage import PublicFile, get_media_url
 from dustline.realtime.publishing import get_user_room, publish_change
 from dustline.registrations.models import Registration
+from dustline.sos.models import SosAlert
 from dustline.timing.models import Penalty, StageTime
 from dustline.tracking.models import LatestPosition
 
@@ -85,10 +86,14 @@ async def delete_competitor(session: AsyncSession, *, competitor: Competitor) ->
         "competitor_has_results": StageTime.competitor_id == competitor.id,
         "competitor_has_penalties": Penalty.competitor_id == competitor.id,
         "competitor_has_fixes": LatestPosition.competitor_id == competitor.id,
+        "competitor_has_alerts": SosAlert.competitor_id == competitor.id,
         "competitor_has_registration": Registration.competitor_id == competitor.id,
     }
     await delete_unless_referenced(session, competitor, dependents)
     await announce_change(session, competitor.event_id, "competitors", affects_results=True)
+    if competitor.user_id:
+        user_room = get_user_room(competitor.user_id)
+        await publish_change(session, competitor.event_id, "competitors", room=user_room)
 
 
 async def _enter_user(session: AsyncSession, event_id: UUID, user_id: UUID) -> None:

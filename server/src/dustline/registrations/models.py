@@ -19,7 +19,10 @@ class RegistrationStatus(StrEnum):
 
 
 class Registration(EventChild):
-    """A draft stays on the applicant's phone, so a row starts as SUBMITTED or PAID."""
+    """An unsent entry stays on the applicant's phone, so a row starts as SUBMITTED or PAID.
+
+    A row is DRAFT only after its applicant withdrew it, and `decided_at` is then the time of that.
+    """
 
     __tablename__ = "registrations"
     __table_args__ = (UniqueConstraint("user_id", "event_id"),)

@@ -8,13 +8,18 @@ from dustline.competitors.schemas import CompetitorCreate
 from dustline.competitors.service import create_competitor
 from dustline.core.context import AppContext
 from dustline.core.database import check_version, get_entity
-from dustline.events.editing import lock_event
+from dustline.events.editing import VersionedUpdate, lock_event
 from dustline.events.models import Event
 from dustline.outbox.service import queue_mail
 from dustline.registrations.models import Registration, RegistrationStatus
 from dustline.registrations.race_numbers import suggest_race_number
 from dustline.registrations.schemas import Approval, Rejection
-from dustline.registrations.status import announce_registration, require_status
+from dustline.registrations.status import (
+    announce_registration,
+    mark_paid_if_settled,
+    remove_competitor,
+    require_status,
+)
 
 
 async def _create_competitor(
@@ -89,6 +94,37 @@ async def reject_registration(
             f"The organizers could not accept your entry for {event.name}:\n\n{body.reason}\n\n"
             "While entries are open, you can correct it under Entries in Dustline. "
             "Anything you have paid still counts.\n"
+        ),
+    )
+    await announce_registration(session, registration)
+
+
+async def reopen_registration(
+    context: AppContext, session: AsyncSession, *, registration: Registration, body: VersionedUpdate
+) -> None:
+    """Undo an approval or a rejection."""
+    require_status(registration, RegistrationStatus.APPROVED, RegistrationStatus.REJECTED)
+    check_version(registration, body.version)
+    was_approved = registration.status == RegistrationStatus.APPROVED
+    await remove_competitor(session, registration)
+    registration.status = (
+        RegistrationStatus.PAID if registration.paid_at else RegistrationStatus.SUBMITTED
+    )
+    # A charge that was pending at the rejection may have succeeded since.
+    mark_paid_if_settled(registration, context.get_time())
+    registration.decided_at = registration.reject_reason = None
+
+    event = await get_entity(session, Event, registration.event_id)
+    queue_mail(
+        context,
+        session,
+        user_id=registration.user_id,
+        subject=f"Your entry for {event.name} is being reviewed again",
+        text=(
+            f"Hello {registration.name},\n\n"
+            f"The organizers took back their {'approval' if was_approved else 'rejection'} of "
+            f"your entry for {event.name}. Anything you have paid still counts.\n\n"
+            "We will e-mail you their new decision.\n"
         ),
     )
     await announce_registration(session, registration)

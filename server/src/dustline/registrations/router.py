@@ -6,6 +6,7 @@ from dustline.auth.dependencies import SignedInUser
 from dustline.core.dependencies import NO_STORE, Context, Session
 from dustline.core.field_types import RaceNumber
 from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.editing import VersionedUpdate
 from dustline.payments.dependencies import Gateway
 from dustline.payments.service import resolve_pending_payment
 from dustline.registrations import queries, review, submission
@@ -90,12 +91,24 @@ async def correct_registration(
     context: Context,
     session: Session,
 ) -> RegistrationRead:
-    """Replace and resubmit an entry that is unpaid or rejected."""
+    """Replace and resubmit an entry that is unpaid, rejected or withdrawn."""
     await context.rate_limiter.count_request(SUBMISSION_LIMIT, "registration", str(user.id))
     await resolve_pending_payment(context, session, gateway, registration)
     await submission.correct_registration(
         context, session, registration=registration, user=user, body=body
     )
+    return await queries.describe_registration(context.settings, session, registration)
+
+
+@router.post(
+    "/registrations/{registrationId}/withdraw", tags=["competitors"], dependencies=[NO_STORE]
+)
+async def withdraw_registration(
+    registration: OwnRegistration, gateway: Gateway, context: Context, session: Session
+) -> RegistrationRead:
+    """Return an entry to `draft`. An approved one can be withdrawn until the event starts."""
+    await resolve_pending_payment(context, session, gateway, registration)
+    await submission.withdraw_registration(context, session, registration=registration)
     return await queries.describe_registration(context.settings, session, registration)
 
 
@@ -116,4 +129,18 @@ async def reject_registration(
     registration: ManagedRegistration, body: Rejection, context: Context, session: Session
 ) -> RegistrationRead:
     await review.reject_registration(context, session, registration=registration, body=body)
+    return await queries.describe_registration(context.settings, session, registration)
+
+
+@router.post(
+    "/registrations/{registrationId}/reopen", tags=["competitors"], dependencies=[NO_STORE]
+)
+async def reopen_registration(
+    registration: ManagedRegistration,
+    body: Annotated[VersionedUpdate, Body(default_factory=VersionedUpdate)],
+    context: Context,
+    session: Session,
+) -> RegistrationRead:
+    """Undo a rejection, or the approval of a competitor who has no race data yet."""
+    await review.reopen_registration(context, session, registration=registration, body=body)
     return await queries.describe_registration(context.settings, session, registration)

@@ -118,6 +118,9 @@ class RegistrationRead(RegistrationProgress):
 
 
 class RegistrationCounts(ApiModel):
+    """`draft` counts the entries that were withdrawn."""
+
+    draft: int = 0
     submitted: int = 0
     paid: int = 0
     approved: int = 0

@@ -1,24 +1,26 @@
-"""The applicant's side: submitting an entry and correcting it."""
+"""The applicant's side: submitting an entry, correcting it and withdrawing it."""
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dustline.auth.models import User
+from dustline.auth.models import Role, User
 from dustline.categories.references import check_category_reference
 from dustline.core.context import AppContext
 from dustline.core.database import get_entity
 from dustline.core.errors import ConflictError, InvalidFieldError
 from dustline.events.editing import check_capacity
-from dustline.events.models import Event
+from dustline.events.models import Event, EventStatus
 from dustline.logistics.service import list_logistics_options
 from dustline.media.models import MediaKind
 from dustline.media.service import delete_unused_media, get_media_of_kind
+from dustline.outbox.service import queue_mail
 from dustline.registrations.age import MIN_DRIVER_AGE, compute_age
 from dustline.registrations.models import Registration, RegistrationStatus
 from dustline.registrations.schemas import RegistrationCreate
 from dustline.registrations.status import (
     announce_registration,
     mark_paid_if_settled,
+    remove_competitor,
     require_status,
 )
 
@@ -116,7 +118,12 @@ async def correct_registration(
     body: RegistrationCreate,
 ) -> None:
     """Resubmit at the current prices. What was paid counts towards the new total."""
-    require_status(registration, RegistrationStatus.SUBMITTED, RegistrationStatus.REJECTED)
+    require_status(
+        registration,
+        RegistrationStatus.DRAFT,
+        RegistrationStatus.SUBMITTED,
+        RegistrationStatus.REJECTED,
+    )
     event = await get_entity(session, Event, registration.event_id)
     await _check_entry(session, event, user, body)
     if registration.amount_paid and registration.currency != event.currency:
@@ -127,3 +134,41 @@ async def correct_registration(
     previous_photo_id = registration.photo_media_id
     await _submit_entry(context, session, registration, event, user, body)
     await delete_unused_media(context, session, [previous_photo_id])
+
+
+async def _notify_organizers_of_withdrawal(
+    context: AppContext, session: AsyncSession, registration: Registration, event: Event
+) -> None:
+    text = f"{registration.name} withdrew from {event.name} and is not on its competitor list.\n"
+    if registration.amount_paid:
+        text += (
+            f"\nThey paid {registration.amount_paid} {registration.currency}. "
+            "Any refund is made outside the app.\n"
+        )
+    organizer_ids = await session.scalars(select(User.id).where(User.role == Role.ORGANIZER))
+    for organizer_id in organizer_ids:
+        subject = f"{registration.name} withdrew from {event.name}"
+        queue_mail(context, session, user_id=organizer_id, subject=subject, text=text)
+
+
+async def withdraw_registration(
+    context: AppContext, session: AsyncSession, *, registration: Registration
+) -> None:
+    """Return the entry to DRAFT. Its payments stay, and count if it is submitted again."""
+    require_status(
+        registration,
+        RegistrationStatus.SUBMITTED,
+        RegistrationStatus.PAID,
+        RegistrationStatus.APPROVED,
+    )
+    # The lock keeps the event from starting between the check and the commit.
+    event = await get_entity(session, Event, registration.event_id, for_update=True)
+    is_approved = registration.status == RegistrationStatus.APPROVED
+    if is_approved and event.status != EventStatus.UPCOMING:
+        raise ConflictError("withdrawal_closed", f"event_id={event.id} is {event.status}")
+    await remove_competitor(session, registration)
+    registration.status = RegistrationStatus.DRAFT
+    registration.decided_at = context.get_time()
+    if is_approved or registration.amount_paid:
+        await _notify_organizers_of_withdrawal(context, session, registration, event)
+    await announce_registration(session, registration)

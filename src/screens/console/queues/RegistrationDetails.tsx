@@ -32,7 +32,7 @@ function PaymentLog({ registrationId }: { registrationId: string }) {
 export function RegistrationDetails({ registration }: { registration: RegistrationRead }) {
   const { t } = useTranslation('registration');
   const format = useFormatters();
-  const { name, photoUrl, categoryColour, rejectReason } = registration;
+  const { name, photoUrl, categoryColour, rejectReason, status, decidedAt } = registration;
 
   return (
     <>
@@ -53,6 +53,9 @@ export function RegistrationDetails({ registration }: { registration: Registrati
       </Card>
       {rejectReason ? (
         <Notice tone="danger" title={t('rejection.reason')} message={rejectReason} />
+      ) : null}
+      {status === 'draft' && decidedAt ? (
+        <Notice message={t('detail.withdrawn', { time: format.dateTime(decidedAt) })} />
       ) : null}
       <FactCard title={t('driver.title')}>
         <DriverFacts driver={registration} />

@@ -20,7 +20,7 @@ import { joinDetails } from '../../../utils/format';
 import { matchesSearch } from '../../../utils/search';
 import { StatusFilter } from './StatusFilter';
 
-const STATUSES = ['paid', 'submitted', 'approved', 'rejected'] as const;
+const STATUSES = ['paid', 'submitted', 'approved', 'rejected', 'draft'] as const;
 
 function RegistrationRow({ registration }: { registration: RegistrationSummary }) {
   const styles = useStyles();

@@ -10,13 +10,19 @@ import { RegistrationStatusBadge } from '../../../components/registration/Regist
 import { Button } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
 import { GroupsSkeleton } from '../GroupsSkeleton';
-import { ApprovalSheet, ExternalPaymentSheet, RejectionSheet } from './decisionSheets';
+import {
+  ApprovalSheet,
+  ExternalPaymentSheet,
+  RejectionSheet,
+  ReopeningSheet,
+} from './decisionSheets';
 import { RegistrationDetails } from './RegistrationDetails';
 
 const decisionSheets = {
   approval: ApprovalSheet,
   rejection: RejectionSheet,
   externalPayment: ExternalPaymentSheet,
+  reopening: ReopeningSheet,
 };
 
 interface Decision {
@@ -32,7 +38,18 @@ export function RegistrationReviewScreen(props: RootScreenProps<'RegistrationRev
   const registration = query.currentData;
 
   function renderFooter() {
-    if (registration?.status !== 'paid' && registration?.status !== 'submitted') return null;
+    if (!registration || registration.status === 'draft') return null;
+    if (registration.status === 'approved' || registration.status === 'rejected') {
+      return (
+        <Button
+          label={t(`reopening.${registration.status}.action`)}
+          icon="arrow-undo-outline"
+          variant="secondary"
+          onPress={() => setDecision({ kind: 'reopening', registration })}
+          style={styles.mainAction}
+        />
+      );
+    }
     const kind = registration.status === 'paid' ? 'approval' : 'externalPayment';
     return (
       <>
@@ -55,7 +72,8 @@ export function RegistrationReviewScreen(props: RootScreenProps<'RegistrationRev
     const finishDecision = () => {
       setDecision(null);
       showSuccessToast(t(`${kind}.done`, { name: openedRegistration.name }));
-      if (kind !== 'externalPayment' && navigation.canGoBack()) navigation.goBack();
+      const isDecided = kind === 'approval' || kind === 'rejection';
+      if (isDecided && navigation.canGoBack()) navigation.goBack();
     };
     return (
       <DecisionSheet

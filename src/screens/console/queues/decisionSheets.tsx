@@ -8,6 +8,7 @@ import {
   useApproveRegistrationMutation,
   useRecordExternalPaymentMutation,
   useRejectRegistrationMutation,
+  useReopenRegistrationMutation,
 } from '../../../api/generated/endpoints';
 import { MAX_NAME_LENGTH, MAX_RACE_NUMBER_DIGITS } from '../../../api/limits';
 import { NumberField, TextField } from '../../../components/form';
@@ -89,6 +90,27 @@ export function RejectionSheet({ registration, ...sheetProps }: DecisionSheetPro
         maxLength={MAX_REASON_LENGTH}
       />
       {!isZeroAmount(amountPaid) && <Notice tone="neutral" message={t('rejection.noRefund')} />}
+    </FormSheet>
+  );
+}
+
+export function ReopeningSheet({ registration, ...sheetProps }: DecisionSheetProps) {
+  const { t } = useTranslation('registration');
+  const { id: registrationId, name, version } = registration;
+  const decision = registration.status === 'approved' ? 'approved' : 'rejected';
+  const [reopenRegistration] = useReopenRegistrationMutation();
+  const form = useForm();
+
+  return (
+    <FormSheet
+      {...sheetProps}
+      form={form}
+      title={t(`reopening.${decision}.action`)}
+      submitLabel={t('reopening.submit')}
+      isDestructive={decision === 'approved'}
+      onSubmit={() => reopenRegistration({ registrationId, versionedUpdate: { version } })}
+    >
+      <Text color="textSecondary">{t(`reopening.${decision}.message`, { name })}</Text>
     </FormSheet>
   );
 }

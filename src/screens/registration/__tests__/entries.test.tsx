@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildRace } from '../../../../test/buildRace';
 import { buildRegistration } from '../../../../test/buildRegistration';
 import { buildUser } from '../../../../test/buildUser';
 import { type FakeResponses, respondWithError } from '../../../../test/FakeApi';
@@ -61,5 +62,49 @@ describe('RegistrationStatusScreen', () => {
     await renderStatus({ 'GET /me/registrations': [rejectedEntry] });
 
     expect(await screen.findByText('Old licence')).toBeOnTheScreen();
+  });
+});
+
+describe('withdrawal', () => {
+  const approvedEntry = buildRegistration({ status: 'approved', raceNumber: 42, amountPaid: 450 });
+
+  function renderApprovedEntry(eventStatus: 'upcoming' | 'live') {
+    return renderStatus({
+      'GET /me/registrations': [approvedEntry],
+      'GET /me/races': [buildRace({ eventId: entry.eventId, eventStatus })],
+    });
+  }
+
+  it('says that a payment is not refunded automatically', async () => {
+    await renderApprovedEntry('upcoming');
+
+    fireEvent.press(await screen.findByText('Withdraw entry'));
+
+    expect(screen.getByText(/€450.00 you paid is not refunded/)).toBeOnTheScreen();
+  });
+
+  it('is not offered to an approved crew once the event is live', async () => {
+    await renderApprovedEntry('live');
+
+    await screen.findByText("You're in");
+
+    expect(screen.queryByText('Withdraw entry')).toBeNull();
+  });
+
+  it('shows a refusal in the dialog', async () => {
+    await renderStatus({
+      [`POST /registrations/${entry.id}/withdraw`]: respondWithError(409, 'payment_pending'),
+    });
+
+    fireEvent.press(await screen.findByText('Withdraw entry'));
+    fireEvent.press(screen.getByText('Withdraw'));
+
+    expect(await screen.findByText(/still being confirmed/)).toBeOnTheScreen();
+  });
+
+  it('offers to enter again afterwards', async () => {
+    await renderStatus({ 'GET /me/registrations': [buildRegistration({ status: 'draft' })] });
+
+    expect(await screen.findByRole('button', { name: 'Enter again' })).toBeOnTheScreen();
   });
 });

@@ -88,3 +88,31 @@ it('revokes approved press access', async () => {
     expect(api.getRequests('POST /press-requests/press-1/revoke')).toHaveLength(1),
   );
 });
+
+it.each([
+  ['approved', 'Undo approval'],
+  ['rejected', 'Undo rejection'],
+] as const)('reopens an entry that was %s', async (status, action) => {
+  const { api } = await renderReview({
+    [`GET ${entryPath}`]: { ...entry, status },
+    [`POST ${entryPath}/reopen`]: entry,
+  });
+
+  fireEvent.press(await screen.findByText(action));
+  fireEvent.press(screen.getByText('Reopen entry'));
+
+  await screen.findByText('The entry of Noor Rahimi is open again.');
+  expect(api.getRequests(`POST ${entryPath}/reopen`)[0]?.body).toEqual({ version: 2 });
+});
+
+it('says why the approval of a timed competitor cannot be undone', async () => {
+  await renderReview({
+    [`GET ${entryPath}`]: { ...entry, status: 'approved' },
+    [`POST ${entryPath}/reopen`]: respondWithError(409, 'competitor_has_results'),
+  });
+
+  fireEvent.press(await screen.findByText('Undo approval'));
+  fireEvent.press(screen.getByText('Reopen entry'));
+
+  expect(await screen.findByText(/has stage times/)).toBeOnTheScreen();
+});
