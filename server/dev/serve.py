@@ -98,6 +98,8 @@ async def run_services(
     # After its shutdown uvicorn raises the signal again, which must not skip the cleanup.
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, signal.SIG_IGN)
+    # Closing the terminal sends SIGHUP, on which the worker restarts instead of exiting.
+    signal.signal(signal.SIGHUP, lambda *_: signal.raise_signal(signal.SIGTERM))
     api_url = f"http://127.0.0.1:{port}"
     async with asyncio.TaskGroup() as group:
         demo_task = group.create_task(
