@@ -1,6 +1,7 @@
 import asyncio
 
 import pytest
+from socketio.packet import Packet
 
 from dustline.realtime.broadcaster import MAX_PENDING_MESSAGE_COUNT, Broadcaster
 from dustline.realtime.publishing import RoomMessage
@@ -10,17 +11,18 @@ from dustline.realtime.rooms import SHARD_COUNT
 class RecordingServer:
     """Has one socket in every shard, and queues what the last shard of each room is sent."""
 
+    packet_class = Packet
+
     def __init__(self):
-        self.manager = self
+        self.manager = self.eio = self
         self.emitted = asyncio.Queue()
 
-    def get_participants(self, _namespace, _room):
-        return [("sid", "eio_sid")]
+    def get_participants(self, _namespace, shard_name):
+        return [("sid", shard_name)]
 
-    async def emit(self, name, payload, to):
-        await asyncio.sleep(0)
-        if to.endswith(f"/{SHARD_COUNT - 1}"):
-            self.emitted.put_nowait((name, payload))
+    async def send_packet(self, shard_name, packet):
+        if shard_name.endswith(f"/{SHARD_COUNT - 1}"):
+            self.emitted.put_nowait(tuple(Packet(encoded_packet=packet.data).data))
 
     async def receive(self, count):
         return [await asyncio.wait_for(self.emitted.get(), 10) for _ in range(count)]

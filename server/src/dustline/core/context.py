@@ -38,6 +38,10 @@ class AppContext:
                 # The data is committed, so the caller must still see success.
                 logger.exception("commit_callback_failed")
 
+    def open_autocommit_session(self) -> AsyncSession:
+        """Each statement commits by itself, which saves the round trips of BEGIN and COMMIT."""
+        return AsyncSession(self.engine.execution_options(isolation_level="AUTOCOMMIT"))
+
     def enqueue_job(self, session: AsyncSession, name: str, *ids: object) -> None:
         """Send the job after the commit.
 

@@ -3,7 +3,6 @@
 import asyncio
 import time
 from collections import defaultdict
-from functools import partial
 from typing import Any
 
 import socketio
@@ -52,15 +51,14 @@ class Broadcaster:
         process is saturated. Turns follow the clock, so a busy event loop does not slow the round.
         """
         while True:
-            async with asyncio.TaskGroup() as group:
-                started_at, served_count = time.monotonic(), 0
-                while served_count < SHARD_COUNT:
-                    await asyncio.sleep(SHARD_TURN_S)
-                    due_count = int((time.monotonic() - started_at) / SHARD_TURN_S)
-                    end_index = min(due_count, served_count + SHARD_BATCH_SIZE, SHARD_COUNT)
-                    for index in range(served_count, end_index):
-                        group.create_task(self._emit_shard_positions(index))
-                    served_count = end_index
+            started_at, served_count = time.monotonic(), 0
+            while served_count < SHARD_COUNT:
+                await asyncio.sleep(SHARD_TURN_S)
+                due_count = int((time.monotonic() - started_at) / SHARD_TURN_S)
+                end_index = min(due_count, served_count + SHARD_BATCH_SIZE, SHARD_COUNT)
+                for index in range(served_count, end_index):
+                    await self._emit_shard_positions(index)
+                served_count = end_index
 
     async def request_resynchronization(self) -> None:
         """Tell every client to refetch, because messages were missed."""
@@ -88,8 +86,8 @@ class Broadcaster:
         messages = self._messages_by_room[room]
         while messages:
             message = messages.pop(0)
-            emit = partial(emit_to_shard, self._server, room)
-            for start_index in range(0, SHARD_COUNT, SHARD_BATCH_SIZE):
-                indexes = range(SHARD_COUNT)[start_index : start_index + SHARD_BATCH_SIZE]
-                await asyncio.gather(*(emit(i, message.name, message.payload) for i in indexes))
+            for index in range(SHARD_COUNT):
+                await emit_to_shard(self._server, room, index, message.name, message.payload)
+                if index % SHARD_BATCH_SIZE == 0:
+                    await asyncio.sleep(0)
         del self._messages_by_room[room]

@@ -36,10 +36,15 @@ def get_user_room(user_id: UUID) -> str:
     return f"user:{user_id}"
 
 
-async def publish_message(session: AsyncSession, room: str, name: str, payload: BaseModel) -> None:
-    """Emit `name` to `room` on commit. NOTIFY limits the whole message to 8,000 bytes."""
+def encode_message(room: str, name: str, payload: BaseModel) -> str:
+    """Return the payload of a NOTIFY on `CHANNEL`, which PostgreSQL limits to 8,000 bytes."""
     message = RoomMessage(room=room, name=name, payload=payload.model_dump(mode="json"))
-    await session.execute(select(func.pg_notify(CHANNEL, message.model_dump_json())))
+    return message.model_dump_json()
+
+
+async def publish_message(session: AsyncSession, room: str, name: str, payload: BaseModel) -> None:
+    """Emit `name` to `room` on commit."""
+    await session.execute(select(func.pg_notify(CHANNEL, encode_message(room, name, payload))))
 
 
 async def publish_change(

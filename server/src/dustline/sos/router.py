@@ -11,7 +11,7 @@ from dustline.sos import service
 from dustline.sos.details import describe_alerts
 from dustline.sos.models import ACTIVE_STATUSES, SosAlert
 from dustline.sos.schemas import SosAlertRead, SosReceipt, SosReport
-from dustline.tracking.service import get_own_entry
+from dustline.tracking.entries import get_own_competitor
 
 AlertId = Annotated[UUID, Path(alias="alertId")]
 ClientId = Annotated[str, Path(alias="clientId", pattern=r"^[A-Za-z0-9_-]{8,64}$")]
@@ -30,7 +30,7 @@ async def report_sos(
     report: SosReport,
 ) -> SosReceipt:
     """Raise, move or cancel the crew's SOS, whatever the event's status. Safe to repeat."""
-    _, competitor = await get_own_entry(session, user=user, event_id=event_id)
+    competitor = await get_own_competitor(session, user=user, event_id=event_id)
     alert = await service.report_sos(
         context, session, competitor=competitor, client_id=client_id, report=report
     )

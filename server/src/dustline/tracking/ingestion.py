@@ -1,21 +1,19 @@
 """Checks, stores and publishes fixes."""
 
 import asyncio
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, nullcontext
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dustline.auth.dependencies import require_user
-from dustline.auth.models import User
 from dustline.competitors.models import Competitor
 from dustline.core.context import AppContext
 from dustline.core.errors import UnavailableError
 from dustline.events.models import Event, EventStatus
-from dustline.realtime.publishing import get_position_room, publish_message
 from dustline.tracking.checks import find_refusal_reason
+from dustline.tracking.entries import authenticate_competitor
 from dustline.tracking.schemas import (
     FixAcknowledgement,
     FixBatch,
@@ -23,7 +21,6 @@ from dustline.tracking.schemas import (
     RefusalReason,
     RefusedFix,
 )
-from dustline.tracking.service import get_own_entry
 from dustline.tracking.storage import insert_fixes
 
 BATCH_RATE_LIMIT = "1200/minute"
@@ -72,15 +69,13 @@ async def ingest_fixes(
             accepted.append(fix)
 
     if accepted:
-        position = await insert_fixes(
+        await insert_fixes(
             session,
             competitor=competitor,
             fixes=accepted,
             battery_percent=batch.battery_percent,
             reporting_interval_s=reporting_interval_s,
         )
-        if position:
-            await publish_message(session, get_position_room(event.id), "position", position)
     return FixAcknowledgement(
         last_accepted_at=max((fix.recorded_at for fix in accepted), default=None),
         refused=refused,
@@ -89,21 +84,18 @@ async def ingest_fixes(
 
 
 async def ingest_own_fixes(
-    context: AppContext,
-    *,
-    authenticate: Callable[[AsyncSession], Awaitable[User | None]],
-    event_id: UUID | None,
-    batch: FixBatch,
+    context: AppContext, *, access_token: str | None, event_id: UUID | None, batch: FixBatch
 ) -> FixAcknowledgement:
     """Commit a batch from the app. The competitor comes from the token, never from the batch."""
     is_backlog = len(batch.fixes) >= MIN_BACKLOG_FIX_COUNT
     async with (
         _acquire_backlog_slot() if is_backlog else nullcontext(),
-        context.open_transaction() as session,
+        context.open_autocommit_session() as session,
     ):
-        user = await require_user(await authenticate(session))
-        await context.rate_limiter.count_critical_request(BATCH_RATE_LIMIT, "fixes", str(user.id))
-        event, competitor = await get_own_entry(session, user=user, event_id=event_id)
+        event, competitor = await authenticate_competitor(context, session, access_token, event_id)
+        await context.rate_limiter.count_critical_request(
+            BATCH_RATE_LIMIT, "fixes", str(competitor.user_id)
+        )
         return await ingest_fixes(
             session, event=event, competitor=competitor, batch=batch, now=context.get_time()
         )

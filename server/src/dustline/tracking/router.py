@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from dustline.auth.dependencies import Credentials, SignedInUser, get_viewer
+from dustline.auth.dependencies import Credentials, SignedInUser
 from dustline.competitors.dependencies import VisibleCompetitor
 from dustline.core.dependencies import Context, Session
 from dustline.events.dependencies import EventId, VisibleEvent
@@ -28,11 +28,9 @@ async def upload_fixes(
     context: Context, credentials: Credentials, event_id: EventId, batch: FixBatch
 ) -> FixAcknowledgement:
     """The same batch, checks and acknowledgement as the socket event `fix`."""
+    access_token = credentials.credentials if credentials else None
     return await ingest_own_fixes(
-        context,
-        authenticate=lambda session: get_viewer(context, session, credentials),
-        event_id=event_id,
-        batch=batch,
+        context, access_token=access_token, event_id=event_id, batch=batch
     )
 
 

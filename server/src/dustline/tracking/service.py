@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.auth.models import User
 from dustline.competitors.models import Competitor
-from dustline.core.errors import ForbiddenError
 from dustline.events.models import Category, Event, EventStatus
 from dustline.tracking.models import Fix, LatestPosition
 from dustline.tracking.schemas import PositionFix, Race, TrailFix
@@ -26,27 +25,6 @@ async def _fetch_dicts(
     result = await (await session.connection()).execute(query)
     names = tuple(result.keys())
     return [dict(zip(names, row, strict=True)) for row in result.all()]
-
-
-async def get_own_entry(
-    session: AsyncSession, *, user: User, event_id: UUID | None
-) -> tuple[Event, Competitor]:
-    """A competitor row that names the user is the approved registration.
-
-    Without `event_id`, the entry is that of the user's live event, or else of their last one.
-    """
-    query = select(Event, Competitor).join(Competitor).where(Competitor.user_id == user.id)
-    if event_id:
-        query = query.where(Event.id == event_id)
-    else:
-        query = query.order_by(Event.status != EventStatus.LIVE, Event.live_at.desc().nulls_last())
-    row = (await session.execute(query)).first()
-    if row is None:
-        raise ForbiddenError(
-            "not_competitor", f"user_id={user.id} is not a competitor of event_id={event_id}"
-        )
-    event, competitor = row
-    return event, competitor
 
 
 async def list_own_races(session: AsyncSession, *, user: User) -> list[Race]:

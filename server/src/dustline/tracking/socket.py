@@ -8,5 +8,8 @@ from dustline.tracking.schemas import FixAcknowledgement, FixMessage
 async def receive_fixes(client: SocketClient, payload: Any) -> FixAcknowledgement:
     message = FixMessage.model_validate(payload)
     return await ingest_own_fixes(
-        client.context, authenticate=client.get_viewer, event_id=message.event_id, batch=message
+        client.context,
+        access_token=client.state.access_token,
+        event_id=message.event_id,
+        batch=message,
     )

@@ -9,10 +9,12 @@ from sqlalchemy import delete, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.competitors.models import Competitor
+from dustline.realtime.publishing import CHANNEL, encode_message, get_position_room
 from dustline.tracking.models import FixArrival
 from dustline.tracking.schemas import FixInput, PositionFix
 
-# One round trip, and one array per column: six times as fast as a VALUES list.
+# One statement, so it is atomic without a transaction. An array per column is six times as fast
+# as a VALUES list.
 _INSERT_FIXES = text("""
     WITH new_fixes AS (
         INSERT INTO fixes (competitor_id, recorded_at, lat, lng, speed_kmh, heading, accuracy_m)
@@ -25,21 +27,23 @@ _INSERT_FIXES = text("""
     ), arrival AS (
         INSERT INTO fix_arrivals (competitor_id, earliest_recorded_at)
         SELECT competitor_id, min(recorded_at) FROM new_fixes GROUP BY competitor_id
+    ), new_position AS (
+        INSERT INTO latest_positions AS latest (
+            competitor_id, recorded_at, lat, lng, speed_kmh, heading, accuracy_m,
+            event_id, reporting_interval_s, battery_percent
+        )
+        SELECT competitor_id, recorded_at, lat, lng, speed_kmh, heading, accuracy_m,
+            :event_id, :reporting_interval_s, :battery_percent
+        FROM new_fixes ORDER BY recorded_at DESC LIMIT 1
+        ON CONFLICT (competitor_id) DO UPDATE SET
+            recorded_at = excluded.recorded_at, lat = excluded.lat, lng = excluded.lng,
+            speed_kmh = excluded.speed_kmh, heading = excluded.heading,
+            accuracy_m = excluded.accuracy_m, reporting_interval_s = excluded.reporting_interval_s,
+            battery_percent = excluded.battery_percent
+        WHERE latest.recorded_at < excluded.recorded_at
+        RETURNING competitor_id
     )
-    INSERT INTO latest_positions AS latest (
-        competitor_id, recorded_at, lat, lng, speed_kmh, heading, accuracy_m,
-        event_id, reporting_interval_s, battery_percent
-    )
-    SELECT competitor_id, recorded_at, lat, lng, speed_kmh, heading, accuracy_m,
-        :event_id, :reporting_interval_s, :battery_percent
-    FROM new_fixes ORDER BY recorded_at DESC LIMIT 1
-    ON CONFLICT (competitor_id) DO UPDATE SET
-        recorded_at = excluded.recorded_at, lat = excluded.lat, lng = excluded.lng,
-        speed_kmh = excluded.speed_kmh, heading = excluded.heading,
-        accuracy_m = excluded.accuracy_m, reporting_interval_s = excluded.reporting_interval_s,
-        battery_percent = excluded.battery_percent
-    WHERE latest.recorded_at < excluded.recorded_at
-    RETURNING *
+    SELECT pg_notify(:channel, :position_message) FROM new_position
 """)
 
 
@@ -58,11 +62,18 @@ async def insert_fixes(
     fixes: Sequence[FixInput],
     battery_percent: int | None = None,
     reporting_interval_s: int | None = None,
-) -> PositionFix | None:
-    """Store `fixes` unchecked, and return the new live position if one of them is newer."""
+) -> None:
+    """Store `fixes` unchecked, and publish the newest if it is newer than the live position."""
     # A common order keeps two overlapping batches from deadlocking on each other's rows.
     fixes = sorted(fixes, key=lambda fix: fix.recorded_at)
-    result = await session.execute(
+    position = PositionFix(
+        competitor_id=competitor.id,
+        event_id=competitor.event_id,
+        reporting_interval_s=reporting_interval_s,
+        **max(fixes, key=lambda fix: fix.recorded_at).model_dump(by_alias=False),
+    )
+    room = get_position_room(competitor.event_id)
+    await session.execute(
         _INSERT_FIXES,
         {
             "competitor_id": competitor.id,
@@ -75,10 +86,10 @@ async def insert_fixes(
             "speed_kmh": _format_array([fix.speed_kmh for fix in fixes]),
             "heading": _format_array([fix.heading for fix in fixes]),
             "accuracy_m": _format_array([fix.accuracy_m for fix in fixes]),
+            "channel": CHANNEL,
+            "position_message": encode_message(room, "position", position),
         },
     )
-    row = result.one_or_none()
-    return PositionFix.model_validate(row) if row else None
 
 
 async def consume_fix_arrivals(
