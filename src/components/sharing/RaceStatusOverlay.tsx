@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +9,7 @@ import { useSharing } from '../../hooks/useSharing';
 import { spacing } from '../../theme';
 import { OwnSosIndicator } from '../sos/OwnSosIndicator';
 import { SosAlarm } from '../sos/SosAlarm';
+import { IndicatorBoundary } from './IndicatorBoundary';
 import { SharingIndicator } from './SharingIndicator';
 
 /**
@@ -15,6 +17,7 @@ import { SharingIndicator } from './SharingIndicator';
  * It adds its height to the top inset of `children`, so every screen leaves room for it.
  */
 export function RaceStatusOverlay({ children }: { children: ReactNode }) {
+  const { t } = useTranslation('sos');
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   const contentInsets = useMemo(() => ({ ...insets, top: insets.top + height }), [insets, height]);
@@ -32,8 +35,16 @@ export function RaceStatusOverlay({ children }: { children: ReactNode }) {
         {isOrganizer && <SosAlarm />}
         {(isSharing || ongoingSos) && (
           <View style={styles.badges}>
-            {isSharing && <SharingIndicator />}
-            {ongoingSos && <OwnSosIndicator sos={ongoingSos} />}
+            {isSharing && (
+              <IndicatorBoundary fallbackLabel={t('renderError.sharing')} tone="sharing">
+                <SharingIndicator />
+              </IndicatorBoundary>
+            )}
+            {ongoingSos && (
+              <IndicatorBoundary fallbackLabel={t('renderError.ownSos')} tone="live">
+                <OwnSosIndicator sos={ongoingSos} />
+              </IndicatorBoundary>
+            )}
           </View>
         )}
       </View>

@@ -5,6 +5,8 @@ import { AccessibilityInfo, Vibration, View } from 'react-native';
 
 import { type SosAlertRead, useListActiveSosAlertsQuery } from '../../api/generated/endpoints';
 import { createStyles, radius, spacing } from '../../theme';
+import { ErrorBoundary } from '../feedback/ErrorBoundary';
+import { IndicatorBoundary } from '../sharing/IndicatorBoundary';
 import { Icon, Text, Touchable } from '../ui';
 import { sosIcons } from './sosIcons';
 import { useSosSummary } from './useSosSummary';
@@ -21,14 +23,14 @@ interface SosAlarmProps {
 
 interface AlarmBarProps extends SosAlarmProps {
   alert: SosAlertRead;
-  otherCount: number;
+  title: string;
+  details: string;
 }
 
-function AlarmBar({ alert, otherCount, isSilent, onOpen }: AlarmBarProps) {
+function AlarmBar({ alert, title, details, isSilent, onOpen }: AlarmBarProps) {
   const { t } = useTranslation('sos');
   const styles = useStyles();
   const navigation = useNavigation();
-  const { title, details } = useSosSummary(alert);
 
   useEffect(() => {
     if (isSilent) return;
@@ -52,7 +54,7 @@ function AlarmBar({ alert, otherCount, isSilent, onOpen }: AlarmBarProps) {
           {title}
         </Text>
         <Text variant="caption" color="onDanger" numberOfLines={1}>
-          {otherCount > 0 ? t('alarm.others', { count: otherCount, details }) : details}
+          {details}
         </Text>
       </View>
       <Icon name="chevron-forward" color="onDanger" />
@@ -60,15 +62,53 @@ function AlarmBar({ alert, otherCount, isSilent, onOpen }: AlarmBarProps) {
   );
 }
 
-/** Rings on an organizer's phone until every SOS is acknowledged: medical first, then the oldest. */
-export function SosAlarm(props: SosAlarmProps) {
+function SummarizedAlarmBar({
+  otherCount,
+  ...props
+}: SosAlarmProps & { alert: SosAlertRead; otherCount: number }) {
+  const { t } = useTranslation('sos');
+  const { title, details } = useSosSummary(props.alert);
+  const allDetails = otherCount > 0 ? t('alarm.others', { count: otherCount, details }) : details;
+
+  return <AlarmBar {...props} title={title} details={allDetails} />;
+}
+
+function MostUrgentAlarm(props: SosAlarmProps) {
+  const { t } = useTranslation('sos');
   const { currentData } = useListActiveSosAlertsQuery(undefined, {
     pollingInterval: POLL_INTERVAL_MS,
   });
   const openAlerts = (currentData ?? []).filter(({ status }) => status === 'open').reverse();
   const alert = openAlerts.find(({ kind }) => kind !== 'mechanical') ?? openAlerts[0];
+  if (!alert) return null;
 
-  return alert ? <AlarmBar {...props} alert={alert} otherCount={openAlerts.length - 1} /> : null;
+  // An alert whose summary cannot be rendered must still ring.
+  return (
+    <ErrorBoundary
+      key={alert.id}
+      renderFallback={() => (
+        <AlarmBar
+          {...props}
+          alert={alert}
+          title={t('alert.title')}
+          details={t('renderError.alert')}
+        />
+      )}
+    >
+      <SummarizedAlarmBar {...props} alert={alert} otherCount={openAlerts.length - 1} />
+    </ErrorBoundary>
+  );
+}
+
+/** Rings on an organizer's phone until every SOS is acknowledged: medical first, then the oldest. */
+export function SosAlarm(props: SosAlarmProps) {
+  const { t } = useTranslation('sos');
+
+  return (
+    <IndicatorBoundary fallbackLabel={t('renderError.alarm')} tone="live">
+      <MostUrgentAlarm {...props} />
+    </IndicatorBoundary>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
