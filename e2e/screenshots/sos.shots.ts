@@ -1,6 +1,6 @@
 import type { SosAlertRead } from '../../src/api/generated/endpoints';
 import type { ApiClient } from '../support/ApiClient';
-import { setOffline } from '../support/network';
+import { failRequests, setOffline } from '../support/network';
 import { holdButton, setPosition } from '../support/race';
 import { expect, test } from '../support/screenshots';
 
@@ -41,6 +41,21 @@ test('crew', async ({ page, signIn, organizer, capture }) => {
 
   await page.getByRole('button', { name: 'Close' }).click();
   await capture('race-tab');
+});
+
+test('expired sign-in', async ({ page, signIn, capture }) => {
+  await signIn(page, 'participant');
+  await setPosition(page, POSITION);
+  await page.goto('/race');
+  await expect(page.getByText('Your times')).toBeVisible();
+  await failRequests(page, /^\/(me|auth\/refresh)/, { status: 401, code: 'token_expired' });
+  await page.reload();
+  await expect(page.getByText('Your sign-in has expired')).toBeVisible();
+  await capture('expired');
+
+  await holdButton(page, 'Hold for SOS');
+  await page.getByRole('button', { name: 'Medical' }).click();
+  await capture('expired-not-sent');
 });
 
 test('race control', async ({ page, signIn, getClient, demo, capture }) => {

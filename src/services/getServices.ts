@@ -1,5 +1,6 @@
 import type { Adapters } from '../adapters/types';
 import { createResponseCache } from './createResponseCache';
+import { withSchema } from './database/schema';
 import { createHttpClient } from './http/createHttpClient';
 import { createTransport } from './http/createTransport';
 import { createOfflinePacks } from './packs/createOfflinePacks';
@@ -9,6 +10,7 @@ import { createServerClock } from './realtime/createServerClock';
 import { createSession } from './session/createSession';
 import { createCredentialStore } from './session/credentials';
 import { createRaceServices } from './sharing/createRaceServices';
+import { createExpiredCrewStore } from './sos/expiredCrew';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -19,14 +21,25 @@ function createServices(adapters: Adapters) {
   const serverClock = createServerClock(adapters.storage);
   const realtime = createRealtime(createConnection(adapters, session), serverClock);
   const responseCache = createResponseCache(adapters.storage);
+  const database = withSchema(adapters.database);
+  const expiredCrew = createExpiredCrewStore({ database, responseCache, session });
   // Not in the store: a session can also expire in the headless task, which has none.
   session.subscribe((event) => {
     if (event === 'signedOut' || event === 'expired') void responseCache.clear();
   });
   const offlinePacks = createOfflinePacks(adapters, http);
-  const raceServices = createRaceServices(adapters, { session, http, realtime });
+  const raceServices = createRaceServices(adapters, { database, session, http, realtime });
 
-  return { session, http, realtime, serverClock, responseCache, offlinePacks, ...raceServices };
+  return {
+    session,
+    http,
+    realtime,
+    serverClock,
+    responseCache,
+    offlinePacks,
+    expiredCrew,
+    ...raceServices,
+  };
 }
 
 const servicesByAdapters = new WeakMap<Adapters, Services>();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useExpiredCrew } from '../../hooks/useExpiredCrew';
 import { useMyRaces } from '../../hooks/useMyRaces';
 import { useOwnSos } from '../../hooks/useOwnSos';
 import { usePositionWatcher } from '../../hooks/usePositionWatcher';
@@ -17,18 +18,21 @@ import { SosProgress } from './SosProgress';
 export function SosButton({ eventId, style }: { eventId: string; style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation('sos');
   const { sos } = useServices();
-  const user = useCurrentUser();
-  const race = useMyRaces().currentData?.find((candidate) => candidate.eventId === eventId);
+  const expiredCrew = useExpiredCrew(eventId);
+  const userId = useCurrentUser()?.id ?? expiredCrew?.userId;
+  const race =
+    useMyRaces().currentData?.find((candidate) => candidate.eventId === eventId) ??
+    expiredCrew?.race;
   const ownSos = useOwnSos();
   const [sheet, setSheet] = useState<'choice' | 'progress' | null>(null);
   const isInProgress = ownSos !== undefined && !isFinal(ownSos);
   // Without permission the SOS goes out with no position, and the sheet says so.
   usePositionWatcher(sos.updatePosition, isInProgress || sheet === 'choice');
-  if (!user) return null;
+  if (!userId) return null;
 
   const raiseSos = (kind: OutgoingSos['kind']) => {
     const notification = { title: t('notification.title'), body: t('notification.body') };
-    void sos.raise({ userId: user.id, eventId, kind, notification });
+    void sos.raise({ userId, eventId, kind, notification });
     setSheet('progress');
   };
 
@@ -65,7 +69,7 @@ export function SosButton({ eventId, style }: { eventId: string; style?: StylePr
         onClose={closeSheet}
       >
         {shownSos ? (
-          <SosProgress sos={shownSos} race={race} onDone={closeSheet} />
+          <SosProgress sos={shownSos} race={race} onClose={closeSheet} />
         ) : (
           <SosKindChoice onChoose={raiseSos} />
         )}

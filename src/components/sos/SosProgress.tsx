@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Race } from '../../api/generated/endpoints';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { useServices } from '../../hooks/useServices';
+import type { SosRace } from '../../services/sos/expiredCrew';
 import { getSosProgress, isFinal, type OutgoingSos } from '../../services/sos/outgoingSos';
 import { spacing } from '../../theme';
 import { formatCoordinates } from '../../utils/formatCoordinates';
@@ -24,13 +26,15 @@ const progressLooks: Record<ReturnType<typeof getSosProgress>, { tone: Tone; ico
 
 interface SosProgressProps {
   sos: OutgoingSos;
-  race: Race | undefined;
-  onDone: () => void;
+  race: SosRace | undefined;
+  onClose: () => void;
 }
 
-export function SosProgress({ sos, race, onDone }: SosProgressProps) {
+export function SosProgress({ sos, race, onClose }: SosProgressProps) {
   const { t } = useTranslation('sos');
   const format = useFormatters();
+  const navigation = useNavigation();
+  const isSignInRequired = useCurrentUser() === null && !isFinal(sos);
   const service = useServices().sos;
   const position =
     useSyncExternalStore(service.subscribe, () => service.getState().position) ?? sos.position;
@@ -44,6 +48,11 @@ export function SosProgress({ sos, race, onDone }: SosProgressProps) {
   const isUnseen = progress === 'unsent' || progress === 'open' || progress === 'refused';
   const phoneNumber = race?.emergencyPhone;
 
+  function openSignIn() {
+    onClose();
+    navigation.navigate('SignIn');
+  }
+
   return (
     <>
       <Notice
@@ -51,7 +60,15 @@ export function SosProgress({ sos, race, onDone }: SosProgressProps) {
         title={t(`progress.${progress}.title`)}
         message={t(`progress.${progress}.message`)}
       />
-      {progress === 'unsent' && isChecked && (
+      {isSignInRequired && (
+        <>
+          <Text>
+            {t(`signInExpired.${progress === 'unsent' ? 'unsent' : 'delivered'}.message`)}
+          </Text>
+          <Button label={t('signInExpired.action')} icon="log-in-outline" onPress={openSignIn} />
+        </>
+      )}
+      {progress === 'unsent' && !isSignInRequired && isChecked && (
         <Text>{t(foregroundProblem ? 'retry.whileOpen' : 'retry.whileLocked')}</Text>
       )}
       <View style={styles.row}>
@@ -90,7 +107,7 @@ export function SosProgress({ sos, race, onDone }: SosProgressProps) {
         </Text>
       )}
       {isFinal(sos) || sos.isCancelled ? (
-        <Button label={t('done')} variant="secondary" onPress={onDone} />
+        <Button label={t('done')} variant="secondary" onPress={onClose} />
       ) : (
         <Button
           label={t('cancel.action')}

@@ -7,12 +7,14 @@ import { Header, Screen } from '../../components/layout';
 import { Chip, EventStatusBadge } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useEventRoom } from '../../hooks/useEventRoom';
+import { useExpiredCrew } from '../../hooks/useExpiredCrew';
 import { useMyRaces } from '../../hooks/useMyRaces';
 import { useOngoingSos } from '../../hooks/useOwnSos';
 import { useSharing } from '../../hooks/useSharing';
 import { spacing } from '../../theme';
 import { CrewActions } from './CrewActions';
 import { CrewContent } from './CrewContent';
+import { EmergencyCallPanel } from './EmergencyCallPanel';
 import { RaceSkeleton } from './RaceSkeleton';
 import { selectRace } from './selectRace';
 import { SharingNotices } from './SharingNotices';
@@ -31,6 +33,8 @@ export function RaceScreen() {
   const [chosenEventId, setChosenEventId] = useState<string>();
   const race = selectRace(races, sharingEventId ?? sosEventId ?? chosenEventId);
   const hasActions = race && user && (race.eventStatus !== 'upcoming' || sosEventId);
+  const savedRace = useExpiredCrew(sharingEventId ?? sosEventId)?.race;
+  const actionEventId = hasActions ? race.eventId : savedRace?.eventId;
   const liveRaces = races.filter(({ eventStatus }) => eventStatus === 'live');
 
   // Only until the start: a live room would spend the crew's signal on everyone's results.
@@ -43,7 +47,7 @@ export function RaceScreen() {
   function renderContent() {
     // Sharing can outlast the sign-in and the saved list, and must remain stoppable.
     if (sharingEventId && race?.eventId !== sharingEventId) return <SharingPanel />;
-    if (!user) return <SpectatorContent />;
+    if (!user) return savedRace ? null : <SpectatorContent />;
     return (
       <QueryView query={racesQuery} skeleton={<RaceSkeleton />}>
         {() => (race ? <CrewContent race={race} /> : <SpectatorContent />)}
@@ -55,12 +59,12 @@ export function RaceScreen() {
     <Screen
       isScrollable
       onRefresh={user ? refetch : undefined}
-      footer={hasActions && <CrewActions eventId={race.eventId} />}
+      footer={actionEventId && <CrewActions eventId={actionEventId} />}
       header={
         <Header
           size="large"
           title={t('title')}
-          subtitle={race?.eventName}
+          subtitle={(race ?? savedRace)?.eventName}
           trailing={race && <EventStatusBadge status={race.eventStatus} />}
         />
       }
@@ -80,6 +84,7 @@ export function RaceScreen() {
       <SosOutcomeNotice />
       <SharingNotices />
       {renderContent()}
+      {savedRace && <EmergencyCallPanel phoneNumber={savedRace.emergencyPhone} />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useExpiredCrew } from '../../hooks/useExpiredCrew';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOngoingSos } from '../../hooks/useOwnSos';
 import { useServices } from '../../hooks/useServices';
@@ -17,6 +18,8 @@ export function SharingNotices() {
   const { sharing } = useServices();
   const user = useCurrentUser();
   const ongoingSos = useOngoingSos();
+  const expiredCrew = useExpiredCrew();
+  const sosStep = ongoingSos?.status === 'unsent' ? 'unsent' : 'delivered';
   const state = useSharing((current) => current);
   const { active, stopReason, droppedFixCount, queuedFixCount } = state;
 
@@ -44,13 +47,20 @@ export function SharingNotices() {
       {ongoingSos && !user && (
         <Notice
           tone="danger"
-          title={t('sos:signInExpired.title')}
-          message={t('sos:signInExpired.message')}
+          title={t(`sos:signInExpired.${sosStep}.title`)}
+          message={t(`sos:signInExpired.${sosStep}.message`)}
           action={signInAction}
         />
       )}
       {active && !user && !ongoingSos && (
         <Notice {...getText('signInExpired')} action={signInAction} />
+      )}
+      {expiredCrew && !user && !ongoingSos && !active && (
+        <Notice
+          title={t('sos:signInExpired.none.title')}
+          message={t('sos:signInExpired.none.message')}
+          action={signInAction}
+        />
       )}
       {active && state.isLocationFailing && (
         <Notice

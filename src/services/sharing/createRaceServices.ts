@@ -1,5 +1,5 @@
+import type { DatabaseAdapter } from '../../adapters/database';
 import type { Adapters } from '../../adapters/types';
-import { withSchema } from '../database/schema';
 import type { HttpClient } from '../http/createHttpClient';
 import { createLocationAccessService } from '../location/locationAccessService';
 import type { Realtime } from '../realtime/createRealtime';
@@ -9,14 +9,15 @@ import { createFixTransport } from './fixTransport';
 import { createSharingService } from './sharingService';
 
 interface CoreServices {
+  database: DatabaseAdapter;
   session: Session;
   http: HttpClient;
   realtime: Realtime;
 }
 
 /** Builds position sharing and the SOS outbox, which share a database and an upload order. */
-export function createRaceServices(adapters: Adapters, { session, http, realtime }: CoreServices) {
-  const database = withSchema(adapters.database);
+export function createRaceServices(adapters: Adapters, coreServices: CoreServices) {
+  const { database, session, http, realtime } = coreServices;
 
   async function getUserId(): Promise<string | null> {
     await session.restore();

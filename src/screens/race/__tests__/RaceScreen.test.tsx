@@ -214,5 +214,5 @@ it('asks the crew to sign in when their session expires during an SOS', async ()
 
   await act(() => services.session.refreshAccessToken('access-1'));
 
-  expect(screen.getByText('Sign in to send your SOS')).toBeOnTheScreen();
+  expect(screen.getByText('Sign in to follow your SOS')).toBeOnTheScreen();
 });
