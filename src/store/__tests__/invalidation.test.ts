@@ -16,7 +16,7 @@ function startApp() {
 }
 
 const loadResults = () => store.dispatch(getStageResults.initiate({ stageId: 's1' }));
-const getResults = () => getStageResults.select({ stageId: 's1' })(store.getState()).data;
+const getResults = () => store.getState().api.queries['getStageResults({"stageId":"s1"})']?.data;
 
 afterEach(() => store.dispatch(api.util.resetApiState()));
 
