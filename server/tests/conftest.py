@@ -1,5 +1,5 @@
-import asyncio
 import os
+from contextlib import AsyncExitStack
 from pathlib import Path
 
 import httpx
@@ -142,21 +142,24 @@ async def server_url(context):
 
 
 @pytest.fixture
-async def connect_socket(server_url, factory):
-    """Returns a function that connects a `RecordingSocket` as `user`, or as a spectator."""
-    sockets = []
+async def connect_socket(context, factory):
+    """Returns a function that connects a `RecordingSocket` as `user`, or as a spectator.
 
-    async def connect(user=None):
-        # Lets the server finish emitting what the test's set-up published.
-        await asyncio.sleep(0.1)
-        auth = {"token": (await factory.sign_in(user)).access_token} if user else None
-        sockets.append(RecordingSocket())
-        await sockets[-1].connect(server_url, auth=auth, transports=["websocket"], wait_timeout=10)
-        return sockets[-1]
+    The first call starts the server, which therefore never emits what the set-up published.
+    """
+    url = None
+    async with AsyncExitStack() as stack:
 
-    yield connect
-    for connected_socket in sockets:
-        await connected_socket.disconnect()
+        async def connect(user=None):
+            nonlocal url
+            url = url or await stack.enter_async_context(run_server(create_app(context)))
+            auth = {"token": (await factory.sign_in(user)).access_token} if user else None
+            socket = RecordingSocket()
+            await socket.connect(url, auth=auth, transports=["websocket"], wait_timeout=10)
+            stack.push_async_callback(socket.disconnect)
+            return socket
+
+        yield connect
 
 
 @pytest.fixture(scope="session")
