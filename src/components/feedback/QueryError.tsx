@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorStatus, isNetworkError } from '../../api/errors';
@@ -12,6 +13,7 @@ interface QueryErrorProps {
 
 export function QueryError({ error, onRetry }: QueryErrorProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   if (isNetworkError(error)) {
     return (
@@ -44,6 +46,10 @@ export function QueryError({ error, onRetry }: QueryErrorProps) {
           tone="neutral"
           title={t('notFound.title')}
           message={t('notFound.message')}
+          action={{
+            label: t('notFound.action'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Events' }, { pop: true }),
+          }}
         />
       );
     default:

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +22,7 @@ export function RequireAccess({
   children,
 }: RequireAccessProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useCurrentUser();
 
   if (!user) return renderFallback(<SignInPrompt />);
@@ -32,6 +34,10 @@ export function RequireAccess({
       tone="neutral"
       title={t('organizersOnly.title')}
       message={t('organizersOnly.message', { email: user.email })}
+      action={{
+        label: t('organizersOnly.action'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Account' }, { pop: true }),
+      }}
     />,
   );
 }
