@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { StreamRead } from '../../api/generated/endpoints';
 import { Picture } from '../../components/media/Picture';
+import { PlayDisc } from '../../components/media/PlayDisc';
 import { Card, Icon, Text } from '../../components/ui';
 import { createStyles, radius, spacing } from '../../theme';
 
@@ -37,9 +38,7 @@ export function StreamCard({ stream, stageTitle, posterUrl, onPress }: StreamCar
             <View style={styles.badge}>
               <StreamBadge isLive />
             </View>
-            <View style={styles.playDisc}>
-              <Icon name="play" size={28} color="onMedia" />
-            </View>
+            <PlayDisc />
           </>
         ) : (
           <Icon name="videocam-off-outline" size={24} color="onMedia" />
@@ -47,7 +46,7 @@ export function StreamCard({ stream, stageTitle, posterUrl, onPress }: StreamCar
       </View>
       <View style={[styles.texts, isLive ? styles.largeTexts : styles.compactTexts]}>
         {!isLive && <StreamBadge isLive={false} />}
-        <Text variant={isLive ? 'subheading' : 'bodyBold'} numberOfLines={2}>
+        <Text variant={isLive ? 'subheading' : 'bodyBold'} numberOfLines={3}>
           {title}
         </Text>
         {stageTitle && (
@@ -73,16 +72,6 @@ const useStyles = createStyles(({ colors }) => ({
   compactPoster: { width: 104, height: 72, borderRadius: radius.md },
   dimmed: { opacity: 0.45 },
   badge: { position: 'absolute', top: spacing.md, left: spacing.md },
-  playDisc: {
-    width: 64,
-    height: 64,
-    alignItems: 'center',
-    justifyContent: 'center',
-    // Centres the triangle optically.
-    paddingLeft: spacing.xs,
-    borderRadius: radius.pill,
-    backgroundColor: colors.mediaScrim,
-  },
   texts: { gap: 2 },
   largeTexts: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   compactTexts: { flex: 1, gap: spacing.xs },

@@ -4,6 +4,7 @@ import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
 import type { StreamRead } from '../../api/generated/endpoints';
 import { MediaScreen } from '../../components/media/MediaScreen';
+import { PlayDisc } from '../../components/media/PlayDisc';
 import { Chip, EmptyState, IconButton, Text } from '../../components/ui';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useAppDispatch } from '../../store/hooks';
@@ -48,6 +49,8 @@ export function StreamPlayer(props: StreamPlayerProps) {
   // A paused live stream falls out of its window, so it resumes from the live edge.
   const togglePause = () =>
     isPaused && stream.isLive ? onRestart() : playback.setIsPaused(!isPaused);
+
+  const controlsLabelKey = hasControls ? 'player.hideControls' : 'player.showControls';
 
   const topBar = (
     <>
@@ -108,10 +111,11 @@ export function StreamPlayer(props: StreamPlayerProps) {
           )}
           <Pressable
             accessibilityRole="button"
-            accessibilityLabel={t(hasControls ? 'player.hideControls' : 'player.showControls')}
-            onPress={toggle}
+            accessibilityLabel={t(isPaused ? 'player.play' : controlsLabelKey)}
+            onPress={isPaused ? togglePause : toggle}
             style={[StyleSheet.absoluteFill, styles.centre]}
           >
+            {isPaused && <PlayDisc />}
             {status === 'loading' && !isPaused && (
               <ActivityIndicator size="large" color={darkColors.onMedia} />
             )}

@@ -46,6 +46,15 @@ describe('StreamPlayerScreen', () => {
     expect(getSurface()).toHaveProp('url', buildStream().hlsUrl);
   });
 
+  it('resumes a paused video when the picture is pressed', async () => {
+    await startPlayback();
+    pressButton('Pause');
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Play' })[0]!);
+
+    expect(await screen.findByTestId('video-surface')).toHaveProp('isPaused', false);
+  });
+
   it('offers a replay when the stream ends', async () => {
     await startPlayback();
 
