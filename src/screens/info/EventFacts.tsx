@@ -3,19 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import type { EventRead } from '../../api/generated/endpoints';
 import { Picture } from '../../components/media/Picture';
-import { Card, IconTile, Text, type IconName } from '../../components/ui';
+import { Card, Divider, IconTile, Stat, Text, type IconName } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
 
 const FACT_ICONS = {
   dates: 'calendar-outline',
-  location: 'location-outline',
-  stages: 'flag-outline',
-  distance: 'map-outline',
-  competitors: 'people-outline',
   entryFee: 'ticket-outline',
+  location: 'location-outline',
 } satisfies Record<string, IconName>;
 
 type FactName = keyof typeof FACT_ICONS;
@@ -23,23 +19,42 @@ type FactName = keyof typeof FACT_ICONS;
 /** A fact that the organizers have not filled in has an empty value. */
 function useFactValues(event: EventRead): Record<FactName, string> {
   const format = useFormatters();
-  const { stageCount, totalLengthKm, competitorCount, entryFee } = event;
+  const { entryFee } = event;
   const fee = format.price(entryFee, event.currency);
   return {
     dates: format.dateRange(event.startDate, event.endDate, { hasYear: true }),
     location: event.location,
-    stages: stageCount > 0 ? format.number(stageCount) : '',
-    distance: totalLengthKm > 0 ? format.distance(totalLengthKm) : '',
-    competitors: competitorCount > 0 ? format.number(competitorCount) : '',
     entryFee: event.registrationOpen || entryFee > 0 ? fee : '',
   };
+}
+
+function EventTotals({ event }: { event: EventRead }) {
+  const { t } = useTranslation('content');
+  const format = useFormatters();
+  const { stageCount, totalLengthKm, competitorCount } = event;
+  if (stageCount === 0 && competitorCount === 0) return null;
+  return (
+    <>
+      <Divider />
+      <View style={styles.totals}>
+        {stageCount > 0 && (
+          <Stat label={t('info.facts.stages')} value={format.number(stageCount)} />
+        )}
+        {totalLengthKm > 0 && (
+          <Stat label={t('info.facts.distance')} {...format.distanceParts(totalLengthKm)} />
+        )}
+        {competitorCount > 0 && (
+          <Stat label={t('info.facts.competitors')} value={format.number(competitorCount)} />
+        )}
+      </View>
+    </>
+  );
 }
 
 export function EventFacts({ event }: { event: EventRead }) {
   const { t } = useTranslation('content');
   const values = useFactValues(event);
   const factNames = (Object.keys(FACT_ICONS) as FactName[]).filter((name) => values[name]);
-  const isNarrow = useIsNarrow();
   const { series } = event;
   return (
     <Card isPadded={false}>
@@ -58,7 +73,11 @@ export function EventFacts({ event }: { event: EventRead }) {
         </View>
         <View style={styles.facts}>
           {factNames.map((name) => (
-            <View key={name} accessible style={[styles.fact, isNarrow && styles.wideFact]}>
+            <View
+              key={name}
+              accessible
+              style={[styles.fact, name === 'location' && styles.wideFact]}
+            >
               <IconTile icon={FACT_ICONS[name]} />
               <View style={styles.factTexts}>
                 <Text variant="caption" color="textSecondary">
@@ -70,6 +89,7 @@ export function EventFacts({ event }: { event: EventRead }) {
           ))}
         </View>
       </View>
+      <EventTotals event={event} />
     </Card>
   );
 }
@@ -79,12 +99,9 @@ const styles = StyleSheet.create({
   body: { gap: spacing.lg, padding: spacing.lg },
   heading: { gap: spacing.xs },
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, columnGap: spacing.sm },
-  fact: {
-    flexGrow: 1,
-    flexBasis: 145,
-    flexDirection: 'row',
-    gap: spacing.sm,
-  },
+  // Sized from its content, so that a fact moves to the next line instead of breaking in two.
+  fact: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.md },
   wideFact: { flexBasis: '100%' },
-  factTexts: { flex: 1 },
+  factTexts: { flexShrink: 1 },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, padding: spacing.lg },
 });

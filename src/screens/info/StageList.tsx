@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { EventRead, StageRead } from '../../api/generated/endpoints';
 import { useStageLabel } from '../../components/event/useStageLabel';
@@ -15,10 +16,10 @@ export function StageList({ stages, event }: { stages: StageRead[]; event: Event
   const renderState = ({ id, status, lengthKm }: StageRead) => {
     if (status === 'cancelled') return <Badge label={t('info.cancelled')} />;
     return (
-      <>
+      <View style={styles.state}>
         {id === liveStageId && <Badge tone="live" label={t('streams.live')} />}
         {lengthKm !== null && <Text variant="bodyBold">{format.distance(lengthKm)}</Text>}
-      </>
+      </View>
     );
   };
 
@@ -35,3 +36,5 @@ export function StageList({ stages, event }: { stages: StageRead[]; event: Event
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({ state: { alignItems: 'flex-end', gap: 2 } });
