@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetMyPressRequestQuery } from '../../api/generated/endpoints';
 import { Badge, ListGroup, ListRow } from '../../components/ui';
 import type { User } from '../../services/session/credentials';
+import { OfflinePacksRow } from './OfflinePacksRow';
 import { PressRequestSheet } from './PressRequestSheet';
 
 const statusTones = {
@@ -33,6 +34,7 @@ export function AccessGroup({ user }: { user: User }) {
             onPress={() => navigation.navigate('Tabs', { screen: 'Entries' })}
           />
         )}
+        <OfflinePacksRow />
         <ListRow
           icon="camera-outline"
           title={t(status ? 'press.title' : 'press.request')}

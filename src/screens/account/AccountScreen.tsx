@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Header, Screen } from '../../components/layout';
+import { ListGroup } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { AccessGroup } from './AccessGroup';
 import { DeletionGroup, PendingDeletionNotice } from './DeletionGroup';
-import { OfflinePacksGroup } from './OfflinePacksGroup';
+import { OfflinePacksRow } from './OfflinePacksRow';
 import { PreferencesGroup } from './PreferencesGroup';
 import { ProfileCard } from './ProfileCard';
 import { SignInCard } from './SignInCard';
@@ -20,8 +21,13 @@ export function AccountScreen() {
         <PendingDeletionNotice requestedAt={user.deletionRequestedAt} />
       )}
       {user ? <ProfileCard user={user} /> : <SignInCard />}
-      {user && <AccessGroup user={user} />}
-      <OfflinePacksGroup />
+      {user ? (
+        <AccessGroup user={user} />
+      ) : (
+        <ListGroup>
+          <OfflinePacksRow />
+        </ListGroup>
+      )}
       <PreferencesGroup />
       {user && <SignOutGroup />}
       {user && !user.deletionRequestedAt && <DeletionGroup />}

@@ -16,10 +16,19 @@ export function ProfileCard({ user }: { user: User }) {
     <Card style={styles.card}>
       <Avatar name={user.displayName || user.email} size={56} />
       <View style={styles.details}>
-        <Text variant="heading" numberOfLines={2}>
-          {user.displayName || t('displayName.missing')}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <View style={styles.nameRow}>
+          <Text variant="heading" numberOfLines={3} style={styles.details}>
+            {user.displayName || t('displayName.missing')}
+          </Text>
+          <IconButton
+            icon="create-outline"
+            color="textSecondary"
+            label={t('displayName.edit')}
+            onPress={() => setIsEditing(true)}
+            style={styles.edit}
+          />
+        </View>
+        <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
           {user.email}
         </Text>
         <View style={styles.badges}>
@@ -27,11 +36,6 @@ export function ProfileCard({ user }: { user: User }) {
           {hasPressBadge && <Badge label={t('roles.press')} tone="info" />}
         </View>
       </View>
-      <IconButton
-        icon="create-outline"
-        label={t('displayName.edit')}
-        onPress={() => setIsEditing(true)}
-      />
       {isEditing && (
         <DisplayNameSheet displayName={user.displayName} onClose={() => setIsEditing(false)} />
       )}
@@ -42,5 +46,8 @@ export function ProfileCard({ user }: { user: User }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  // Overhangs the row, which leaves the address below the full width.
+  edit: { marginVertical: -10, marginRight: -10 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },
 });
