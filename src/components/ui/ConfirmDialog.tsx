@@ -67,6 +67,8 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.sm,
     padding: spacing.xl,
     borderRadius: 24,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
   content: { gap: spacing.sm, paddingBottom: spacing.md },

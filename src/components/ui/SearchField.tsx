@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
+import {
+  createStyles,
+  MAX_INSTRUMENT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+} from '../../theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -31,6 +37,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps) {
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_INSTRUMENT_FONT_SCALE}
         style={styles.input}
       />
       {inputProps.value !== '' && (

@@ -47,7 +47,7 @@ export function EventCard({ event, leader }: EventCardProps) {
       </View>
       <View style={[styles.body, isBadgeInline && styles.inlineBody]}>
         <View style={isBadgeInline && styles.fill}>
-          <Text variant="subheading" numberOfLines={2}>
+          <Text variant="subheading" numberOfLines={3}>
             {event.name}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>

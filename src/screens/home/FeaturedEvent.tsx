@@ -17,6 +17,7 @@ import { formatDuration, getFractionDigits, joinDetails } from '../../utils/form
 import { RouteOutline } from './RouteOutline';
 
 const PROGRESS_POLLING_INTERVAL_MS = 30_000;
+const LONG_NAME_LENGTH = 36;
 
 interface FeaturedEventProps {
   event: EventSummary;
@@ -51,7 +52,11 @@ export function FeaturedEvent({ event, leader }: FeaturedEventProps) {
         <View aria-hidden style={styles.outline}>
           {route && <RouteOutline segments={route.outline} />}
         </View>
-        <Text variant="display" color="onMedia" numberOfLines={2}>
+        <Text
+          variant={event.name.length > LONG_NAME_LENGTH ? 'heading' : 'display'}
+          color="onMedia"
+          numberOfLines={3}
+        >
           {event.name}
         </Text>
         <Text color="onMedia">

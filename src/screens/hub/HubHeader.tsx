@@ -8,6 +8,7 @@ import { Header, ScrollableTabs } from '../../components/layout';
 import { EventStatusBadge, IconButton } from '../../components/ui';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { joinDetails } from '../../utils/format';
 import { getShareUrl } from '../../utils/links';
 import { hubTabs } from './hubTabs';
@@ -24,6 +25,8 @@ export function HubHeader({ event, activeKey, onTabChange }: HubHeaderProps) {
   const format = useFormatters();
   const { apiUrl } = useAdapters();
   const stageProgress = useStageProgress(event);
+  // The dates say that an event is upcoming or finished, so a narrow header omits that badge.
+  const hasBadge = !useIsNarrow() || event.status === 'live' || event.status === 'draft';
   const subtitle =
     event.status === 'live' && stageProgress
       ? joinDetails(stageProgress, event.currentStage?.name)
@@ -42,7 +45,7 @@ export function HubHeader({ event, activeKey, onTabChange }: HubHeaderProps) {
       subtitle={subtitle}
       trailing={
         <>
-          <EventStatusBadge status={event.status} />
+          {hasBadge && <EventStatusBadge status={event.status} />}
           {event.status !== 'draft' && (
             <IconButton icon="share-outline" label={t('hub.share')} onPress={shareEvent} />
           )}
