@@ -95,6 +95,8 @@ const useStyles = createStyles(({ colors }) => ({
     left: 0,
     right: 0,
     bottom: 0,
+    borderTopWidth: 1,
+    borderTopColor: colors.borderStrong,
     backgroundColor: colors.infoTint,
     ...shadows.floating,
   },

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { StartListRow } from '../../api/generated/endpoints';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinDetails } from '../../utils/format';
 import { Touchable } from '../ui';
 import { CompetitorCells, RankCell, TableHead, useTableStyles, ValueCell } from './table';
 
@@ -36,7 +37,7 @@ export function StartListItem({ row, timeZone, isOwn, onPress }: StartListItemPr
     >
       <RankCell rank={row.order} hasMedals={false} />
       <CompetitorCells raceNumber={row.raceNumber} colour={row.colour} name={row.name}>
-        {row.vehicle || null}
+        {joinDetails(isOwn ? t('you') : undefined, row.vehicle) || null}
       </CompetitorCells>
       <ValueCell value={time} />
     </Touchable>

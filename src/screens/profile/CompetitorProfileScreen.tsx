@@ -108,6 +108,7 @@ export function CompetitorProfileScreen({
                   <StageResultList
                     event={event}
                     competitor={competitor}
+                    colour={category?.colour}
                     results={results}
                     stages={stages}
                   />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { CategoryRead, CompetitorRead } from '../../api/generated/endpoints';
@@ -13,13 +14,13 @@ interface CrewDetailsProps {
 export function CrewDetails({ competitor, category, eventName }: CrewDetailsProps) {
   const { t } = useTranslation('results');
   const format = useFormatters();
+  const navigation = useNavigation();
   const details = [
     ['coDriver', competitor.coDriverName],
     ['team', competitor.team],
     ['vehicle', competitor.vehicle],
     ['category', category?.name],
     ['nationality', format.country(competitor.nationality)],
-    ['event', eventName],
   ] as const;
 
   return (
@@ -27,6 +28,13 @@ export function CrewDetails({ competitor, category, eventName }: CrewDetailsProp
       {details.map(([key, value]) =>
         value ? <ListRow key={key} title={t(`profile.details.${key}`)} value={value} /> : null,
       )}
+      <ListRow
+        title={t('profile.details.event')}
+        value={eventName}
+        onPress={() =>
+          navigation.navigate('EventHub', { eventId: competitor.eventId }, { pop: true })
+        }
+      />
     </ListGroup>
   );
 }

@@ -9,6 +9,7 @@ import type { CategoryRead, CompetitorRead } from '../../api/generated/endpoints
 import { FavouriteButton } from '../../components/competitor';
 import { EventCover } from '../../components/event/EventCover';
 import { Avatar, IconButton, NumberPlate, Text } from '../../components/ui';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { applyOpacity, createStyles, radius, spacing, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/format';
 
@@ -33,10 +34,13 @@ export function ProfileHero({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   const { id, name, raceNumber, nationality, team, vehicle, photoUrl } = competitor;
 
   return (
-    <View style={[styles.hero, { paddingTop: insets.top + spacing.sm }]}>
+    <View
+      style={[styles.hero, isNarrow && styles.narrowHero, { paddingTop: insets.top + spacing.sm }]}
+    >
       {isFocused && isUnderStatusBar && <StatusBar style="light" />}
       <EventCover uri={coverUrl} />
       <LinearGradient
@@ -54,7 +58,7 @@ export function ProfileHero({
       </View>
       <View style={styles.identity}>
         <View style={styles.avatarRing}>
-          <Avatar name={name} uri={photoUrl} color={category?.colour} size={76} />
+          <Avatar name={name} uri={photoUrl} color={category?.colour} size={isNarrow ? 52 : 76} />
         </View>
         <View style={styles.texts}>
           <View style={styles.plateRow}>
@@ -81,6 +85,7 @@ export function ProfileHero({
 
 const useStyles = createStyles(({ colors }) => ({
   hero: { gap: 80, padding: spacing.lg },
+  narrowHero: { gap: spacing.xxxl },
   actions: { flexDirection: 'row', justifyContent: 'space-between' },
   identity: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   avatarRing: { borderWidth: 3, borderColor: colors.onMedia, borderRadius: radius.pill },

@@ -20,11 +20,18 @@ import { PenaltySheet } from '../results/PenaltySheet';
 interface StageResultListProps {
   event: EventRead;
   competitor: CompetitorRead;
+  colour: string | undefined;
   results: CompetitorResults;
   stages: StageRead[];
 }
 
-export function StageResultList({ event, competitor, results, stages }: StageResultListProps) {
+export function StageResultList({
+  event,
+  competitor,
+  colour,
+  results,
+  stages,
+}: StageResultListProps) {
   const { t } = useTranslation('results');
   const format = useFormatters();
   const getStageLabel = useStageLabel();
@@ -67,7 +74,7 @@ export function StageResultList({ event, competitor, results, stages }: StageRes
       </ListGroup>
       {penaltyStageId && (
         <PenaltySheet
-          competitor={{ ...competitor, competitorId: competitor.id }}
+          competitor={{ ...competitor, competitorId: competitor.id, colour }}
           stages={stages.filter(({ id }) => id === penaltyStageId)}
           onClose={() => setPenaltyStageId(undefined)}
         />

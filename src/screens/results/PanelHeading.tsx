@@ -74,12 +74,12 @@ export function PanelHeading<Value extends string | null>(props: PanelHeadingPro
           haptic="selection"
           accessibilityLabel={t('changeView', { title, view: viewLabel })}
           onPress={() => setIsPickerOpen(true)}
-          style={styles.main}
+          style={styles.summary}
         >
           {summary}
         </Touchable>
       ) : (
-        <View style={styles.main}>{summary}</View>
+        <View style={styles.summary}>{summary}</View>
       )}
       <IconButton
         icon="search"
@@ -106,9 +106,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
   },
   main: { flex: 1 },
+  summary: { flex: 1, gap: 2 },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   view: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   useListPenaltiesQuery,
@@ -8,11 +9,11 @@ import {
 import { useStageTitle } from '../../components/event/useStageTitle';
 import { QueryView } from '../../components/feedback/QueryView';
 import { PenaltyItem } from '../../components/results/PenaltyItem';
-import { ListGroup, Sheet, SkeletonList, Text } from '../../components/ui';
-import { joinDetails } from '../../utils/format';
+import { ListGroup, NumberPlate, Sheet, SkeletonList, Text } from '../../components/ui';
+import { spacing } from '../../theme';
 
 interface PenaltySheetProps {
-  competitor: Pick<ResultRow, 'competitorId' | 'raceNumber' | 'name'>;
+  competitor: Pick<ResultRow, 'competitorId' | 'raceNumber' | 'name'> & { colour?: string };
   stages: StageRead[];
   onClose: () => void;
 }
@@ -20,14 +21,20 @@ interface PenaltySheetProps {
 export function PenaltySheet({ competitor, stages, onClose }: PenaltySheetProps) {
   const { t } = useTranslation('results');
   const getStageTitle = useStageTitle();
-  const { competitorId, raceNumber, name } = competitor;
+  const { competitorId, raceNumber, name, colour } = competitor;
   const query = useListPenaltiesQuery({ competitorId });
 
   return (
     <Sheet visible title={t('penalties.title')} onClose={onClose}>
+      <View accessible style={styles.competitor}>
+        <NumberPlate raceNumber={raceNumber} color={colour} />
+        <Text variant="bodyStrong" style={styles.name}>
+          {name}
+        </Text>
+      </View>
       <QueryView query={query} skeleton={<SkeletonList rowCount={2} />}>
         {(penalties) => (
-          <ListGroup title={joinDetails(`#${raceNumber}`, name)}>
+          <ListGroup>
             {stages.flatMap((stage) =>
               penalties
                 .filter(({ stageId }) => stageId === stage.id)
@@ -44,3 +51,8 @@ export function PenaltySheet({ competitor, stages, onClose }: PenaltySheetProps)
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  competitor: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+});

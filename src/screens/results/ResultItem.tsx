@@ -91,11 +91,11 @@ export const ResultItem = memo(function ResultItem({
         >
           {isValueInPenaltyButton && valueCell}
           <Text
-            variant="captionStrong"
+            variant={isNarrow ? 'micro' : 'captionStrong'}
             color={penaltyMs < 0 ? 'accent' : 'error'}
             maxFontSizeMultiplier={MAX_INSTRUMENT_FONT_SCALE}
           >
-            {penalty}
+            {isNarrow ? `${t('columns.penalty')} ${penalty}` : penalty}
           </Text>
         </Touchable>
       )}

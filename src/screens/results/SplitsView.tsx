@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorCode } from '../../api/errors';
 import { useGetSplitsQuery, type SplitRow } from '../../api/generated/endpoints';
-import { QueryView } from '../../components/feedback/QueryView';
 import { UnreleasedRouteState } from '../../components/feedback/UnreleasedRouteState';
 import { DockingList } from '../../components/results/DockingList';
+import { ListQueryView } from '../../components/results/ListQueryView';
 import {
   CompetitorCells,
   RankCell,
@@ -92,7 +92,7 @@ export function SplitsView({ stage, filter }: StageViewProps) {
           ))}
         </ChipRow>
       )}
-      <QueryView
+      <ListQueryView
         query={query}
         skeleton={<SkeletonList />}
         isEmpty={({ rows }) => rows.length === 0}
@@ -135,7 +135,7 @@ export function SplitsView({ stage, filter }: StageViewProps) {
             />
           );
         }}
-      </QueryView>
+      </ListQueryView>
     </>
   );
 }

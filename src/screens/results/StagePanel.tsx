@@ -44,7 +44,9 @@ export function StagePanel({ event, stage, hasTimes, filter }: StagePanelProps) 
     stage.status === 'final' ||
     event.status === 'finished' ||
     stage.number < (event.currentStage?.number ?? 0);
-  const statusBadge = (hasTimes || isCancelled) && <StageStatusBadge status={stage.status} />;
+  const statusBadge = ((hasTimes && view === 'times') || isCancelled) && (
+    <StageStatusBadge status={stage.status} />
+  );
   const SelectedView = stageViews[view];
 
   return (
@@ -53,7 +55,7 @@ export function StagePanel({ event, stage, hasTimes, filter }: StagePanelProps) 
         title={stage.name}
         detail={stage.lengthKm ? format.distance(stage.lengthKm) : undefined}
         badge={
-          view === 'splits' ? (
+          view === 'splits' && !isCancelled ? (
             <Badge tone="warning" label={t('control:splits.unofficial')} />
           ) : (
             statusBadge

@@ -50,7 +50,6 @@ export function StandingItem({ row, rounds, liveRankChange, ...props }: Standing
       onPress={props.onPress}
       style={[
         tableStyles.row,
-        styles.row,
         props.isOwn && tableStyles.ownRow,
         isChanged && tableStyles.changedRow,
       ]}
@@ -79,7 +78,6 @@ export function StandingItem({ row, rounds, liveRankChange, ...props }: Standing
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { paddingVertical: spacing.sm },
   rounds: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: 2 },
   round: {
     flexDirection: 'row',

@@ -162,6 +162,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: spacing.sm,
     paddingTop: spacing.md,
+    paddingBottom: 0,
     paddingLeft: spacing.lg,
   },
   titles: { flex: 1 },
