@@ -57,3 +57,20 @@ test('no permission', async ({ page, signIn, capture }) => {
   await expect(page.getByText('For organizers only')).toBeVisible();
   await capture('organizers-only');
 });
+
+test('press access and deletion', async ({ page, signIn, capture }) => {
+  await signIn(page, createEmail());
+  await page.goto('/account');
+  await page.getByRole('button', { name: 'Request press access' }).click();
+  await capture('press-request');
+
+  await page.getByLabel('Publication or agency').fill('Dust Magazine');
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await expect(page.getByText('Waiting')).toBeVisible();
+  await page.getByRole('button', { name: 'Delete my data' }).click();
+  await capture('deletion');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete my data' }).click();
+  await page.getByText('Deletion requested').scrollIntoViewIfNeeded();
+  await capture('deletion-requested');
+});

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { StreamRead } from '../../src/api/generated/endpoints';
+import type { NewsItemSummary, StreamRead } from '../../src/api/generated/endpoints';
 import { failRequests, setOffline, stallRequests, stubRequests } from '../support/network';
 import { expect, test } from '../support/screenshots';
 
@@ -74,6 +74,16 @@ test('news', async ({ page, demo, capture }) => {
 
   await page.getByText('helicopter camera', { exact: true }).scrollIntoViewIfNeeded();
   await capture('news-detail-end');
+});
+
+test('news with long titles and no covers', async ({ page, demo, organizer, capture }) => {
+  const news = await organizer.get<{ items: NewsItemSummary[] }>(`/events/${demo.live.id}/news`);
+  const changes = { title: LONG_TITLE, coverUrl: null, coverThumbUrl: null };
+  const items = news.items.map((item) => ({ ...item, ...changes }));
+  await stubRequests(page, /\/news$/, { ...news, items });
+  await page.goto(`/events/${demo.live.id}?tab=news`);
+  await expect(page.getByText(LONG_TITLE).first()).toBeVisible();
+  await capture('news-long-titles');
 });
 
 test('gallery', async ({ page, demo, signIn, capture }) => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createRally } from '../support/builders';
 import { setOffline, stubRequests } from '../support/network';
 import { expect, test } from '../support/screenshots';
 
@@ -40,6 +41,14 @@ test('hub before the start', async ({ page, demo, capture }) => {
   await page.goto(`/events/${demo.upcoming.id}`);
   await expect(page.getByRole('button', { name: /^Register/ })).toBeVisible();
   await capture('hub-upcoming');
+});
+
+test('hub with a long name and no details', async ({ page, organizer, capture }) => {
+  const { event } = await createRally(organizer, { name: LONG_NAME, status: 'upcoming' });
+  await page.goto(`/events/${event.id}`);
+  await expect(page.getByText('Salt Pan')).toBeVisible();
+  await capture('hub-long-name');
+  await organizer.patch(`/events/${event.id}`, { status: 'draft' });
 });
 
 test('link to a removed event', async ({ page, capture }) => {

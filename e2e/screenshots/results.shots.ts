@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import type { CompetitorRead, StageRead } from '../../src/api/generated/endpoints';
+import type { CompetitorRead, StageRead, Standings } from '../../src/api/generated/endpoints';
 import { createCompetitor, createRally } from '../support/builders';
 import { failRequests, setOffline, stallRequests, stubRequests } from '../support/network';
 import { expect, test } from '../support/screenshots';
+
+const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen de la Cruz y Montenegro';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).first().click();
@@ -79,6 +81,42 @@ test('standings', async ({ page, demo, capture }) => {
   await capture('export');
 });
 
+test('standings with long names', async ({ page, demo, organizer, capture }) => {
+  const standings = await organizer.get<Standings>(`/events/${demo.live.id}/standings`);
+  const categories = standings.categories.map((category) => ({
+    ...category,
+    rows: category.rows.map((row) => ({ ...row, competitorName: LONG_NAME })),
+  }));
+  await stubRequests(page, /\/standings$/, { ...standings, categories });
+  await page.goto('/standings');
+  await expect(page.getByText('Leader')).toBeVisible();
+  await capture('standings-long-names');
+});
+
+test('splits and replay without data', async ({ page, demo, capture }) => {
+  async function openSplits() {
+    await page.goto(`/events/${demo.live.id}?tab=results`);
+    await pressButton(page, 'Stage 4');
+    await pressButton(page, /^Change view/);
+    await page.getByRole('radio', { name: 'Splits' }).click();
+  }
+
+  await stubRequests(page, /\/splits$/, { points: [{ name: '', distanceKm: 112 }], rows: [] });
+  await openSplits();
+  await expect(page.getByText('No split times yet')).toBeVisible();
+  await capture('splits-empty');
+
+  await failRequests(page, /\/splits$/, { status: 403, code: 'route_not_released' });
+  await openSplits();
+  await expect(page.getByText('The route is still secret')).toBeVisible();
+  await capture('splits-unreleased');
+
+  await stubRequests(page, /\/replay$/, { startAt: null, durationS: 0, runs: [] });
+  await page.goto(`/stages/${demo.live.currentStage?.id}/replay`);
+  await expect(page.getByText('Nothing to replay')).toBeVisible();
+  await capture('replay-empty');
+});
+
 test('profile', async ({ page, demo, organizer, capture }) => {
   const competitors = await organizer.get<CompetitorRead[]>(`/events/${demo.live.id}/competitors`);
   await page.goto(`/competitors/${competitors.find(({ raceNumber }) => raceNumber === 201)?.id}`);
@@ -112,7 +150,7 @@ test('states', async ({ page, organizer, capture }) => {
   const competitor = await createCompetitor(organizer, event, {
     categoryId: category.id,
     raceNumber: 1204,
-    name: 'Maximiliana Wolfeschlegelsteinhausen de la Cruz y Montenegro',
+    name: LONG_NAME,
   });
   const time = { timeMs: 191_332_400, penaltyMs: 7_200_000 };
   await organizer.put(`/stages/${stage.id}/times/${competitor.id}`, time);

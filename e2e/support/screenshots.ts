@@ -68,9 +68,11 @@ export const test = base.extend<ScreenshotFixtures>({
     const devTools = await page.context().newCDPSession(page);
 
     async function applyVariant({ phone, colorScheme }: (typeof variants)[number]) {
+      await page.emulateMedia({ colorScheme });
+      // Chromium drops the change event if a render reads the media query before the next frame.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
       await page.setViewportSize(phone.viewport);
-      await page.emulateMedia({ colorScheme });
     }
 
     await applyVariant(firstVariant);
