@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dustline.accounts.models import PressRequest
 from dustline.auth.models import SignInCode, User
 from dustline.competitors.models import Competitor
 from dustline.core.columns import Base
@@ -15,6 +16,7 @@ from dustline.media.models import Media
 from dustline.media.service import delete_unused_media
 from dustline.outbox.service import queue_mail
 from dustline.realtime.publishing import ORGANIZERS_ROOM, publish_change
+from dustline.registrations.models import Registration
 from dustline.start_lists.models import StartTime
 from dustline.timing.models import Penalty, StageTime, TimingChange
 
@@ -42,6 +44,15 @@ def request_deletion(context: AppContext, session: AsyncSession, *, user: User) 
             "Changed your mind? Until then, choose Keep my account under Account in Dustline.\n"
         ),
     )
+
+
+async def lock_related_rows(session: AsyncSession, user_id: UUID) -> None:
+    """Lock what an approval locks before the user, in its order: the request, then the event."""
+    for model in (Registration, PressRequest):
+        await session.execute(select(model.id).filter_by(user_id=user_id).with_for_update())
+    event_ids = select(Competitor.event_id).filter_by(user_id=user_id).order_by(Competitor.event_id)
+    for event_id in (await session.scalars(event_ids)).all():
+        await lock_event(session, event_id)
 
 
 async def _purge_competitor(session: AsyncSession, competitor: Competitor) -> None:

@@ -4,7 +4,7 @@ import structlog
 from sqlalchemy import select
 from sqlalchemy.exc import SQLAlchemyError
 
-from dustline.accounts.deletion import DELETION_DELAY, purge_user
+from dustline.accounts.deletion import DELETION_DELAY, lock_related_rows, purge_user
 from dustline.auth.models import User
 from dustline.core.context import AppContext
 from dustline.core.jobs import Job
@@ -20,6 +20,7 @@ async def purge_deleted_users(context: AppContext) -> None:
     for user_id in user_ids:
         try:
             async with context.open_transaction() as session:
+                await lock_related_rows(session, user_id)
                 # The user may have taken the request back since the first query.
                 query = select(User).where(User.id == user_id, is_due).with_for_update()
                 if user := await session.scalar(query):
