@@ -50,3 +50,12 @@ async def test_changed_response_is_sent_again(organizer_client):
     response = await organizer_client.get("/me", headers={"If-None-Match": etag})
 
     assert response.json()["displayName"] == "Clerk of the Course"
+
+
+async def test_unchanged_file_is_304(factory, organizer_client):
+    path = f"/events/{(await factory.create_event()).id}/competitors/export"
+    etag = (await organizer_client.get(path)).headers["ETag"]
+
+    response = await organizer_client.get(path, headers={"If-None-Match": etag})
+
+    assert (response.status_code, response.content) == (304, b"")

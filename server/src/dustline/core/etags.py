@@ -1,4 +1,4 @@
-"""Gives each JSON GET response an ETag, and answers 304 when the client has that version."""
+"""Gives each GET response an ETag, and answers 304 when the client has that version."""
 
 import hashlib
 
@@ -10,9 +10,8 @@ def compute_etag(body: bytes) -> str:
     return f'W/"{hashlib.sha256(body).hexdigest()[:32]}"'
 
 
-def _is_json_success(start: Message) -> bool:
-    content_type = Headers(scope=start).get("content-type")
-    return start["status"] == 200 and content_type == "application/json"
+def _has_content(start: Message) -> bool:
+    return start["status"] == 200 and "content-type" in Headers(scope=start)
 
 
 class ETagMiddleware:
@@ -27,13 +26,13 @@ class ETagMiddleware:
 
         async def send_with_etag(message: Message) -> None:
             nonlocal pending_start
-            if message["type"] == "http.response.start" and _is_json_success(message):
+            if message["type"] == "http.response.start" and _has_content(message):
                 pending_start = message
                 return
             if pending_start is not None:
                 start, pending_start = pending_start, None
                 if not message.get("more_body"):
-                    _add_etag(start, message["body"])
+                    _add_etag(start, message.get("body", b""))
                 await send(start)
             await send(message)
 
