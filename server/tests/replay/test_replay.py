@@ -4,6 +4,7 @@ import gpxpy
 import pytest
 
 from dustline.replay import service
+from dustline.replay.schemas import ReplayWindow
 from dustline.routes.schemas import RouteUpdate
 from dustline.splits.tasks import update_splits
 from tests.fakes import START_TIME
@@ -36,8 +37,11 @@ async def competitors(context, factory, event, user):
     return first, second
 
 
-@pytest.fixture
-def list_times(client, stage):
+@pytest.fixture(params=["scan", "lookup"])
+def list_times(request, monkeypatch, client, stage):
+    if request.param == "lookup":
+        monkeypatch.setattr(service, "MAX_SCANNED_STEP_S", 0)
+
     async def request_times(competitor, **params):
         window = (await client.get(f"/stages/{stage.id}/replay/window", params=params)).json()
         return {t["competitorId"]: t["timesS"] for t in window["tracks"]}[str(competitor.id)]
@@ -73,6 +77,28 @@ async def test_a_retired_crew_does_not_prolong_the_replay(context, client, facto
 
 async def test_a_window_has_one_fix_on_either_side(competitors, list_times):
     assert await list_times(competitors[1], fromS=75, spanS=20) == [70, 80, 90, 100]
+
+
+async def test_a_window_before_the_start_has_the_first_fix(competitors, list_times):
+    assert await list_times(competitors[1], fromS=0, spanS=20) == [60]
+
+
+async def test_a_window_after_the_finish_has_the_last_fix(competitors, list_times):
+    assert await list_times(competitors[0], fromS=230, spanS=20) == [200]
+
+
+async def test_a_window_matches_its_schema(client, stage, competitors):
+    response = await client.get(f"/stages/{stage.id}/replay/window?fromS=0&spanS=300")
+
+    assert (
+        ReplayWindow.model_validate_json(response.text).model_dump(mode="json") == response.json()
+    )
+
+
+async def test_a_stage_without_trails_has_an_empty_window(client, stage):
+    response = await client.get(f"/stages/{stage.id}/replay/window?fromS=0&spanS=300")
+
+    assert response.json() == {"stepS": 5, "tracks": []}
 
 
 async def test_aligned_competitors_all_start_at_zero(competitors, list_times):

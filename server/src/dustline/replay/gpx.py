@@ -3,9 +3,9 @@
 import asyncio
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from xml.sax.saxutils import escape
 
-from gpxpy.gpx import GPX, GPXTrack, GPXTrackPoint, GPXTrackSegment
-from sqlalchemy import select
+from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.competitors.models import Competitor
@@ -17,18 +17,22 @@ MAX_EXPORT_FIX_COUNT = 200_000
 MAX_SEGMENT_GAP = timedelta(minutes=30)
 
 
-def _write_gpx(name: str, fixes: Sequence[tuple[datetime, float, float]]) -> bytes:
-    track = GPXTrack(name=name)
-    previous_at = None
+def _write_gpx(name: str, fixes: Sequence[Row[datetime, float, float]]) -> bytes:
+    """Formats the text directly, since gpxpy takes ten times as long."""
+    lines = [
+        '<?xml version="1.0" encoding="UTF-8"?>',
+        '<gpx xmlns="http://www.topografix.com/GPX/1/1" version="1.1" creator="Dustline">',
+        f"<trk><name>{escape(name)}</name><trkseg>",
+    ]
+    previous_at = fixes[0][0]
     for recorded_at, lat, lng in fixes:
-        if previous_at is None or recorded_at - previous_at > MAX_SEGMENT_GAP:
-            track.segments.append(GPXTrackSegment())
-        track.segments[-1].points.append(GPXTrackPoint(lat, lng, time=recorded_at))
+        if recorded_at - previous_at > MAX_SEGMENT_GAP:
+            lines.append("</trkseg><trkseg>")
+        time = recorded_at.isoformat().replace("+00:00", "Z")
+        lines.append(f'<trkpt lat="{lat:.7f}" lon="{lng:.7f}"><time>{time}</time></trkpt>')
         previous_at = recorded_at
-    document = GPX()
-    document.creator = "Dustline"
-    document.tracks.append(track)
-    return document.to_xml(version="1.1").encode()
+    lines.append("</trkseg></trk></gpx>\n")
+    return "\n".join(lines).encode()
 
 
 async def export_trail(session: AsyncSession, competitor: Competitor) -> bytes:
@@ -38,7 +42,7 @@ async def export_trail(session: AsyncSession, competitor: Competitor) -> bytes:
         .order_by(Fix.recorded_at)
         .limit(MAX_EXPORT_FIX_COUNT)
     )
-    fixes = [(recorded_at, lat, lng) for recorded_at, lat, lng in rows]
+    fixes = rows.all()
     if not fixes:
         raise NotFoundError("trail_empty", f"competitor_id={competitor.id} has no fixes")
     name = f"#{competitor.race_number} {competitor.name}"

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends, Query, Response
 
 from dustline.auth.dependencies import SignedInUser
 from dustline.competitors.dependencies import VisibleCompetitor
-from dustline.core.dependencies import NO_STORE, ClientAddress, Context, Session
+from dustline.core.dependencies import ClientAddress, Context, Session
 from dustline.core.errors import ForbiddenError
 from dustline.replay import gpx, service
 from dustline.replay.schemas import Replay, ReplayWindow
@@ -27,8 +27,9 @@ async def get_replay(session: Session, stage: VisibleStage) -> Replay:
     return service.describe_replay(await service.list_trails(session, stage))
 
 
-# Windows would evict everything else from the app's offline cache.
-@router.get("/stages/{stageId}/replay/window", dependencies=[RELEASED_ROUTE, NO_STORE])
+@router.get(
+    "/stages/{stageId}/replay/window", response_model=ReplayWindow, dependencies=[RELEASED_ROUTE]
+)
 async def get_replay_window(
     context: Context,
     session: Session,
@@ -39,15 +40,17 @@ async def get_replay_window(
     aligned_ids: Annotated[
         str | None, Query(alias="alignedIds", pattern=COMPETITOR_IDS_PATTERN)
     ] = None,
-) -> ReplayWindow:
+) -> Response:
     """A longer span is sampled more coarsely. `alignedIds` selects who starts together."""
     await context.rate_limiter.count_request(WINDOW_RATE_LIMIT, "replay", address)
     trails = await service.list_trails(session, stage)
     if aligned_ids:
         trails = [trail for trail in trails if str(trail.competitor_id) in aligned_ids.split(",")]
-    return await service.load_window(
+    content = await service.load_window_json(
         session, trails, from_s=from_s, span_s=span_s, is_aligned=bool(aligned_ids)
     )
+    # Windows would evict everything else from the app's offline cache.
+    return Response(content, media_type="application/json", headers={"Cache-Control": "no-store"})
 
 
 @router.get("/competitors/{competitorId}/trail/export", response_class=Response)

@@ -7,7 +7,7 @@ from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.events.models import Event
@@ -50,7 +50,10 @@ class EventSchedule:
         return TimeWindow(start, min(limit, next((s for s in later_starts if s > start), limit)))
 
 
-async def load_schedule(session: AsyncSession, event: Event) -> EventSchedule:
+async def load_schedule(
+    session: AsyncSession, event: Event, *conditions: ColumnElement[bool]
+) -> EventSchedule:
+    """`conditions` restrict the start times to those that the caller needs."""
     stages = await session.scalars(
         select(Stage)
         .where(Stage.event_id == event.id, Stage.status != StageStatus.CANCELLED)
@@ -59,7 +62,7 @@ async def load_schedule(session: AsyncSession, event: Event) -> EventSchedule:
     rows = await session.execute(
         select(StartTime.stage_id, StartTime.competitor_id, StartTime.start_at)
         .join(Stage)
-        .where(Stage.event_id == event.id)
+        .where(Stage.event_id == event.id, *conditions)
     )
-    start_times = {(row.stage_id, row.competitor_id): row.start_at for row in rows}
+    start_times = {(stage_id, competitor_id): at for stage_id, competitor_id, at in rows}
     return EventSchedule(ZoneInfo(event.time_zone), stages.all(), start_times)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Double, ForeignKey, Identity
+from sqlalchemy import BigInteger, Double, ForeignKey, Identity, PrimaryKeyConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dustline.core.columns import Base
@@ -24,6 +24,10 @@ class Fix(FixColumns):
     """The primary key makes a resend harmless and is the only index that a trail needs."""
 
     __tablename__ = "fixes"
+    # Rows lie in arrival order, so without the position in the index each fix costs a page.
+    __table_args__ = (
+        PrimaryKeyConstraint("competitor_id", "recorded_at", postgresql_include=["lat", "lng"]),
+    )
 
     recorded_at: Mapped[datetime] = mapped_column(primary_key=True)
 
