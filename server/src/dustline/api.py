@@ -8,6 +8,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.json_schema import models_json_schema
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
+from dustline.auth.audience import PublicAudience
 from dustline.auth.dependencies import check_access_token
 from dustline.core.body_limit import BodyLimitMiddleware
 from dustline.core.error_handling import add_error_handlers
@@ -40,7 +41,11 @@ def create_api(*, payment_gateway: PaymentGateway | None = None) -> FastAPI:
         exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf", "image/heic"),
     )
     api.add_middleware(BodyLimitMiddleware, check_token=check_access_token)
-    api.add_middleware(SharedResponseMiddleware, paths=SHARED_RESPONSE_PATHS)
+    api.add_middleware(
+        SharedResponseMiddleware,
+        paths=SHARED_RESPONSE_PATHS,
+        is_public_caller=PublicAudience().includes_caller,
+    )
     # Outside the shared response, since each client holds a version of its own.
     api.add_middleware(NotModifiedMiddleware)
     api.add_middleware(RequestLogMiddleware)

@@ -84,6 +84,7 @@ ROUTERS: list[APIRouter] = [
 ]
 
 # The public queries that a whole crowd refetches after a socket message or a reconnect.
+# Their responses must be the same for everybody but organizers.
 SHARED_RESPONSE_PATHS = [
     "/basemap",
     "/competitors/{competitorId}/results",

@@ -13,13 +13,13 @@ from dustline.core.errors import ForbiddenError, UnauthorizedError
 
 MISSING_TOKEN = ("sign_in_required", "the Authorization header is missing")
 
-_read_credentials = HTTPBearer(auto_error=False)
-Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(_read_credentials)]
+read_credentials = HTTPBearer(auto_error=False)
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(read_credentials)]
 
 
 async def check_access_token(request: Request) -> None:
     """Check the signature and the expiry only. The route's dependencies check the rest."""
-    credentials = await _read_credentials(request)
+    credentials = await read_credentials(request)
     if credentials is None:
         raise UnauthorizedError(*MISSING_TOKEN)
     decode_token(await get_context(request), "access", credentials.credentials)

@@ -72,7 +72,7 @@ class TileReader:
             .limit(1)
         )
         # A transaction of its own, so that no connection is held while the tile server answers.
-        async with self._context.open_transaction() as session:
+        async with self._context.open_read_transaction() as session:
             row = (await session.execute(statement)).first()
         return (row.zoom, row.content) if row else None
 

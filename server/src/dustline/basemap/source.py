@@ -8,7 +8,7 @@ from dustline.core.context import AppContext
 
 
 async def get_basemap_source(context: AppContext) -> BasemapSource | None:
-    async with context.open_transaction() as session:
+    async with context.open_read_transaction() as session:
         layers = [
             BasemapSource(
                 min_zoom=basemap.min_zoom,

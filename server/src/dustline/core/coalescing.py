@@ -2,14 +2,10 @@
 
 import asyncio
 from collections.abc import Awaitable, Callable, Hashable
-from contextlib import nullcontext
 from typing import Generic, TypeVar
 from weakref import WeakValueDictionary
 
 Value = TypeVar("Value")
-
-# A crowd keeps all its keys busy, and each computation holds a database connection.
-MAX_CONTENDED_COMPUTATION_COUNT = 3
 
 
 class Coalescer(Generic[Value]):
@@ -22,7 +18,6 @@ class Coalescer(Generic[Value]):
     def __init__(self) -> None:
         self._waiting_tasks: dict[Hashable, asyncio.Task[Value]] = {}
         self._locks: WeakValueDictionary[Hashable, asyncio.Lock] = WeakValueDictionary()
-        self._contention_semaphore = asyncio.Semaphore(MAX_CONTENDED_COMPUTATION_COUNT)
 
     async def get_value(self, key: Hashable, compute: Callable[[], Awaitable[Value]]) -> Value:
         if key not in self._waiting_tasks:
@@ -33,8 +28,6 @@ class Coalescer(Generic[Value]):
     async def _compute_in_turn(
         self, key: Hashable, compute: Callable[[], Awaitable[Value]]
     ) -> Value:
-        lock = self._locks.setdefault(key, asyncio.Lock())
-        limit = self._contention_semaphore if lock.locked() else nullcontext()
-        async with lock, limit:
+        async with self._locks.setdefault(key, asyncio.Lock()):
             del self._waiting_tasks[key]
             return await compute()

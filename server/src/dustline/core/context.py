@@ -1,18 +1,25 @@
 """What a request, socket event or job needs from its process."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 import structlog
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from dustline.core.clock import Clock, get_system_time
 from dustline.core.database import create_engine, get_commit_callbacks, run_after_commit
+from dustline.core.errors import UnavailableError
 from dustline.core.job_queue import CeleryJobQueue, JobQueue
 from dustline.core.mail import Mailer, SmtpMailer
 from dustline.core.rate_limits import RateLimiter
 from dustline.core.settings import Settings
+
+# Well below the pool's size, so that fixes and other writes never queue behind a crowd's reads.
+MAX_READ_TRANSACTION_COUNT = 5
+# The app has abandoned its request by then.
+READ_QUEUE_TIMEOUT_S = 15
 
 logger = structlog.get_logger()
 
@@ -25,6 +32,9 @@ class AppContext:
     mailer: Mailer
     job_queue: JobQueue
     rate_limiter: RateLimiter
+    _read_semaphore: asyncio.Semaphore = field(
+        default_factory=lambda: asyncio.Semaphore(MAX_READ_TRANSACTION_COUNT), init=False
+    )
 
     @asynccontextmanager
     async def open_transaction(self) -> AsyncIterator[AsyncSession]:
@@ -41,6 +51,21 @@ class AppContext:
     def open_autocommit_session(self) -> AsyncSession:
         """Each statement commits by itself, which saves the round trips of BEGIN and COMMIT."""
         return AsyncSession(self.engine.execution_options(isolation_level="AUTOCOMMIT"))
+
+    @asynccontextmanager
+    async def open_read_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Queue behind earlier reads, then open a transaction. Nesting two can deadlock."""
+        try:
+            async with asyncio.timeout(READ_QUEUE_TIMEOUT_S):
+                await self._read_semaphore.acquire()
+        except TimeoutError:
+            message = f"the read was queued for more than {READ_QUEUE_TIMEOUT_S} s"
+            raise UnavailableError("service_unavailable", message) from None
+        try:
+            async with self.open_transaction() as session:
+                yield session
+        finally:
+            self._read_semaphore.release()
 
     def enqueue_job(self, session: AsyncSession, name: str, *ids: object) -> None:
         """Send the job after the commit.

@@ -15,13 +15,24 @@ async def get_context(request: Request) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-async def open_request_transaction(context: Context) -> AsyncIterator[AsyncSession]:
+async def open_request_transaction(
+    request: Request, context: Context
+) -> AsyncIterator[AsyncSession]:
+    is_read = request.method == "GET"
+    open_transaction = context.open_read_transaction if is_read else context.open_transaction
+    async with open_transaction() as session:
+        yield session
+
+
+async def open_write_transaction(context: Context) -> AsyncIterator[AsyncSession]:
     async with context.open_transaction() as session:
         yield session
 
 
 # The "function" scope commits before the response is sent.
 Session = Annotated[AsyncSession, Depends(open_request_transaction, scope="function")]
+# For a GET that writes, which must not queue behind reads.
+WriteSession = Annotated[AsyncSession, Depends(open_write_transaction, scope="function")]
 
 
 async def get_client_address(request: Request) -> str:

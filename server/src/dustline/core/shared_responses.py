@@ -1,17 +1,20 @@
-"""Answers identical anonymous GET requests that arrive together with one response.
+"""Answers identical GET requests for public data that arrive together with one response.
 
 A socket message makes every spectator refetch the same few URLs in the same second.
 """
 
 import re
-from collections.abc import Iterable
+from collections.abc import Awaitable, Callable, Iterable
 from dataclasses import dataclass
 from functools import partial
 
 from starlette.datastructures import Headers
+from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from dustline.core.coalescing import Coalescer
+from dustline.core.error_handling import convert_exception, create_error_response
+from dustline.core.errors import InternalError
 
 
 @dataclass(frozen=True)
@@ -24,18 +27,35 @@ class BufferedResponse:
 class SharedResponseMiddleware:
     """`paths` are OpenAPI path templates.
 
-    Their responses must be small enough to buffer and must depend only on the URL and the viewer.
+    Their responses must be small enough to buffer. A caller with a token gets the anonymous
+    response if `is_public_caller` accepts it. That is computed without any token, so one user's
+    data cannot reach another.
     """
 
-    def __init__(self, app: ASGIApp, paths: Iterable[str]) -> None:
+    def __init__(
+        self,
+        app: ASGIApp,
+        paths: Iterable[str],
+        is_public_caller: Callable[[Request], Awaitable[bool]],
+    ) -> None:
         self.app = app
+        self._is_public_caller = is_public_caller
         self._path_pattern = re.compile("|".join(re.sub(r"\{\w+\}", "[^/]+", p) for p in paths))
         self._responses: Coalescer[BufferedResponse] = Coalescer()
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if not self._is_shared(scope):
-            await self.app(scope, receive, send)
-            return
+        try:
+            is_shared = await self._is_shared(scope)
+        except Exception as error:
+            # FastAPI's exception handlers do not cover middleware.
+            domain_error = convert_exception(error)
+            if isinstance(domain_error, InternalError):
+                raise
+            await create_error_response(domain_error)(scope, receive, send)
+        else:
+            await (self._send_shared_response if is_shared else self.app)(scope, receive, send)
+
+    async def _send_shared_response(self, scope: Scope, receive: Receive, send: Send) -> None:
         key = (scope["path"], scope["query_string"], Headers(scope=scope).get("accept-encoding"))
         response = await self._responses.get_value(key, partial(self._call_app, scope, receive))
         # Outer middleware edits the headers in place.
@@ -43,12 +63,15 @@ class SharedResponseMiddleware:
         await send({"type": "http.response.start", "status": response.status, "headers": headers})
         await send({"type": "http.response.body", "body": response.body})
 
-    def _is_shared(self, scope: Scope) -> bool:
+    async def _is_shared(self, scope: Scope) -> bool:
         return (
             scope["type"] == "http"
             and scope["method"] == "GET"
             and self._path_pattern.fullmatch(scope["path"]) is not None
-            and "authorization" not in Headers(scope=scope)
+            and (
+                "authorization" not in Headers(scope=scope)
+                or await self._is_public_caller(Request(scope))
+            )
         )
 
     async def _call_app(self, scope: Scope, receive: Receive) -> BufferedResponse:
@@ -57,7 +80,8 @@ class SharedResponseMiddleware:
         async def record_message(message: Message) -> None:
             messages.append(message)
 
-        await self.app(scope, receive, record_message)
+        headers = [(name, value) for name, value in scope["headers"] if name != b"authorization"]
+        await self.app({**scope, "headers": headers}, receive, record_message)
         start, *chunks = messages
         body = b"".join(chunk["body"] for chunk in chunks)
         return BufferedResponse(start["status"], start["headers"], body)

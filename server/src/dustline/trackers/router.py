@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends, Request, Response
 from fastapi.security import HTTPBasic, HTTPBasicCredentials
 
 from dustline.competitors.dependencies import ManagedCompetitor
-from dustline.core.dependencies import NO_STORE, Context, Session
+from dustline.core.dependencies import NO_STORE, Context, Session, WriteSession
 from dustline.core.errors import DomainError, NotFoundError, TooLargeError, UnauthorizedError
 from dustline.events.dependencies import ManagedEvent
 from dustline.trackers import health, keys, protocols
@@ -76,7 +76,9 @@ async def revoke_tracker_key(session: Session, competitor: ManagedCompetitor) ->
 
 
 @router.api_route(OSMAND_PATH, methods=["GET", "POST"], include_in_schema=False)
-async def receive_osmand_message(context: Context, session: Session, request: Request) -> Response:
+async def receive_osmand_message(
+    context: Context, session: WriteSession, request: Request
+) -> Response:
     """Answers 200 for a discarded fix too, since the sender retries any other status for ever."""
     body = await request.body()
     fields = dict(parse_qsl(request.url.query))
