@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Vibration, View } from 'react-native';
 
 import { type SosAlertRead, useListActiveSosAlertsQuery } from '../../api/generated/endpoints';
-import { createStyles, radius, spacing } from '../../theme';
+import { createStyles, MAX_INSTRUMENT_FONT_SCALE, radius, spacing } from '../../theme';
 import { ErrorBoundary } from '../feedback/ErrorBoundary';
 import { IndicatorBoundary } from '../sharing/IndicatorBoundary';
 import { Icon, Text, Touchable } from '../ui';
@@ -14,6 +14,12 @@ import { useSosSummary } from './useSosSummary';
 /** The socket announces an alert at once; polling covers a socket that cannot connect. */
 const POLL_INTERVAL_MS = 20_000;
 const VIBRATION_PATTERN_MS = [0, 600, 300, 600, 3000];
+
+const lineProps = {
+  color: 'onDanger',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_INSTRUMENT_FONT_SCALE,
+} as const;
 
 interface SosAlarmProps {
   /** For a second copy of the bar, which must not start or stop the vibration. */
@@ -50,10 +56,10 @@ function AlarmBar({ alert, title, details, isSilent, onOpen }: AlarmBarProps) {
     >
       <Icon name={sosIcons[alert.kind]} size={26} color="onDanger" />
       <View style={styles.text}>
-        <Text variant="bodyBold" color="onDanger" numberOfLines={1}>
+        <Text variant="bodyBold" {...lineProps}>
           {title}
         </Text>
-        <Text variant="caption" color="onDanger" numberOfLines={1}>
+        <Text variant="caption" {...lineProps}>
           {details}
         </Text>
       </View>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { SosAlertRead } from '../../api/generated/endpoints';
+import { useBloodTypeLabel } from '../../components/registration/entryFacts';
 import { startCall } from '../../components/sos/phoneLinks';
 import { ListGroup, ListRow, NumberPlate, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -13,6 +14,7 @@ interface GroupProps {
 
 export function MedicalGroup({ alert: { medical } }: GroupProps) {
   const { t } = useTranslation('sos');
+  const getBloodTypeLabel = useBloodTypeLabel();
 
   return (
     <ListGroup title={t('alert.medical')}>
@@ -21,7 +23,7 @@ export function MedicalGroup({ alert: { medical } }: GroupProps) {
           icon="water"
           tone="danger"
           title={t('alert.bloodType')}
-          trailing={<Text variant="title">{medical.bloodType}</Text>}
+          trailing={<Text variant="title">{getBloodTypeLabel(medical.bloodType)}</Text>}
         />
       ) : (
         <ListRow icon="help" tone="neutral" title={t('alert.noMedicalDetails')} />

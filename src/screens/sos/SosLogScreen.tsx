@@ -1,23 +1,29 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { useListEventSosAlertsQuery } from '../../api/generated/endpoints';
+import { useGetEventQuery, useListEventSosAlertsQuery } from '../../api/generated/endpoints';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Header, Screen, useBottomInset } from '../../components/layout';
-import { Divider, EmptyState, ListRow, NumberPlate, SkeletonList } from '../../components/ui';
+import { EmptyState, ListRow, NumberPlate, SkeletonList } from '../../components/ui';
+import { useDetailsJoiner } from '../../hooks/useDetailsJoiner';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
-import { joinDetails } from '../../utils/format';
+import { createStyles } from '../../theme';
 import { SosStatusBadge } from './SosStatusBadge';
 
 export function SosLogScreen({ route, navigation }: RootScreenProps<'SosLog'>) {
   const { t } = useTranslation('sos');
   const format = useFormatters();
+  const joinDetails = useDetailsJoiner();
+  const styles = useStyles();
   const paddingBottom = useBottomInset();
-  const query = useListEventSosAlertsQuery({ eventId: route.params.eventId });
+  const { eventId } = route.params;
+  const event = useGetEventQuery({ eventId }).currentData;
+  const query = useListEventSosAlertsQuery({ eventId });
 
   return (
-    <Screen header={<Header title={t('log.title')} subtitle={query.currentData?.[0]?.eventName} />}>
+    <Screen header={<Header title={t('log.title')} subtitle={event?.name} />}>
       <QueryView
         query={query}
         skeleton={<SkeletonList />}
@@ -34,20 +40,23 @@ export function SosLogScreen({ route, navigation }: RootScreenProps<'SosLog'>) {
           <FlashList
             data={alerts}
             keyExtractor={(alert) => alert.id}
-            ItemSeparatorComponent={Divider}
             contentContainerStyle={{ paddingBottom }}
             renderItem={({ item: alert }) => (
-              <ListRow
-                leading={<NumberPlate raceNumber={alert.raceNumber} color={alert.categoryColour} />}
-                title={alert.name}
-                subtitle={joinDetails(
-                  t(`kind.${alert.kind}`),
-                  format.dateTime(alert.raisedAt, { timeZone: alert.timeZone }),
-                )}
-                trailing={<SosStatusBadge status={alert.status} />}
-                hasChevron={false}
-                onPress={() => navigation.navigate('SosAlert', { alertId: alert.id })}
-              />
+              <View style={styles.row}>
+                <ListRow
+                  leading={
+                    <NumberPlate raceNumber={alert.raceNumber} color={alert.categoryColour} />
+                  }
+                  title={alert.name}
+                  subtitle={joinDetails(
+                    t(`kind.${alert.kind}`),
+                    format.dateTime(alert.raisedAt, { timeZone: alert.timeZone }),
+                  )}
+                  trailing={<SosStatusBadge status={alert.status} />}
+                  hasChevron={false}
+                  onPress={() => navigation.navigate('SosAlert', { alertId: alert.id })}
+                />
+              </View>
             )}
           />
         )}
@@ -55,3 +64,7 @@ export function SosLogScreen({ route, navigation }: RootScreenProps<'SosLog'>) {
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
+}));

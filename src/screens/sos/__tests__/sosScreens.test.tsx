@@ -60,9 +60,17 @@ describe('alarm', () => {
 it('shows the position, the nearest vehicle, the blood type and the emergency contact', async () => {
   await renderAlert();
 
-  for (const text of ['36.20000, -116.80000', 'Aiko Tanabe', 'AB-', 'Anna Weiss']) {
+  for (const text of ['36.20000, -116.80000', 'Aiko Tanabe', 'AB−', 'Anna Weiss']) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
+});
+
+it('writes out a blood type that the crew did not know', async () => {
+  const medical = { bloodType: '?', emergencyName: 'Anna Weiss', emergencyPhone: '+34612345678' };
+
+  await renderAlert(buildSosAlert({ medical }));
+
+  expect(await screen.findByText('Not sure')).toBeOnTheScreen();
 });
 
 it('says what is unknown about an SOS without position or registration', async () => {
