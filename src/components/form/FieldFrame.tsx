@@ -2,12 +2,14 @@ import { Children, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { CONTROL_HEIGHT, createStyles, radius, spacing } from '../../theme';
-import { Icon, Text } from '../ui';
+import { CONTROL_HEIGHT, createStyles, radius, spacing, type ColorName } from '../../theme';
+import { Icon, Text, type IconName } from '../ui';
 
 export interface FieldFrameProps {
   label: string;
   error?: string;
+  /** A caution that does not block the form. An error replaces it. */
+  warning?: string;
   hint?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -16,6 +18,7 @@ export interface FieldFrameProps {
 export function FieldFrame({
   label,
   error,
+  warning,
   hint,
   style,
   children,
@@ -26,6 +29,9 @@ export function FieldFrame({
       <Text variant="captionStrong">{label}</Text>
       {children}
       {error ? <FieldError message={error} /> : null}
+      {warning && !error ? (
+        <FieldMessage message={warning} icon="warning" color="warningText" />
+      ) : null}
       {hint && !error ? (
         <Text variant="caption" color="textSecondary">
           {hint}
@@ -36,11 +42,21 @@ export function FieldFrame({
 }
 
 export function FieldError({ message }: { message: string }) {
+  return <FieldMessage message={message} icon="alert-circle" color="error" />;
+}
+
+interface FieldMessageProps {
+  message: string;
+  icon: IconName;
+  color: ColorName;
+}
+
+function FieldMessage({ message, icon, color }: FieldMessageProps) {
   const styles = useFieldStyles();
   return (
-    <View accessible accessibilityRole="alert" aria-live="polite" style={styles.error}>
-      <Icon name="alert-circle" size={16} color="error" />
-      <Text variant="captionStrong" color="error" style={styles.fill}>
+    <View accessible accessibilityRole="alert" aria-live="polite" style={styles.message}>
+      <Icon name={icon} size={16} color={color} />
+      <Text variant="captionStrong" color={color} style={styles.fill}>
         {message}
       </Text>
     </View>
@@ -63,7 +79,7 @@ export function FieldRow({ children }: { children: ReactNode }) {
 
 export const useFieldStyles = createStyles(({ colors }) => ({
   frame: { gap: 6 },
-  error: { flexDirection: 'row', gap: spacing.xs },
+  message: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },
   fields: { columnGap: spacing.md, rowGap: spacing.lg },
   row: { flexDirection: 'row' },

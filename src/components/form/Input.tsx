@@ -12,11 +12,21 @@ export interface InputProps extends FieldFrameProps, Omit<TextInputProps, 'style
   unit?: string;
 }
 
-export function Input({ label, error, hint, unit, style, onFocus, onBlur, ...props }: InputProps) {
+export function Input({
+  label,
+  error,
+  warning,
+  hint,
+  unit,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps) {
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame label={label} error={error} hint={hint} style={style}>
+    <FieldFrame label={label} error={error} warning={warning} hint={hint} style={style}>
       <View
         style={[
           fieldStyles.box,

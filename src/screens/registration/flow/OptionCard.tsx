@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '../../../components/ui';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { createStyles, radius, spacing } from '../../../theme';
 
 const indicatorIcons = {
@@ -21,6 +22,8 @@ interface OptionCardProps {
 export function OptionCard(props: OptionCardProps) {
   const { role, title, description, price, color, isChecked, onPress } = props;
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const priceText = price ? <Text variant="bodyBold">{price}</Text> : null;
   return (
     <Touchable
       accessibilityRole={role}
@@ -37,8 +40,9 @@ export function OptionCard(props: OptionCardProps) {
             {description}
           </Text>
         ) : null}
+        {isNarrow && priceText}
       </View>
-      {price ? <Text variant="bodyBold">{price}</Text> : null}
+      {!isNarrow && priceText}
       <Icon
         name={indicatorIcons[role][isChecked ? 'checked' : 'unchecked']}
         size={26}

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useGetRaceNumberAvailabilityQuery } from '../../../api/generated/endpoints';
 import { MAX_NAME_LENGTH, MAX_RACE_NUMBER_DIGITS } from '../../../api/limits';
 import { FieldRow, NumberField, TextField } from '../../../components/form';
-import { Card, Notice, NumberPlate, Text } from '../../../components/ui';
+import { Card, NumberPlate, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import { MAX_VEHICLE_NAME_LENGTH } from './entryRules';
 import type { StepProps } from './types';
@@ -17,27 +17,36 @@ const nameProps = {
   maxLength: MAX_VEHICLE_NAME_LENGTH,
 } as const;
 
-function NumberAvailability({ control, context: { event, categories } }: StepProps) {
+/** Warns inside the field's frame, the only part of the form that stays above the keyboard. */
+function RaceNumberField({ control, context: { event, categories } }: StepProps) {
   const { t } = useTranslation('registration');
   const [raceNumber, categoryId] = useWatch({ control, name: ['requestedNumber', 'categoryId'] });
   const { currentData: availability } = useGetRaceNumberAvailabilityQuery(
     raceNumber === null ? skipToken : { eventId: event.id, raceNumber },
   );
 
-  if (raceNumber === null || !availability) return null;
-  if (availability.isTaken) {
-    return (
-      <Notice title={t('vehicle.takenTitle', { raceNumber })} message={t('vehicle.takenMessage')} />
-    );
-  }
+  const isTaken = availability?.isTaken;
   const color = categories.find(({ id }) => id === categoryId)?.colour;
+
   return (
-    <Card style={styles.preview}>
-      <NumberPlate raceNumber={raceNumber} color={color} size="large" />
-      <Text aria-live="polite" style={styles.previewText}>
-        {t('vehicle.free', { raceNumber })}
-      </Text>
-    </Card>
+    <>
+      <NumberField
+        control={control}
+        name="requestedNumber"
+        label={t('fields.requestedNumber')}
+        warning={isTaken ? t('vehicle.takenTitle', { raceNumber }) : undefined}
+        hint={t(isTaken ? 'vehicle.takenMessage' : 'vehicle.numberHint')}
+        maxLength={MAX_RACE_NUMBER_DIGITS}
+      />
+      {raceNumber !== null && isTaken === false && (
+        <Card style={styles.preview}>
+          <NumberPlate raceNumber={raceNumber} color={color} size="large" />
+          <Text aria-live="polite" style={styles.previewText}>
+            {t('vehicle.free', { raceNumber })}
+          </Text>
+        </Card>
+      )}
+    </>
   );
 }
 
@@ -69,14 +78,7 @@ export function VehicleStep({ control, context }: StepProps) {
         autoCorrect={false}
         maxLength={MAX_NAME_LENGTH}
       />
-      <NumberField
-        control={control}
-        name="requestedNumber"
-        label={t('fields.requestedNumber')}
-        hint={t('vehicle.numberHint')}
-        maxLength={MAX_RACE_NUMBER_DIGITS}
-      />
-      <NumberAvailability control={control} context={context} />
+      <RaceNumberField control={control} context={context} />
     </>
   );
 }
