@@ -52,14 +52,30 @@ test('empty lists', async ({ page, organizer, capture }) => {
     'timing',
     'trackers',
     'waypoints',
+    'competitor',
+    'entry-list-import',
+    'photo-upload',
   ];
   for (const path of paths) {
     await page.goto(`/console/events/${event.id}/${path}`);
-    await expect(page.getByText(event.name).last()).toBeVisible();
+    await expect(page.getByRole('heading').first()).toBeVisible();
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await capture(`${path}-empty`);
   }
   await organizer.delete(`/events/${event.id}`);
+});
+
+test('series editor', async ({ page, demo, capture }) => {
+  await page.goto(`/console/series/${demo.live.series?.id}`);
+  await expect(page.getByRole('button', { name: 'Delete series' })).toBeVisible();
+  await capture('series-editor');
+});
+
+test('empty press queue', async ({ page, capture }) => {
+  await stubRequests(page, /^\/press-requests$/, []);
+  await page.goto('/console/press');
+  await expect(page.getByText('No requests waiting')).toBeVisible();
+  await capture('press-empty');
 });
 
 test('draft', async ({ page, organizer, capture }) => {
@@ -124,7 +140,7 @@ test('entry list import', async ({ page, demo, capture }) => {
     page,
     `${ENTRY_LIST}\n902;Owen Marsh;Cars;GBR;\n903;Ana Díaz;Cars;Atlantis;`,
   );
-  await expect(page.getByText('Row 4 · No')).toBeVisible();
+  await expect(page.getByText('Row 4 · column “No”')).toBeVisible();
   await capture('import-problems');
 
   await chooseEntryList(page, ENTRY_LIST);

@@ -75,7 +75,7 @@ for (const { language, locale, texts } of LANGUAGES) {
       const queuePath = `/console/events/${demo.upcoming.id}/registrations`;
       const screens = [
         ['console', eventPath, texts.timing.title],
-        ['trackers', `${eventPath}/trackers`, texts.control.trackers.neverReported],
+        ['trackers', `${eventPath}/trackers`, texts.control.trackers.status.no_signal],
         ['timing', `${stagePath}/timing`, texts.timing.entry.title],
         ['time-entry', `${stagePath}/time-entry`, texts.timing.entry.numberHint],
         ['timing-sheet', `${stagePath}/times`, texts.timing.sheet.title],

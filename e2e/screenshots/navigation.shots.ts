@@ -97,6 +97,18 @@ test('navigation states', async ({ page, organizer, signIn, demo, capture }) => 
   await organizer.patch(`/events/${event.id}`, { status: 'draft' });
 });
 
+test('miles', async ({ page, signIn, demo, capture }) => {
+  await signIn(page, 'organizer');
+  await page.goto('/account');
+  await page.getByText('Miles').click();
+  await page.goto(`/console/events/${demo.live.id}/stages/${demo.live.currentStage?.id}/route`);
+  await page
+    .getByRole('button', { name: /ft radius/ })
+    .nth(2)
+    .click();
+  await capture('editor-waypoint-miles');
+});
+
 test('route editor', async ({ page, organizer, signIn, demo, capture }) => {
   await signIn(page, 'organizer');
   await page.goto(`/console/events/${demo.live.id}/stages/${demo.live.currentStage?.id}/route`);
@@ -112,6 +124,9 @@ test('route editor', async ({ page, organizer, signIn, demo, capture }) => {
 
   const { event, stage } = await createRally(organizer, { status: 'draft' });
   await page.goto(`/console/events/${event.id}/stages/${stage.id}/route`);
+  await expect(page.getByText('No route yet')).toBeVisible();
+  await capture('editor-empty');
+
   await chooseGpxFile(page, 'stage-1.gpx', buildGpx().slice(0, -20));
   await expect(page.getByText("Couldn't use stage-1.gpx")).toBeVisible();
   await capture('editor-refused');

@@ -63,3 +63,10 @@ test('spectator', async ({ page, capture }) => {
   await expect(page.getByText('Follow it live')).toBeVisible();
   await capture('spectator');
 });
+
+test('no events', async ({ page, capture }) => {
+  await stubRequests(page, /^\/events$/, []);
+  await page.goto('/race');
+  await expect(page.getByText('No race coming up')).toBeVisible();
+  await capture('empty');
+});

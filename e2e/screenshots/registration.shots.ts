@@ -63,6 +63,28 @@ test('entries', async ({ page, signIn, capture }) => {
   await capture('status-approved');
 });
 
+test('unavailable', async ({ page, signIn, demo, capture }) => {
+  await page.goto('/entries');
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await capture('entries-signed-out');
+
+  await signIn(page, 'latecomer@example.com');
+  await page.goto(`/events/${demo.finished.id}/register`);
+  await expect(page.getByText('Entries are closed')).toBeVisible();
+  await capture('entries-closed');
+
+  await page.goto(`/events/${demo.finished.id}/entry`);
+  await expect(page.getByText('No entry to show')).toBeVisible();
+  await capture('status-missing');
+});
+
+test('already entered', async ({ page, signIn, demo, capture }) => {
+  await signIn(page, 'participant');
+  await page.goto(`/events/${demo.live.id}/register`);
+  await expect(page.getByText("You've already entered")).toBeVisible();
+  await capture('already-entered');
+});
+
 test('console', async ({ page, organizer, signIn, capture }) => {
   await signIn(page, 'organizer');
   await page.goto(`/console/events/${await getOpenEventId(organizer)}/registrations`);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { TimingSheet } from '../../src/api/generated/endpoints';
+import { createRally } from '../support/builders';
 import { setOffline } from '../support/network';
 import { expect, test } from '../support/screenshots';
 import { enterTime, pressKeys } from '../support/timeEntry';
@@ -97,6 +98,28 @@ test('import', async ({ page, demo, capture }) => {
   await chooseFile(page, 'No;Team;Time;Pen\n204;;2:14:07;\n211;;62:03:00;\n201;;2:15:02;2:00');
   await expect(page.getByText('Columns not used')).toBeVisible();
   await capture('import-preview');
+});
+
+test('empty stage', async ({ page, organizer, capture }) => {
+  const { event, stage } = await createRally(organizer, { status: 'draft' });
+  for (const [path, expectedText] of [
+    ['times', 'Nobody to show'],
+    ['time-entry', 'Enter times'],
+    ['start-list', 'No start list yet'],
+    ['changes', 'No changes yet'],
+  ] as const) {
+    await page.goto(`/console/stages/${stage.id}/${path}`);
+    await expect(page.getByText(expectedText).last()).toBeVisible();
+    await capture(`${path}-empty`);
+  }
+  await organizer.delete(`/events/${event.id}`);
+});
+
+test('final stage', async ({ page, demo, capture }) => {
+  await page.goto(`/console/events/${demo.finished.id}/timing`);
+  await pressButton(page, /^Stage 1/);
+  await expect(page.getByText('Reopen stage')).toBeVisible();
+  await capture('stage-final');
 });
 
 test('points table', async ({ page, demo, capture }) => {
