@@ -29,7 +29,12 @@ export function ImportProblems({ problems, describeCause }: ImportProblemsProps)
                 }) || describeCause(problem)
               }
               subtitle={
-                row === null ? undefined : joinDetails(t('spreadsheet.row', { row }), column)
+                row === null
+                  ? undefined
+                  : joinDetails(
+                      t('spreadsheet.row', { row }),
+                      column && t('spreadsheet.column', { column }),
+                    )
               }
             />
           );

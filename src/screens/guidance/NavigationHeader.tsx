@@ -7,7 +7,7 @@ import { OptionSheet } from '../../components/form';
 import { Icon, IconButton, Text, Touchable } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOfflinePacks } from '../../hooks/useOfflinePacks';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { MAX_INSTRUMENT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import { getPackStatus } from './packStatus';
 import { PackStatusLabel } from './PackStatusLabel';
@@ -53,7 +53,13 @@ function StagePicker({
         style={styles.titles}
       >
         <View style={styles.titleRow}>
-          <Text variant="subheading" color="panelText" numberOfLines={1} style={styles.title}>
+          <Text
+            variant="subheading"
+            color="panelText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_INSTRUMENT_FONT_SCALE}
+            style={styles.title}
+          >
             {getTitle(stage)}
           </Text>
           <Icon name="caret-down" size={12} color="panelTextSecondary" />
@@ -87,7 +93,13 @@ export function NavigationHeader({ stage, ...props }: NavigationHeaderProps) {
       {stage ? (
         <StagePicker stage={stage} {...props} />
       ) : (
-        <Text variant="subheading" color="panelText" accessibilityRole="header" style={styles.fill}>
+        <Text
+          variant="subheading"
+          color="panelText"
+          accessibilityRole="header"
+          maxFontSizeMultiplier={MAX_INSTRUMENT_FONT_SCALE}
+          style={styles.fill}
+        >
           {t('title')}
         </Text>
       )}

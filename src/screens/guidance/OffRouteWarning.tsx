@@ -14,6 +14,7 @@ import {
   useTheme,
 } from '../../theme';
 import { DirectionArrow } from './DirectionArrow';
+import { formatBearing } from './formatBearing';
 
 // Alternating pauses and pulses. A haptic tap cannot be felt in a moving vehicle.
 const VIBRATION_PATTERN_MS = [0, 400, 200, 400, 200, 400];
@@ -55,7 +56,7 @@ export function OffRouteWarning({
         >
           {t('offRoute.wayBack', {
             distance: format.distance(toRoute.distanceM / 1000),
-            bearing: Math.round(toRoute.bearing) % 360,
+            bearing: formatBearing(toRoute.bearing),
           })}
         </Text>
       </View>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,6 +27,7 @@ function groupStagesByEvent({ packs, downloads }: OfflinePacksState): [string, P
 
 export function OfflinePacksScreen() {
   const { t } = useTranslation('guidance');
+  const navigation = useNavigation();
   const format = useFormatters();
   const getTitle = usePackStageTitle();
   const { offlinePacks } = useServices();
@@ -49,6 +51,10 @@ export function OfflinePacksScreen() {
           icon="cloud-download-outline"
           title={t('packs.empty.title')}
           message={t('packs.empty.message')}
+          action={{
+            label: t('packs.empty.action'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Race' }, { pop: true }),
+          }}
         />
       )}
       {groups.map(([eventId, stages]) => (

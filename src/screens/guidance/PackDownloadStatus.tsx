@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button, IconButton, ProgressBar, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
 import type { DownloadStatus, PackDownload } from '../../services/packs/types';
 import { spacing } from '../../theme';
-import { Button, IconButton, ProgressBar, Text } from '../../components/ui';
 
 function Progress({ status }: { status: Exclude<DownloadStatus, { phase: 'failed' }> }) {
   const { t } = useTranslation('guidance');
@@ -72,5 +72,5 @@ export function PackDownloadStatus({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs },
-  body: { flex: 1, gap: 6 },
+  body: { flex: 1, gap: 6, marginRight: spacing.xs },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text } from '../../components/ui';
-import { type ColorName, spacing } from '../../theme';
+import { type ColorName, MAX_INSTRUMENT_FONT_SCALE, spacing } from '../../theme';
 import type { PackStatus } from './packStatus';
 
 const icons: Record<PackStatus, { name: IconName; color: ColorName }> = {
@@ -23,7 +23,12 @@ export function PackStatusLabel({
   return (
     <View style={styles.row}>
       <Icon {...icons[status]} size={14} />
-      <Text variant="caption" color={color} style={styles.text}>
+      <Text
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={MAX_INSTRUMENT_FONT_SCALE}
+        style={styles.text}
+      >
         {t(`pack.status.${status}`)}
       </Text>
     </View>

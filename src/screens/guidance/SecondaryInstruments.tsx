@@ -6,6 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { GuidanceState } from '../../services/guidance/createGuidance';
 import { createStyles, MAX_INSTRUMENT_FONT_SCALE, radius, spacing } from '../../theme';
+import { formatBearing } from './formatBearing';
 
 interface InstrumentProps {
   label: string;
@@ -64,9 +65,7 @@ export function SecondaryInstruments({
     <View style={styles.row}>
       <Instrument
         label={t('panel.bearing')}
-        quantity={
-          hasSignal && toTarget ? { value: `${Math.round(toTarget.bearing) % 360}°` } : null
-        }
+        quantity={hasSignal && toTarget ? { value: `${formatBearing(toTarget.bearing)}°` } : null}
       />
       <Instrument
         label={t('panel.speed')}

@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    marginBottom: spacing.md,
+    marginBottom: spacing.lg,
   },
   navigate: { flexGrow: 1, borderRadius: radius.lg },
   // With large text this width no longer fits, and SOS takes a row of its own.

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   type CompetitorResults,
@@ -9,7 +10,7 @@ import {
 } from '../../api/generated/endpoints';
 import { ListGroup, ListRow, Skeleton, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
-import { radius } from '../../theme';
+import { MAX_INSTRUMENT_FONT_SCALE, radius } from '../../theme';
 import { formatDuration, formatGap, joinDetails } from '../../utils/format';
 
 /** Polled, because the event's room would refetch it for every other crew's time. */
@@ -28,9 +29,17 @@ function ScoreRow({ title, score, fractionDigits, onPress }: ScoreRowProps) {
 
   return (
     <ListRow
+      leading={
+        <Text
+          variant="heading"
+          maxFontSizeMultiplier={MAX_INSTRUMENT_FONT_SCALE}
+          style={styles.rank}
+        >
+          {rank ? format.ordinal(rank) : '–'}
+        </Text>
+      }
       title={title}
       subtitle={joinDetails(
-        rank ? format.ordinal(rank) : null,
         gapMs ? formatGap(gapMs, fractionDigits) : null,
         penaltyMs ? t('times.penalty', { duration: formatDuration(penaltyMs) }) : null,
       )}
@@ -83,3 +92,5 @@ export function OwnTimes({ race: { competitorId, eventId } }: { race: Race }) {
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({ rank: { minWidth: 46 } });

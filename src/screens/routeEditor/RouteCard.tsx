@@ -32,6 +32,16 @@ export function RouteCard({ route }: { route: EditableRoute }) {
 
   return (
     <>
+      {/* Above the map, which fills a small phone: warnings must be seen before Save. */}
+      {distantWaypointCount > 0 && (
+        <Notice
+          message={t('editor.distantWaypoints', {
+            count: distantWaypointCount,
+            distance: format.distance(MAX_WAYPOINT_OFFSET_KM),
+          })}
+        />
+      )}
+      {route.warnings && <RouteWarnings warnings={route.warnings} />}
       <Card isPadded={false} style={styles.card}>
         {/* A map that took gestures would trap the scrolling of the list. */}
         <View style={styles.map}>
@@ -59,15 +69,6 @@ export function RouteCard({ route }: { route: EditableRoute }) {
       {hasLine && waypoints.length === 0 && (
         <Notice tone="info" message={t('editor.noWaypoints')} />
       )}
-      {distantWaypointCount > 0 && (
-        <Notice
-          message={t('editor.distantWaypoints', {
-            count: distantWaypointCount,
-            distance: format.distance(MAX_WAYPOINT_OFFSET_KM),
-          })}
-        />
-      )}
-      {route.warnings && <RouteWarnings warnings={route.warnings} />}
     </>
   );
 }

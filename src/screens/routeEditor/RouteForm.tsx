@@ -22,7 +22,7 @@ export function RouteForm(options: RouteFormOptions) {
 
   const listHeader = (
     <View style={styles.header}>
-      {!route && !gpxImport.draft && (
+      {!route && !gpxImport.draft && !gpxImport.refusal && (
         <EmptyState
           icon="trail-sign-outline"
           title={t('editor.empty.title')}

@@ -20,7 +20,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { getEntryCounts } from './consoleRows';
 
 export function ConsoleTimingScreen({ route, navigation }: RootScreenProps<'ConsoleTiming'>) {
-  const { t } = useTranslation(['timing', 'results']);
+  const { t } = useTranslation(['timing', 'results', 'console']);
   const { eventId } = route.params;
   const getStageTitle = useStageTitle();
   const event = useGetEventQuery({ eventId }).currentData;
@@ -28,7 +28,7 @@ export function ConsoleTimingScreen({ route, navigation }: RootScreenProps<'Cons
   const unsentEntries = useOwnOutboxEntries();
   useEventRoom(eventId);
 
-  const exportButton = event && (
+  const exportButton = event && event.stageCount > 0 && (
     <ExportButton
       path={`/events/${eventId}/results`}
       nameParts={[event.name, t('results:overall')]}
@@ -50,6 +50,10 @@ export function ConsoleTimingScreen({ route, navigation }: RootScreenProps<'Cons
             icon="stopwatch-outline"
             title={t('noStages.title')}
             message={t('noStages.message')}
+            action={{
+              label: t('console:stages.add'),
+              onPress: () => navigation.navigate('StageEditor', { eventId }),
+            }}
           />
         }
       >

@@ -14,8 +14,8 @@ import type { RootScreenProps } from '../../navigation/types';
 import { TrackerBoard } from './TrackerBoard';
 import { useVehicleHealth } from './useVehicleHealth';
 
-export function TrackersScreen({ route }: RootScreenProps<'Trackers'>) {
-  const { t } = useTranslation('control');
+export function TrackersScreen({ route, navigation }: RootScreenProps<'Trackers'>) {
+  const { t } = useTranslation(['control', 'console']);
   const { eventId } = route.params;
   const eventQuery = useGetEventQuery({ eventId });
   const competitors = useListCompetitorsQuery({ eventId });
@@ -54,6 +54,10 @@ export function TrackersScreen({ route }: RootScreenProps<'Trackers'>) {
             icon="pulse-outline"
             title={t('trackers.empty.title')}
             message={t('trackers.empty.message')}
+            action={{
+              label: t('console:competitors.add'),
+              onPress: () => navigation.navigate('CompetitorEditor', { eventId }),
+            }}
           />
         }
       >

@@ -55,6 +55,6 @@ export function TrackersRow({ event }: ConsoleEntryProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
   halfWidth: { flexBasis: '45%' },
 });

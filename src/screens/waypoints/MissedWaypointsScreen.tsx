@@ -13,8 +13,8 @@ import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { WaypointReportList } from './WaypointReportList';
 
-export function MissedWaypointsScreen({ route }: RootScreenProps<'MissedWaypoints'>) {
-  const { t } = useTranslation('control');
+export function MissedWaypointsScreen({ route, navigation }: RootScreenProps<'MissedWaypoints'>) {
+  const { t } = useTranslation(['control', 'console']);
   const { eventId } = route.params;
   const getStageLabel = useStageLabel();
   const eventQuery = useGetEventQuery({ eventId });
@@ -38,6 +38,10 @@ export function MissedWaypointsScreen({ route }: RootScreenProps<'MissedWaypoint
                 icon="locate-outline"
                 title={t('waypoints.empty.noRoute.title')}
                 message={t('waypoints.empty.noRoute.message')}
+                action={{
+                  label: t('console:stages.title'),
+                  onPress: () => navigation.navigate('ConsoleStages', { eventId }),
+                }}
               />
             );
           }

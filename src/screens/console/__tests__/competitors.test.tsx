@@ -93,7 +93,7 @@ describe('the entry list import', () => {
     });
 
     expect(await screen.findByText('Number 7 appears more than once.')).toBeOnTheScreen();
-    expect(screen.getByText('Row 4 · Bib')).toBeOnTheScreen();
+    expect(screen.getByText('Row 4 · column “Bib”')).toBeOnTheScreen();
   });
 
   it('explains a file that lacks a column', async () => {

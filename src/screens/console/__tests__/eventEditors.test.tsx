@@ -30,7 +30,8 @@ describe('a new event', () => {
 
     await pressButton('Create draft');
 
-    expect(await screen.findAllByText('Fill this in.')).toHaveLength(3);
+    expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
+    expect(screen.getAllByText('Choose a date.')).toHaveLength(2);
   });
 });
 

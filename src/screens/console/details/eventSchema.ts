@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import type { EventRead } from '../../../api/generated/endpoints';
 import { toImageValue } from '../../../components/media/ImageField';
 import { i18n } from '../../../i18n/i18n';
-import { requiredText, uploadedImage } from '../editing/rules';
+import { requiredDate, requiredText, uploadedImage } from '../editing/rules';
 
 export const EVENT_STATUSES = ['draft', 'upcoming', 'live', 'finished'] as const;
 
@@ -11,8 +11,8 @@ export const eventSchema = z
   .object({
     name: requiredText,
     location: z.string(),
-    startDate: requiredText,
-    endDate: requiredText,
+    startDate: requiredDate,
+    endDate: requiredDate,
     timeZone: z.string(),
     seriesId: z.string().nullable(),
     status: z.enum(EVENT_STATUSES),

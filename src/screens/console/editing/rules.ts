@@ -11,6 +11,14 @@ const required = createErrorOptions(() => i18n.t('console:validation.required'))
 
 export const requiredText = z.string(required).trim().min(1);
 
+export const requiredDate = z
+  .string(createErrorOptions(() => i18n.t('console:validation.chooseDate')))
+  .min(1);
+
+export const requiredTime = z
+  .string(createErrorOptions(() => i18n.t('console:validation.chooseTime')))
+  .min(1);
+
 export const requiredNumber = z.number().nullable().pipe(z.number(required));
 
 /** An empty amount is zero. */

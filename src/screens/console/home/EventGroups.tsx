@@ -9,8 +9,8 @@ import {
 } from '../../../api/generated/endpoints';
 import { useStageProgress } from '../../../components/event/useStageProgress';
 import { ListGroup, ListRow, type IconName, type Tone } from '../../../components/ui';
+import { useDetailsJoiner } from '../../../hooks/useDetailsJoiner';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { joinDetails } from '../../../utils/format';
 
 const FINISHED_PAGE_SIZE = 5;
 const GROUP_ORDER: EventStatus[] = ['live', 'draft', 'upcoming', 'finished'];
@@ -60,6 +60,7 @@ function EventRow({ event, waitingCount }: { event: EventSummary; waitingCount?:
   const { t } = useTranslation('console');
   const navigation = useNavigation();
   const format = useFormatters();
+  const joinDetails = useDetailsJoiner();
   const stageProgress = useStageProgress(event);
 
   function describeState() {

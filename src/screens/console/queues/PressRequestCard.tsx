@@ -7,9 +7,9 @@ import {
 } from '../../../api/generated/endpoints';
 import { showErrorToast, showSuccessToast } from '../../../components/feedback/toast';
 import { Avatar, Button, Card, Text } from '../../../components/ui';
+import { useDetailsJoiner } from '../../../hooks/useDetailsJoiner';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
-import { joinDetails } from '../../../utils/format';
 
 interface PressRequestCardProps {
   request: PressApplicant;
@@ -20,6 +20,7 @@ interface PressRequestCardProps {
 export function PressRequestCard({ request, onRefuse }: PressRequestCardProps) {
   const { t } = useTranslation('registration');
   const format = useFormatters();
+  const joinDetails = useDetailsJoiner();
   const [approveRequest, approval] = useApprovePressRequestMutation();
   const { id: requestId, status, version } = request;
   const name = request.displayName || request.email;

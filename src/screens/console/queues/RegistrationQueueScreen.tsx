@@ -94,11 +94,19 @@ function Queue({ registrations, onRefresh }: QueueProps) {
   );
 }
 
-export function RegistrationQueueScreen({ route }: RootScreenProps<'RegistrationQueue'>) {
+export function RegistrationQueueScreen({
+  route,
+  navigation,
+}: RootScreenProps<'RegistrationQueue'>) {
   const { t } = useTranslation('registration');
   const { eventId } = route.params;
   const { currentData: event } = useGetEventQuery({ eventId });
   const query = useListRegistrationsQuery({ eventId });
+  const isClosed = event?.registrationOpen === false;
+  const openSettings = {
+    label: t('queue.empty.action'),
+    onPress: () => navigation.navigate('EntrySettings', { eventId }),
+  };
 
   return (
     <Screen header={<Header title={t('queue.title')} subtitle={event?.name} />}>
@@ -110,7 +118,8 @@ export function RegistrationQueueScreen({ route }: RootScreenProps<'Registration
           <EmptyState
             icon="clipboard-outline"
             title={t('queue.empty.title')}
-            message={t(event?.registrationOpen ? 'queue.empty.open' : 'queue.empty.closed')}
+            message={t(isClosed ? 'queue.empty.closed' : 'queue.empty.open')}
+            action={isClosed ? openSettings : undefined}
           />
         }
       >

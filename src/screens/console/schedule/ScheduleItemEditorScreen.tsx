@@ -16,14 +16,14 @@ import { dropSeconds, getTimeZoneCity } from '../../../utils/format';
 import { DeleteButton } from '../editing/DeleteButton';
 import { EditorScreen } from '../editing/EditorScreen';
 import { EventItemLoader, type EventItemFormProps } from '../editing/EventItemLoader';
-import { requiredText } from '../editing/rules';
+import { requiredDate, requiredText, requiredTime } from '../editing/rules';
 import { useEditor } from '../editing/useEditor';
 
 const schema = z.object({
   title: requiredText,
   location: z.string(),
-  day: requiredText,
-  startTime: requiredText,
+  day: requiredDate,
+  startTime: requiredTime,
 });
 
 export function ScheduleItemEditorScreen({ route }: RootScreenProps<'ScheduleItemEditor'>) {

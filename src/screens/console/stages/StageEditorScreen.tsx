@@ -17,13 +17,13 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { DeleteButton } from '../editing/DeleteButton';
 import { EditorScreen } from '../editing/EditorScreen';
 import { EventItemLoader, type EventItemFormProps } from '../editing/EventItemLoader';
-import { requiredNumber, requiredText } from '../editing/rules';
+import { requiredDate, requiredNumber, requiredText } from '../editing/rules';
 import { useEditor } from '../editing/useEditor';
 import { suggestNextStage } from './suggestNextStage';
 
 const MAX_STAGE_NUMBER_DIGITS = 2;
 
-const schema = z.object({ name: requiredText, number: requiredNumber, date: requiredText });
+const schema = z.object({ name: requiredText, number: requiredNumber, date: requiredDate });
 
 export function StageEditorScreen({ route }: RootScreenProps<'StageEditor'>) {
   const { t } = useTranslation('console');

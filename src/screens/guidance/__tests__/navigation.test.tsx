@@ -55,7 +55,7 @@ describe('guidance', () => {
   it('shows the next waypoint with its distance and bearing, the speed and the distance to finish', async () => {
     await (await renderNavigation()).moveTo(500);
 
-    for (const text of ['Next · WP 1 Gate 1', '1.5 km', '90°', '80 km/h', '9.5 km']) {
+    for (const text of ['Next · WP 1 Gate 1', '1.5 km', '090°', '80 km/h', '9.5 km']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });

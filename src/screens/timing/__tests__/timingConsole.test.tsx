@@ -149,7 +149,7 @@ it('names the row and column of a problem in a timing file', async () => {
   await pressText('Choose a file');
 
   expect(await screen.findByText(/“120” could be seconds/)).toBeOnTheScreen();
-  expect(screen.getByText('Row 4 · Time')).toBeOnTheScreen();
+  expect(screen.getByText('Row 4 · column “Time”')).toBeOnTheScreen();
 });
 
 it('imports exactly the previewed changes', async () => {
