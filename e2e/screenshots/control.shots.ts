@@ -70,6 +70,9 @@ test('trackers', async ({ page, demo, signIn, capture }) => {
   await page.getByRole('button', { name: 'Issue a key' }).click();
   await expect(page.getByText('OwnTracks', { exact: true })).toBeVisible();
   await capture('tracker-key');
+
+  await page.getByRole('tab', { name: 'OsmAnd' }).click();
+  await capture('tracker-key-osmand');
 });
 
 test('missed waypoints', async ({ page, demo, signIn, capture }) => {

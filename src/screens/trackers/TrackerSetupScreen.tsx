@@ -114,7 +114,7 @@ function TrackerSetup({ competitorId, competitorLabel, tracker }: TrackerSetupPr
       {issuing.data && (
         <IssuedKeyCard
           issuedKey={issuing.data}
-          intervalS={reportingIntervalS}
+          settings={settings}
           competitorLabel={competitorLabel}
         />
       )}

@@ -50,7 +50,13 @@ function PenaltyAction({ stage, row }: EvidenceProps) {
     return <Notice tone="info" message={t('waypoints.noDataExplanation')} />;
   }
   if (stage.status !== 'provisional') {
-    return <Notice icon="lock-closed-outline" message={t('waypoints.evidence.locked')} />;
+    const action = {
+      label: t('waypoints.evidence.openStage'),
+      onPress: () => navigation.navigate('StageTiming', { stageId: stage.id }),
+    };
+    return (
+      <Notice icon="lock-closed-outline" message={t('waypoints.evidence.locked')} action={action} />
+    );
   }
   return (
     <Button

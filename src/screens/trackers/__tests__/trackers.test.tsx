@@ -98,6 +98,15 @@ describe('TrackerSetup', () => {
     });
   });
 
+  it('warns that OsmAnd needs another speed unit than the default', async () => {
+    await renderSetup(null);
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'Issue a key' }));
+    await fireEvent.press(await screen.findByText('OsmAnd'));
+
+    expect(screen.getByText(/^OsmAnd sends speeds in m\/s/)).toBeOnTheScreen();
+  });
+
   it('saves a reporting interval with the version that was shown', async () => {
     const { api } = await renderSetup(tracker);
 
