@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Banner } from '../ui';
 
-/** `savedAt` is when the content below was fetched, in epoch milliseconds. */
-export function OfflineBanner({ savedAt }: { savedAt?: number }) {
+interface OfflineBannerProps {
+  /** When the content below was fetched, in epoch milliseconds. */
+  savedAt?: number;
+  /** Replaces the default text, which gives `savedAt`. */
+  message?: string;
+}
+
+export function OfflineBanner({ savedAt, message }: OfflineBannerProps) {
   const { t } = useTranslation();
   const format = useFormatters();
 
@@ -16,5 +22,5 @@ export function OfflineBanner({ savedAt }: { savedAt?: number }) {
       : t('offline.bannerWithDate', { dateTime: format.dateTime(savedAt) });
   }
 
-  return <Banner icon="cloud-offline-outline" message={getMessage()} />;
+  return <Banner icon="cloud-offline-outline" message={message ?? getMessage()} />;
 }

@@ -14,7 +14,7 @@ type RegisterStaleQuery = (query: StaleQuery) => () => void;
 const OfflineScopeContext = createContext<RegisterStaleQuery | null>(null);
 
 /** Shows the Offline banner above `children`, with the age of the oldest data among them. */
-export function OfflineScope({ children }: { children: ReactNode }) {
+export function OfflineScope({ message, children }: { message?: string; children: ReactNode }) {
   const isDisconnected = useIsDisconnected();
   const [staleQueries, setStaleQueries] = useState<StaleQuery[]>([]);
 
@@ -28,7 +28,10 @@ export function OfflineScope({ children }: { children: ReactNode }) {
   return (
     <OfflineScopeContext value={registerStaleQuery}>
       {(isDisconnected || staleQueries.length > 0) && (
-        <OfflineBanner savedAt={timestamps.length > 0 ? Math.min(...timestamps) : undefined} />
+        <OfflineBanner
+          message={message}
+          savedAt={timestamps.length > 0 ? Math.min(...timestamps) : undefined}
+        />
       )}
       {children}
     </OfflineScopeContext>

@@ -8,6 +8,8 @@ import { Icon, Text, type IconName } from '../ui';
 export interface FieldFrameProps {
   label: string;
   error?: string;
+  /** For a field too narrow for its error, which the form shows at full width. */
+  isErrorTextHidden?: boolean;
   /** A caution that does not block the form. An error replaces it. */
   warning?: string;
   hint?: string;
@@ -18,6 +20,7 @@ export interface FieldFrameProps {
 export function FieldFrame({
   label,
   error,
+  isErrorTextHidden,
   warning,
   hint,
   style,
@@ -28,7 +31,7 @@ export function FieldFrame({
     <View style={[styles.frame, style]}>
       <Text variant="captionStrong">{label}</Text>
       {children}
-      {error ? <FieldError message={error} /> : null}
+      {error && !isErrorTextHidden ? <FieldError message={error} /> : null}
       {warning && !error ? (
         <FieldMessage message={warning} icon="warning" color="warningText" />
       ) : null}

@@ -10,14 +10,18 @@ const MAX_MULTILINE_LENGTH = 5000;
 
 export interface InputProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   unit?: string;
+  /** One line of text that wraps instead of scrolling sideways, such as a headline. */
+  isWrapping?: boolean;
 }
 
 export function Input({
   label,
   error,
+  isErrorTextHidden,
   warning,
   hint,
   unit,
+  isWrapping,
   style,
   onFocus,
   onBlur,
@@ -26,7 +30,7 @@ export function Input({
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame label={label} error={error} warning={warning} hint={hint} style={style}>
+    <FieldFrame {...{ label, error, isErrorTextHidden, warning, hint, style }}>
       <View
         style={[
           fieldStyles.box,
@@ -40,6 +44,11 @@ export function Input({
           accessibilityHint={error ?? hint}
           maxLength={props.multiline ? MAX_MULTILINE_LENGTH : MAX_LINE_LENGTH}
           {...props}
+          {...(isWrapping && {
+            multiline: true,
+            submitBehavior: 'blurAndSubmit',
+            onChangeText: (text: string) => props.onChangeText?.(text.replaceAll('\n', ' ')),
+          })}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

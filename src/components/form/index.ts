@@ -1,7 +1,7 @@
 export { ChoiceField } from './ChoiceField';
 export { ColorField } from './ColorField';
 export { DateField, TimeField } from './DateField';
-export { FieldFrame, FieldRow } from './FieldFrame';
+export { FieldError, FieldFrame, FieldRow } from './FieldFrame';
 export { FilterBar } from './FilterBar';
 export { Input } from './Input';
 export { OptionSheet } from './OptionSheet';

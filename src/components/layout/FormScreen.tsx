@@ -13,6 +13,7 @@ interface FormScreenProps {
   children: ReactNode;
   footer?: ReactNode;
   hasUnsavedChanges?: boolean;
+  offlineMessage?: string;
 }
 
 /** Keeps the focused field and the footer's buttons above the keyboard. */
@@ -21,11 +22,12 @@ export function FormScreen({
   children,
   footer,
   hasUnsavedChanges = false,
+  offlineMessage,
 }: FormScreenProps) {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <Screen header={header}>
+    <Screen header={header} offlineMessage={offlineMessage}>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.xxxl}
         keyboardShouldPersistTaps="handled"

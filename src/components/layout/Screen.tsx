@@ -12,6 +12,8 @@ interface ScreenProps extends ScrollContentProps {
   footer?: ReactNode;
   isScrollable?: boolean;
   hasOfflineBanner?: boolean;
+  /** Replaces the Offline banner's text. */
+  offlineMessage?: string;
 }
 
 export function Screen({
@@ -19,6 +21,7 @@ export function Screen({
   footer,
   isScrollable,
   hasOfflineBanner = true,
+  offlineMessage,
   ...content
 }: ScreenProps) {
   const styles = useStyles();
@@ -31,7 +34,7 @@ export function Screen({
     <View style={styles.screen}>
       {header}
       <HasFooterContext value={Boolean(footer)}>
-        {hasOfflineBanner ? <OfflineScope>{body}</OfflineScope> : body}
+        {hasOfflineBanner ? <OfflineScope message={offlineMessage}>{body}</OfflineScope> : body}
       </HasFooterContext>
       {footer ? <Footer>{footer}</Footer> : null}
     </View>

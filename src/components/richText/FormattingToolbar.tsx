@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, type TextStyle } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 
 import { Icon, Text, Touchable, type IconName } from '../ui';
 import { createStyles, fonts, MIN_TOUCH_SIZE } from '../../theme';
@@ -58,12 +58,7 @@ export function FormattingToolbar({ onEdit }: FormattingToolbarProps) {
   const styles = useStyles();
   const [isLinkDialogOpen, setIsLinkDialogOpen] = useState(false);
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={styles.toolbar}
-    >
+    <View style={styles.toolbar}>
       {INLINE_FORMATS.map((format) => (
         <FormatButton
           key={format}
@@ -85,13 +80,15 @@ export function FormattingToolbar({ onEdit }: FormattingToolbarProps) {
           onClose={() => setIsLinkDialogOpen(false)}
         />
       )}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  toolbar: { flexGrow: 0, borderBottomWidth: 1, borderColor: colors.border },
+  toolbar: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
   button: {
+    // Seven buttons need 3 points less each on a 320-point phone.
+    flexShrink: 1,
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { WaypointRead } from '../../api/generated/endpoints';
+import { FullWidthRow } from '../../components/layout/FullWidthRow';
 import { ListRow, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyles, radius, spacing } from '../../theme';
@@ -20,7 +21,7 @@ export function WaypointRow({
   const { number, name, type, alongM, radiusM } = waypoint;
 
   return (
-    <View style={styles.row}>
+    <FullWidthRow>
       <ListRow
         leading={
           <View style={styles.number}>
@@ -37,12 +38,11 @@ export function WaypointRow({
         )}
         onPress={onPress}
       />
-    </View>
+    </FullWidthRow>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
   number: {
     minWidth: 32,
     minHeight: 32,

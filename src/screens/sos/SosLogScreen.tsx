@@ -1,22 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useGetEventQuery, useListEventSosAlertsQuery } from '../../api/generated/endpoints';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Header, Screen, useBottomInset } from '../../components/layout';
+import { FullWidthRow } from '../../components/layout/FullWidthRow';
 import { EmptyState, ListRow, NumberPlate, SkeletonList } from '../../components/ui';
 import { useDetailsJoiner } from '../../hooks/useDetailsJoiner';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
-import { createStyles } from '../../theme';
 import { SosStatusBadge } from './SosStatusBadge';
 
 export function SosLogScreen({ route, navigation }: RootScreenProps<'SosLog'>) {
   const { t } = useTranslation('sos');
   const format = useFormatters();
   const joinDetails = useDetailsJoiner();
-  const styles = useStyles();
   const paddingBottom = useBottomInset();
   const { eventId } = route.params;
   const event = useGetEventQuery({ eventId }).currentData;
@@ -42,7 +40,7 @@ export function SosLogScreen({ route, navigation }: RootScreenProps<'SosLog'>) {
             keyExtractor={(alert) => alert.id}
             contentContainerStyle={{ paddingBottom }}
             renderItem={({ item: alert }) => (
-              <View style={styles.row}>
+              <FullWidthRow>
                 <ListRow
                   leading={
                     <NumberPlate raceNumber={alert.raceNumber} color={alert.categoryColour} />
@@ -56,7 +54,7 @@ export function SosLogScreen({ route, navigation }: RootScreenProps<'SosLog'>) {
                   hasChevron={false}
                   onPress={() => navigation.navigate('SosAlert', { alertId: alert.id })}
                 />
-              </View>
+              </FullWidthRow>
             )}
           />
         )}
@@ -64,7 +62,3 @@ export function SosLogScreen({ route, navigation }: RootScreenProps<'SosLog'>) {
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  row: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
-}));

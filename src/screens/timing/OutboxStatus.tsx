@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TimingSheet } from '../../api/generated/endpoints';
+import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { Banner, Button, Card, NumberPlate, Sheet, Stat, Text } from '../../components/ui';
+import { useIsDisconnected } from '../../hooks/useIsDisconnected';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useAppDispatch } from '../../store/hooks';
 import { timeDiscarded, timeQueued, type OutboxEntry } from '../../store/timeOutboxSlice';
@@ -14,12 +16,24 @@ import { useTimingRows } from './useTimingRows';
 // With signal an entry is sent within this time, and the banner would only shake the screen.
 const WAITING_BANNER_DELAY_MS = 1_000;
 
+interface OutboxStatusProps {
+  sheet: TimingSheet;
+  /** For a screen without room for a second banner, which has switched off its own. */
+  isOfflineShown?: boolean;
+}
+
 /** Says how many entries are unsent, and lets the official decide on the refused ones. */
-export function OutboxStatus({ sheet }: { sheet: TimingSheet }) {
-  const { waitingCount, refusedEntries } = useTimingRows(sheet);
+export function OutboxStatus({ sheet, isOfflineShown = false }: OutboxStatusProps) {
+  const { t } = useTranslation('timing');
+  const { waitingCount: count, refusedEntries } = useTimingRows(sheet);
+  const isDisconnected = useIsDisconnected();
   return (
     <>
-      {waitingCount > 0 && <WaitingBanner count={waitingCount} />}
+      {isOfflineShown && isDisconnected ? (
+        <OfflineBanner message={count > 0 ? t('outbox.waiting', { count }) : t('outbox.offline')} />
+      ) : (
+        count > 0 && <WaitingBanner count={count} />
+      )}
       {refusedEntries.length > 0 && <RefusedEntries sheet={sheet} entries={refusedEntries} />}
     </>
   );

@@ -1,15 +1,16 @@
 import type { TFunction } from 'i18next';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod/v3';
 
 import {
+  useGetEventQuery,
   useGetPointsTableQuery,
   useSavePointsTableMutation,
   type PointsTableRead,
 } from '../../api/generated/endpoints';
-import { FieldFrame, NumberField } from '../../components/form';
+import { FieldError, FieldFrame, NumberField } from '../../components/form';
 import { Button, Chip, Text } from '../../components/ui';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
@@ -49,6 +50,7 @@ export function PointsTableScreen({ route }: RootScreenProps<'PointsTable'>) {
 function PointsTableForm({ eventId, table }: { eventId: string; table: PointsTableRead }) {
   const { t } = useTranslation('timing');
   const format = useFormatters();
+  const event = useGetEventQuery({ eventId }).currentData;
   const [savePointsTable] = useSavePointsTableMutation();
   const { version } = table;
   const { editor, form, control } = useEditor({
@@ -59,6 +61,8 @@ function PointsTableForm({ eventId, table }: { eventId: string; table: PointsTab
       savePointsTable({ eventId, pointsTableWrite: { points, version } }).unwrap(),
   });
   const points = useWatch({ control, name: 'points' });
+  const { errors } = useFormState({ control });
+  const errorMessage = points.map((_, index) => errors.points?.[index]?.message).find(Boolean);
   const presets = [...table.presets, { key: 'none' as const, points: [] }];
 
   function replacePoints(nextPoints: typeof points) {
@@ -66,7 +70,7 @@ function PointsTableForm({ eventId, table }: { eventId: string; table: PointsTab
   }
 
   return (
-    <EditorScreen editor={editor} title={t('points.title')}>
+    <EditorScreen editor={editor} title={t('points.title')} subtitle={event?.name}>
       <Text color="textSecondary">{t('points.explanation')}</Text>
       <FieldFrame label={t('points.preset')}>
         <View style={styles.presets}>
@@ -80,6 +84,7 @@ function PointsTableForm({ eventId, table }: { eventId: string; table: PointsTab
           ))}
         </View>
       </FieldFrame>
+      {errorMessage && <FieldError message={errorMessage} />}
       <View style={styles.grid}>
         {points.map((_, index) => (
           <View key={index} style={styles.cell}>
@@ -88,6 +93,7 @@ function PointsTableForm({ eventId, table }: { eventId: string; table: PointsTab
               name={`points.${index}`}
               label={format.ordinal(index + 1)}
               maxLength={4}
+              isErrorTextHidden
             />
           </View>
         ))}

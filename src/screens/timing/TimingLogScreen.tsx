@@ -5,20 +5,14 @@ import type { TimingChangeRead, TimingSheet } from '../../api/generated/endpoint
 import { usePageTimingChangesInfiniteQuery } from '../../api/timingChanges';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Screen } from '../../components/layout';
+import { FullWidthRow } from '../../components/layout/FullWidthRow';
 import { PagedList } from '../../components/layout/PagedList';
 import { formatPenalty } from '../../components/results/formatPenalty';
-import {
-  Divider,
-  EmptyState,
-  IconTile,
-  NumberPlate,
-  SkeletonList,
-  Text,
-} from '../../components/ui';
+import { EmptyState, IconTile, NumberPlate, SkeletonList, Text } from '../../components/ui';
+import { useDetailsJoiner } from '../../hooks/useDetailsJoiner';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { joinDetails } from '../../utils/format';
 import { TimingSheetLoader } from './TimingSheetLoader';
 import { useTimeText } from './useTimeText';
 import { ValueChange } from './ValueChange';
@@ -58,8 +52,11 @@ function ChangeList({ sheet: { stageId, timeZone } }: { sheet: TimingSheet }) {
           onRefresh={query.refetch}
           data={pages.flatMap(({ items }) => items)}
           keyExtractor={({ id }) => String(id)}
-          renderItem={({ item }) => <ChangeItem change={item} timeZone={timeZone} />}
-          ItemSeparatorComponent={Divider}
+          renderItem={({ item }) => (
+            <FullWidthRow>
+              <ChangeItem change={item} timeZone={timeZone} />
+            </FullWidthRow>
+          )}
         />
       )}
     </QueryView>
@@ -69,6 +66,7 @@ function ChangeList({ sheet: { stageId, timeZone } }: { sheet: TimingSheet }) {
 function ChangeItem({ change, timeZone }: { change: TimingChangeRead; timeZone: string }) {
   const { t } = useTranslation(['timing', 'results']);
   const format = useFormatters();
+  const joinDetails = useDetailsJoiner();
   const getTimeText = useTimeText();
   const { kind, raceNumber } = change;
 

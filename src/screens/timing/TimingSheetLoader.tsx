@@ -10,6 +10,7 @@ interface TimingSheetLoaderProps {
   title: string;
   /** Renders the whole screen, with `header` at its top. */
   children: (sheet: TimingSheet, header: ReactNode) => ReactNode;
+  skeleton?: ReactNode;
   renderTrailing?: (sheet: TimingSheet) => ReactNode;
 }
 
@@ -18,6 +19,7 @@ export function TimingSheetLoader({
   stageId,
   title,
   children,
+  skeleton,
   renderTrailing,
 }: TimingSheetLoaderProps) {
   const getStageTitle = useStageTitle();
@@ -25,7 +27,7 @@ export function TimingSheetLoader({
   useEventRoom(query.currentData?.eventId);
 
   return (
-    <QueryScreen query={query} fallbackHeader={<Header title={title} />}>
+    <QueryScreen query={query} skeleton={skeleton} fallbackHeader={<Header title={title} />}>
       {(sheet) =>
         children(
           sheet,

@@ -103,10 +103,11 @@ export function createFormatters({ language, units, t }: FormatterSettings) {
         timeZone: options?.timeZone,
         second: options?.hasSeconds ? '2-digit' : undefined,
       }).format(new Date(instant)),
+    /** Has no-break spaces, so that a line never ends inside it. */
     dateTime: (instant: Instant, options?: { timeZone?: string }) =>
-      getDateTimeFormat({ tag, day: 'numeric', month: 'short', ...options }).format(
-        new Date(instant),
-      ),
+      getDateTimeFormat({ tag, day: 'numeric', month: 'short', ...options })
+        .format(new Date(instant))
+        .replaceAll(' ', '\u00a0'),
     age: formatAge,
     money: formatMoney,
     /** Reads "Free" for zero. */

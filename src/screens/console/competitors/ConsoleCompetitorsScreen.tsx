@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CompetitorList } from '../../../components/competitor/CompetitorList';
 import { Header, Screen } from '../../../components/layout';
+import { FullWidthRow } from '../../../components/layout/FullWidthRow';
 import { Button, IconButton, ListRow, NumberPlate } from '../../../components/ui';
 import { useDownload } from '../../../hooks/useDownload';
 import type { RootScreenProps } from '../../../navigation/types';
-import { createStyles } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
 import { useConsoleEvent } from '../useConsoleEvent';
 
@@ -15,7 +15,6 @@ export function ConsoleCompetitorsScreen({
   navigation,
 }: RootScreenProps<'ConsoleCompetitors'>) {
   const { t } = useTranslation('console');
-  const styles = useStyles();
   const { eventId } = route.params;
   const event = useConsoleEvent(eventId).currentData;
   const { startDownload, isDownloading } = useDownload();
@@ -62,21 +61,20 @@ export function ConsoleCompetitorsScreen({
         eventId={eventId}
         emptyMessage={t('competitors.emptyMessage')}
         renderRow={({ id: competitorId, raceNumber, name, vehicle }, category) => (
-          <View style={styles.row}>
+          <FullWidthRow>
             <ListRow
               leading={<NumberPlate raceNumber={raceNumber} color={category?.colour} />}
               title={name}
               subtitle={joinDetails(category?.name, vehicle)}
               onPress={() => navigation.navigate('CompetitorEditor', { eventId, competitorId })}
             />
-          </View>
+          </FullWidthRow>
         )}
       />
     </Screen>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   button: { flex: 1 },
-  row: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
-}));
+});

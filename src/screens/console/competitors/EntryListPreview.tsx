@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { EntryAction, EntryChange, EntryImportReport } from '../../../api/generated/endpoints';
+import { FullWidthRow } from '../../../components/layout/FullWidthRow';
 import { Badge, Card, ListRow, Notice, NumberPlate, Stat, type Tone } from '../../../components/ui';
-import { createStyles, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
 
 // Changes to existing competitors come first, because they replace data.
@@ -23,7 +24,6 @@ interface EntryListPreviewProps {
 
 export function EntryListPreview({ report, header }: EntryListPreviewProps) {
   const { t } = useTranslation('console');
-  const styles = useStyles();
   const { changes, newCategoryNames, ignoredHeaders } = report;
   const selectChanges = (action: EntryAction) =>
     changes.filter((change) => change.action === action);
@@ -72,7 +72,7 @@ function ChangeRow({ change }: { change: EntryChange }) {
     .map((name) => t(`fields.${name}`, { defaultValue: name }))
     .join(', ');
   return (
-    <View style={useStyles().row}>
+    <FullWidthRow>
       <ListRow
         leading={<NumberPlate raceNumber={change.raceNumber} color={change.categoryColour} />}
         title={change.name}
@@ -83,12 +83,11 @@ function ChangeRow({ change }: { change: EntryChange }) {
         )}
         trailing={<Badge label={t(`entryImport.actions.${action}`)} tone={actionTones[action]} />}
       />
-    </View>
+    </FullWidthRow>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   summary: { gap: spacing.md, padding: spacing.lg },
   counts: { flexDirection: 'row' },
-  row: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
-}));
+});

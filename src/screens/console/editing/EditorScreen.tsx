@@ -24,7 +24,7 @@ export function EditorScreen({
   isUploading,
   children,
 }: EditorScreenProps) {
-  const { t } = useTranslation('console');
+  const { t } = useTranslation(['console', 'common']);
   const [isConfirmingOverwrite, setIsConfirmingOverwrite] = useState(false);
   const hasConflict = editor.conflictingNames.length > 0;
   const fields = editor.conflictingNames
@@ -39,6 +39,7 @@ export function EditorScreen({
   return (
     <FormScreen
       header={<Header title={title} subtitle={subtitle} leading="close" />}
+      offlineMessage={t('common:offline.bannerInEditor')}
       hasUnsavedChanges={editor.hasUnsavedChanges}
       footer={
         <Button

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   type RegistrationSummary,
@@ -11,11 +11,12 @@ import {
 } from '../../../api/generated/endpoints';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Header, Refresher, Screen, useBottomInset } from '../../../components/layout';
+import { FullWidthRow } from '../../../components/layout/FullWidthRow';
 import { EntryPlate } from '../../../components/registration/EntryPlate';
 import { RegistrationStatusBadge } from '../../../components/registration/RegistrationStatusBadge';
 import { EmptyState, ListRow, SearchField, SkeletonList } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
-import { createStyles, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
 import { matchesSearch } from '../../../utils/search';
 import { StatusFilter } from './StatusFilter';
@@ -23,11 +24,10 @@ import { StatusFilter } from './StatusFilter';
 const STATUSES = ['paid', 'submitted', 'approved', 'rejected', 'draft'] as const;
 
 function RegistrationRow({ registration }: { registration: RegistrationSummary }) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { id: registrationId, name, categoryName, vehicle, status } = registration;
   return (
-    <View style={styles.row}>
+    <FullWidthRow>
       <ListRow
         leading={<EntryPlate registration={registration} />}
         title={name}
@@ -36,7 +36,7 @@ function RegistrationRow({ registration }: { registration: RegistrationSummary }
         hasChevron={false}
         onPress={() => navigation.navigate('RegistrationReview', { registrationId })}
       />
-    </View>
+    </FullWidthRow>
   );
 }
 
@@ -47,7 +47,6 @@ interface QueueProps {
 
 function Queue({ registrations, onRefresh }: QueueProps) {
   const { t } = useTranslation('registration');
-  const styles = useStyles();
   const bottomInset = useBottomInset();
   const [searchText, setSearchText] = useState('');
   const [selectedStatus, setSelectedStatus] = useState(
@@ -129,7 +128,6 @@ export function RegistrationQueueScreen({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg, marginTop: spacing.md },
-  row: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
-}));
+});

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from '../../../components/form/FieldFrame';
+import { FieldError } from '../../../components/form';
 import { Fact, FactCard } from '../../../components/registration/FactCard';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';

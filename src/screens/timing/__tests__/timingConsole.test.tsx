@@ -206,5 +206,7 @@ it('refuses more points for a lower place', async () => {
 
   await pressText('Save');
 
-  expect(await screen.findByText('Too high')).toBeOnTheScreen();
+  expect(
+    await screen.findByText("A place can't score more than the one before it."),
+  ).toBeOnTheScreen();
 });

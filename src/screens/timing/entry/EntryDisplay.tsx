@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, SegmentedControl, Text, Touchable } from '../../../components/ui';
+import { Chip, Text, Touchable } from '../../../components/ui';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
@@ -59,14 +59,6 @@ export function EntryDisplay({ entry, timeZone }: { entry: TimeEntry; timeZone: 
           <Chip icon="time-outline" label={t('entry.now')} onPress={entry.stampCurrentTime} />
         )}
       </View>
-      <SegmentedControl
-        options={(['duration', 'clock'] as const).map((value) => ({
-          value,
-          label: t(`entry.mode.${value}`),
-        }))}
-        value={mode}
-        onChange={entry.selectMode}
-      />
     </View>
   );
 }

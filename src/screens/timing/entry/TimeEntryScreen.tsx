@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import type { TimingSheet } from '../../../api/generated/endpoints';
 import { Screen, useBottomInset } from '../../../components/layout';
 import { UnsavedChangesGuard } from '../../../components/layout/UnsavedChangesGuard';
-import { Button, EmptyState, ListGroup } from '../../../components/ui';
+import { Button, EmptyState, ListGroup, SegmentedControl } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
 import { createStyles, spacing } from '../../../theme';
 import { OutboxStatus } from '../OutboxStatus';
@@ -16,15 +16,20 @@ import { EntryConfirmation } from './EntryConfirmation';
 import { EntryDisplay } from './EntryDisplay';
 import { Keypad } from './Keypad';
 import { MissingCompetitors } from './MissingCompetitors';
+import { TimeEntrySkeleton } from './TimeEntrySkeleton';
 import { useTimeEntry } from './useTimeEntry';
 
 export function TimeEntryScreen({ route }: RootScreenProps<'TimeEntry'>) {
   const { t } = useTranslation(['timing', 'results']);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
-    <TimingSheetLoader stageId={route.params.stageId} title={t('entry.title')}>
+    <TimingSheetLoader
+      stageId={route.params.stageId}
+      title={t('entry.title')}
+      skeleton={<TimeEntrySkeleton />}
+    >
       {(sheet, header) => (
-        <Screen header={header}>
+        <Screen header={header} hasOfflineBanner={sheet.status !== 'provisional'}>
           {sheet.status === 'provisional' ? (
             <TimeEntryForm sheet={sheet} initialRaceNumber={route.params.raceNumber} />
           ) : (
@@ -59,10 +64,18 @@ function TimeEntryForm({ sheet, initialRaceNumber }: TimeEntryFormProps) {
 
   return (
     <>
-      <OutboxStatus sheet={sheet} />
+      <OutboxStatus sheet={sheet} isOfflineShown />
       <ScrollView contentContainerStyle={styles.content}>
         <EntryDisplay entry={entry} timeZone={sheet.timeZone} />
         <MissingCompetitors rows={missingRows} onSelect={entry.selectRaceNumber} />
+        <SegmentedControl
+          options={(['duration', 'clock'] as const).map((value) => ({
+            value,
+            label: t(`entry.mode.${value}`),
+          }))}
+          value={entry.mode}
+          onChange={entry.selectMode}
+        />
         {recentRows.length > 0 && (
           <ListGroup>
             {recentRows.map((row) => (
@@ -110,7 +123,7 @@ function TimeEntryForm({ sheet, initialRaceNumber }: TimeEntryFormProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   controls: {
     gap: 6,
     paddingHorizontal: spacing.lg,

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TimeImportReport, TimeValue, TimingSheet } from '../../../api/generated/endpoints';
+import { FullWidthRow } from '../../../components/layout/FullWidthRow';
 import { formatPenalty } from '../../../components/results/formatPenalty';
-import { Card, Divider, Icon, ListRow, Notice, NumberPlate, Stat } from '../../../components/ui';
+import { Card, Icon, ListRow, Notice, NumberPlate, Stat } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import { findTypicalTimeMs, isOutlier } from '../../../utils/timeEntry';
 import { useTimeText } from '../useTimeText';
@@ -40,24 +41,27 @@ export function ImportPreview({ sheet, report, header }: ImportPreviewProps) {
     <FlashList
       data={[...unusualChanges, ...changes.filter((change) => !isUnusual(change.new))]}
       keyExtractor={({ competitorId }) => competitorId}
-      ItemSeparatorComponent={Divider}
       renderItem={({ item }) => (
-        <ListRow
-          leading={
-            <NumberPlate raceNumber={item.raceNumber} color={colours.get(item.competitorId)} />
-          }
-          title={item.name}
-          subtitle={t(isUnusual(item.new) ? 'import.unusualRow' : 'import.row', { row: item.row })}
-          trailing={
-            <>
-              {isUnusual(item.new) && <Icon name="warning" color="warningText" />}
-              <ValueChange
-                oldValue={item.old && describeValue(item.old)}
-                newValue={describeValue(item.new)}
-              />
-            </>
-          }
-        />
+        <FullWidthRow>
+          <ListRow
+            leading={
+              <NumberPlate raceNumber={item.raceNumber} color={colours.get(item.competitorId)} />
+            }
+            title={item.name}
+            subtitle={t(isUnusual(item.new) ? 'import.unusualRow' : 'import.row', {
+              row: item.row,
+            })}
+            trailing={
+              <>
+                {isUnusual(item.new) && <Icon name="warning" color="warningText" />}
+                <ValueChange
+                  oldValue={item.old && describeValue(item.old)}
+                  newValue={describeValue(item.new)}
+                />
+              </>
+            }
+          />
+        </FullWidthRow>
       )}
       ListHeaderComponent={
         <View style={styles.header}>
