@@ -8,6 +8,8 @@ from dustline.categories import service
 from dustline.categories.schemas import CategoryCreate, CategoryRead, CategoryUpdate
 from dustline.core.dependencies import Session
 from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.models import Category
+from dustline.events.repeats import find_created_row
 
 CategoryId = Annotated[UUID, Path(alias="categoryId")]
 
@@ -22,8 +24,12 @@ async def list_categories(session: Session, event: VisibleEvent) -> list[Categor
 
 @router.post("/events/{eventId}/categories", status_code=201)
 async def create_category(
-    session: Session, event: ManagedEvent, body: CategoryCreate
+    session: Session, organizer: Organizer, event: ManagedEvent, body: CategoryCreate
 ) -> CategoryRead:
+    if category := await find_created_row(session, Category, body, event.id):
+        return await update_category(
+            session, organizer, category.id, body.build_update(CategoryUpdate)
+        )
     category = await service.create_category(session, event_id=event.id, body=body)
     return CategoryRead.model_validate(category)
 

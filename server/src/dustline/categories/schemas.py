@@ -7,6 +7,7 @@ from pydantic import AfterValidator, StringConstraints
 
 from dustline.core.schemas import ApiModel, Name
 from dustline.events.editing import VersionedUpdate
+from dustline.events.repeats import RepeatableCreate
 
 
 def _convert_to_hex(colour: str) -> str:
@@ -19,7 +20,7 @@ def _convert_to_hex(colour: str) -> str:
 HexColour = Annotated[str, StringConstraints(max_length=32), AfterValidator(_convert_to_hex)]
 
 
-class CategoryCreate(ApiModel):
+class CategoryCreate(RepeatableCreate):
     name: Name
     colour: HexColour
 

@@ -7,6 +7,7 @@ from dustline.competitors import service
 from dustline.competitors.dependencies import ManagedCompetitor, VisibleCompetitor
 from dustline.competitors.export import write_entry_list
 from dustline.competitors.importing import import_entry_list
+from dustline.competitors.models import Competitor
 from dustline.competitors.schemas import (
     CompetitorCreate,
     CompetitorRead,
@@ -15,6 +16,7 @@ from dustline.competitors.schemas import (
 )
 from dustline.core.dependencies import Context, Session
 from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.repeats import find_created_row
 from dustline.media.service import delete_unused_media
 from dustline.spreadsheets.limits import MAX_FILE_BYTES
 
@@ -35,6 +37,10 @@ async def create_competitor(
     context: Context, session: Session, event: ManagedEvent, body: CompetitorCreate
 ) -> CompetitorRead:
     """Add a competitor without a registration."""
+    if competitor := await find_created_row(session, Competitor, body, event.id):
+        return await update_competitor(
+            context, session, competitor, body.build_update(CompetitorUpdate)
+        )
     competitor = await service.create_competitor(session, event_id=event.id, body=body)
     return service.describe_competitor(context.settings, competitor)
 

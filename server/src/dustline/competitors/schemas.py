@@ -7,6 +7,7 @@ from pydantic import StringConstraints, model_validator
 from dustline.core.field_types import RaceNumber, WebUrl
 from dustline.core.schemas import ApiModel, Name, ShortText
 from dustline.events.editing import VersionedUpdate
+from dustline.events.repeats import RepeatableCreate
 from dustline.media.links import reconcile_file_fields
 from dustline.spreadsheets.schemas import ImportProblem
 
@@ -24,7 +25,7 @@ class PhotoFields(ApiModel):
         return self
 
 
-class CompetitorCreate(PhotoFields):
+class CompetitorCreate(PhotoFields, RepeatableCreate):
     """The account of `user_id` can share its position, as after an approved registration."""
 
     user_id: UUID | None = None

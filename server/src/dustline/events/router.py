@@ -7,6 +7,8 @@ from dustline.auth.models import is_organizer
 from dustline.core.dependencies import Context, Session
 from dustline.events import queries, service
 from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.models import Event
+from dustline.events.repeats import find_created_row
 from dustline.events.schemas import EventCreate, EventRead, EventSummary, EventUpdate
 from dustline.media.service import delete_unused_media
 
@@ -26,6 +28,8 @@ async def list_events(context: Context, session: Session, viewer: Viewer) -> lis
 async def create_event(
     context: Context, session: Session, _organizer: Organizer, body: EventCreate
 ) -> EventRead:
+    if event := await find_created_row(session, Event, body):
+        return await update_event(context, session, event, body.build_update(EventUpdate))
     event = await service.create_event(session, body=body, now=context.get_time())
     return await queries.describe_event(context, session, event)
 

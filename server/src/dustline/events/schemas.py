@@ -9,6 +9,7 @@ from dustline.core.field_types import CalendarDate, CurrencyCode, PhoneNumber, T
 from dustline.core.schemas import Amount, ApiModel, LongText, Name, Price, ShortText
 from dustline.events.editing import VersionedUpdate
 from dustline.events.models import EventStatus
+from dustline.events.repeats import RepeatableCreate
 from dustline.media.html import SanitizedHtml
 from dustline.media.links import reconcile_file_fields
 from dustline.stages.schemas import StageRead
@@ -24,7 +25,7 @@ class RulebookFields(ApiModel):
         return self
 
 
-class EventCreate(RulebookFields):
+class EventCreate(RulebookFields, RepeatableCreate):
     name: Name
     start_date: CalendarDate
     end_date: CalendarDate

@@ -6,6 +6,8 @@ from fastapi import APIRouter, Path
 from dustline.auth.dependencies import Organizer
 from dustline.core.dependencies import Session
 from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.models import LogisticsOption
+from dustline.events.repeats import find_created_row
 from dustline.logistics import service
 from dustline.logistics.schemas import (
     LogisticsOptionCreate,
@@ -28,8 +30,12 @@ async def list_logistics_options(
 
 @router.post("/events/{eventId}/logistics-options", status_code=201)
 async def create_logistics_option(
-    session: Session, event: ManagedEvent, body: LogisticsOptionCreate
+    session: Session, organizer: Organizer, event: ManagedEvent, body: LogisticsOptionCreate
 ) -> LogisticsOptionRead:
+    if option := await find_created_row(session, LogisticsOption, body, event.id):
+        return await update_logistics_option(
+            session, organizer, option.id, body.build_update(LogisticsOptionUpdate)
+        )
     option = await service.create_logistics_option(session, event_id=event.id, body=body)
     return LogisticsOptionRead.model_validate(option)
 

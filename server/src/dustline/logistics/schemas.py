@@ -3,9 +3,10 @@ from uuid import UUID
 
 from dustline.core.schemas import Amount, ApiModel, LongText, Name, Price
 from dustline.events.editing import VersionedUpdate
+from dustline.events.repeats import RepeatableCreate
 
 
-class LogisticsOptionCreate(ApiModel):
+class LogisticsOptionCreate(RepeatableCreate):
     name: Name
     description: LongText = ""
     price: Price = Decimal("0.00")

@@ -8,6 +8,7 @@ from dustline.core.database import get_entity
 from dustline.core.dependencies import Context, Session
 from dustline.core.pagination import RequestedPage
 from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.repeats import find_created_row
 from dustline.news import service
 from dustline.news.models import NewsItem
 from dustline.news.schemas import (
@@ -50,8 +51,16 @@ async def list_news_drafts(
 
 @router.post("/events/{eventId}/news", status_code=201)
 async def create_news_item(
-    context: Context, session: Session, event: ManagedEvent, body: NewsItemCreate
+    context: Context,
+    session: Session,
+    organizer: Organizer,
+    event: ManagedEvent,
+    body: NewsItemCreate,
 ) -> NewsItemRead:
+    if item := await find_created_row(session, NewsItem, body, event.id):
+        return await update_news_item(
+            context, session, organizer, item.id, body.build_update(NewsItemUpdate)
+        )
     item = await service.create_news_item(context, session, event_id=event.id, body=body)
     return describe_news_item(context.settings, item)
 

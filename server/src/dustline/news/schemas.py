@@ -9,6 +9,7 @@ from dustline.core.pagination import PageInfo
 from dustline.core.schemas import ApiModel, Name
 from dustline.core.settings import Settings
 from dustline.events.editing import VersionedUpdate
+from dustline.events.repeats import RepeatableCreate
 from dustline.media.html import SanitizedHtml
 from dustline.media.links import reconcile_file_fields
 from dustline.media.storage import PublicFile, get_media_url
@@ -25,7 +26,7 @@ class CoverFields(ApiModel):
         return self
 
 
-class NewsItemCreate(CoverFields):
+class NewsItemCreate(CoverFields, RepeatableCreate):
     title: Name
     body_html: SanitizedHtml = ""
     is_published: bool = True

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -48,14 +49,13 @@ async def _check_cover(session: AsyncSession, cover_media_id: UUID | None) -> No
         await get_media_of_kind(session, cover_media_id, MediaKind.IMAGE, field="coverMediaId")
 
 
-def _update_derived_fields(context: AppContext, item: NewsItem, is_published: bool | None) -> None:
+def _update_derived_fields(item: NewsItem, is_published: bool | None, now: datetime) -> None:
     text = extract_text(item.body_html)
     is_cut = len(text) > MAX_EXCERPT_LENGTH
     item.excerpt = f"{text[:MAX_EXCERPT_LENGTH].rstrip()}…" if is_cut else text
-    item.updated_at = context.get_time()
     if is_published is not None:
         # A correction keeps the item's date and its position in the list.
-        item.published_at = (item.published_at or item.updated_at) if is_published else None
+        item.published_at = (item.published_at or now) if is_published else None
 
 
 async def create_news_item(
@@ -64,13 +64,15 @@ async def create_news_item(
     await check_capacity(session, NewsItem, event_id, max_count=MAX_NEWS_ITEM_COUNT)
     await _check_cover(session, body.cover_media_id)
     item = NewsItem(
+        id=body.id,
         event_id=event_id,
         title=body.title,
         body_html=body.body_html,
         cover_media_id=body.cover_media_id,
         cover_url=body.cover_url,
+        updated_at=context.get_time(),
     )
-    _update_derived_fields(context, item, body.is_published)
+    _update_derived_fields(item, body.is_published, item.updated_at)
     session.add(item)
     await announce_change(session, event_id, "news")
     return item
@@ -82,7 +84,11 @@ async def update_news_item(
     await _check_cover(session, body.cover_media_id)
     previous_cover_id = item.cover_media_id
     apply_update(item, body, excluded_fields={"is_published"})
-    _update_derived_fields(context, item, body.is_published)
+    now = context.get_time()
+    _update_derived_fields(item, body.is_published, now)
+    # An edit that changes nothing keeps the version, so that a create can be repeated again.
+    if session.is_modified(item):
+        item.updated_at = now
     await announce_change(session, item.event_id, "news")
     await delete_unused_media(context, session, [previous_cover_id])
 

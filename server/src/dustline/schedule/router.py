@@ -6,6 +6,8 @@ from fastapi import APIRouter, Path
 from dustline.auth.dependencies import Organizer
 from dustline.core.dependencies import Session
 from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.models import ScheduleItem
+from dustline.events.repeats import find_created_row
 from dustline.schedule import service
 from dustline.schedule.schemas import ScheduleItemCreate, ScheduleItemRead, ScheduleItemUpdate
 
@@ -22,8 +24,12 @@ async def list_schedule_items(session: Session, event: VisibleEvent) -> list[Sch
 
 @router.post("/events/{eventId}/schedule-items", status_code=201)
 async def create_schedule_item(
-    session: Session, event: ManagedEvent, body: ScheduleItemCreate
+    session: Session, organizer: Organizer, event: ManagedEvent, body: ScheduleItemCreate
 ) -> ScheduleItemRead:
+    if item := await find_created_row(session, ScheduleItem, body, event.id):
+        return await update_schedule_item(
+            session, organizer, item.id, body.build_update(ScheduleItemUpdate)
+        )
     item = await service.create_schedule_item(session, event_id=event.id, body=body)
     return ScheduleItemRead.model_validate(item)
 

@@ -4,9 +4,10 @@ from uuid import UUID
 from dustline.core.field_types import CalendarDate, LocalTime
 from dustline.core.schemas import ApiModel, Name, ShortText
 from dustline.events.editing import VersionedUpdate
+from dustline.events.repeats import RepeatableCreate
 
 
-class ScheduleItemCreate(ApiModel):
+class ScheduleItemCreate(RepeatableCreate):
     day: CalendarDate
     start_time: LocalTime
     title: Name

@@ -6,6 +6,8 @@ from fastapi import APIRouter, Path
 from dustline.auth.dependencies import Organizer, Viewer
 from dustline.auth.models import is_organizer
 from dustline.core.dependencies import Session
+from dustline.events.models import Series
+from dustline.events.repeats import find_created_row
 from dustline.series import service
 from dustline.series.schemas import SeriesCreate, SeriesRead, SeriesUpdate
 
@@ -20,7 +22,9 @@ async def list_series(session: Session, viewer: Viewer) -> list[SeriesRead]:
 
 
 @router.post("/series", status_code=201)
-async def create_series(session: Session, _organizer: Organizer, body: SeriesCreate) -> SeriesRead:
+async def create_series(session: Session, organizer: Organizer, body: SeriesCreate) -> SeriesRead:
+    if series := await find_created_row(session, Series, body):
+        return await update_series(session, organizer, series.id, body.build_update(SeriesUpdate))
     return await service.create_series(session, body=body)
 
 

@@ -2,9 +2,10 @@ from uuid import UUID
 
 from dustline.core.schemas import ApiModel, Name
 from dustline.events.editing import VersionedUpdate
+from dustline.events.repeats import RepeatableCreate
 
 
-class SeriesCreate(ApiModel):
+class SeriesCreate(RepeatableCreate):
     name: Name
 
 

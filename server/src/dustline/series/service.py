@@ -35,7 +35,7 @@ async def _announce_series(session: AsyncSession, series: Series) -> SeriesRead:
 
 
 async def create_series(session: AsyncSession, *, body: SeriesCreate) -> SeriesRead:
-    series = Series(name=body.name)
+    series = Series(id=body.id, name=body.name)
     session.add(series)
     return await _announce_series(session, series)
 

@@ -2,8 +2,10 @@ from fastapi import APIRouter
 
 from dustline.core.dependencies import Session
 from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.repeats import find_created_row
 from dustline.stages import queries, service
 from dustline.stages.dependencies import ManagedStage, VisibleStage
+from dustline.stages.models import Stage
 from dustline.stages.schemas import StageCreate, StageRead, StageUpdate
 
 router = APIRouter(tags=["stages"])
@@ -16,6 +18,8 @@ async def list_stages(session: Session, event: VisibleEvent) -> list[StageRead]:
 
 @router.post("/events/{eventId}/stages", status_code=201)
 async def create_stage(session: Session, event: ManagedEvent, body: StageCreate) -> StageRead:
+    if stage := await find_created_row(session, Stage, body, event.id):
+        return await update_stage(session, stage, body.build_update(StageUpdate))
     stage = await service.create_stage(session, event_id=event.id, body=body)
     return await queries.describe_stage(session, stage)
 

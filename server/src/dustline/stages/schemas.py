@@ -7,13 +7,14 @@ from pydantic import Field
 from dustline.core.field_types import CalendarDate
 from dustline.core.schemas import ApiModel, Name
 from dustline.events.editing import VersionedUpdate
+from dustline.events.repeats import RepeatableCreate
 from dustline.stages.models import StageStatus
 
 # Numbers are unique per event, so this also bounds the stage count.
 StageNumber = Annotated[int, Field(ge=0, le=99)]
 
 
-class StageCreate(ApiModel):
+class StageCreate(RepeatableCreate):
     number: StageNumber
     name: Name
     date: CalendarDate

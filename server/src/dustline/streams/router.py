@@ -8,6 +8,7 @@ from dustline.core.database import get_entity
 from dustline.core.dependencies import Context, Session
 from dustline.events.access import get_visible_child
 from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.repeats import find_created_row
 from dustline.streams import service
 from dustline.streams.models import Stream
 from dustline.streams.schemas import StreamCreate, StreamRead, StreamUpdate, describe_stream
@@ -25,8 +26,16 @@ async def list_streams(context: Context, session: Session, event: VisibleEvent) 
 
 @router.post("/events/{eventId}/streams", status_code=201)
 async def create_stream(
-    context: Context, session: Session, event: ManagedEvent, body: StreamCreate
+    context: Context,
+    session: Session,
+    organizer: Organizer,
+    event: ManagedEvent,
+    body: StreamCreate,
 ) -> StreamRead:
+    if stream := await find_created_row(session, Stream, body, event.id):
+        return await update_stream(
+            context, session, organizer, stream.id, body.build_update(StreamUpdate)
+        )
     stream = await service.create_stream(context, session, event_id=event.id, body=body)
     return describe_stream(context.settings, stream)
 

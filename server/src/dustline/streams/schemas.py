@@ -4,11 +4,12 @@ from dustline.core.field_types import WebUrl
 from dustline.core.schemas import ApiModel, Name
 from dustline.core.settings import Settings
 from dustline.events.editing import VersionedUpdate
+from dustline.events.repeats import RepeatableCreate
 from dustline.media.storage import PublicFile, get_media_url
 from dustline.streams.models import Stream
 
 
-class StreamCreate(ApiModel):
+class StreamCreate(RepeatableCreate):
     title: Name
     hls_url: WebUrl
     stage_id: UUID | None = None

@@ -97,6 +97,11 @@ class StageLedger:
         self._log_penalty(penalty, None, duration_ms)
         return penalty
 
+    def correct_penalty(self, penalty: Penalty, duration_ms: int, reason: str) -> None:
+        penalty.reason = reason
+        self._log_penalty(penalty, penalty.duration_ms, duration_ms)
+        penalty.duration_ms = duration_ms
+
     async def remove_penalty(self, penalty: Penalty) -> None:
         self.penalties[penalty.competitor_id].remove(penalty)
         self._log_penalty(penalty, penalty.duration_ms, None)
@@ -112,8 +117,7 @@ class StageLedger:
         elif remainder_ms == 0:
             await self.remove_penalty(item)
         elif remainder_ms != item.duration_ms:
-            self._log_penalty(item, item.duration_ms, remainder_ms)
-            item.duration_ms = remainder_ms
+            self.correct_penalty(item, remainder_ms, reason="")
 
     def set_stage_status(self, status: StageStatus) -> None:
         if status != self._stage.status:

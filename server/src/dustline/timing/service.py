@@ -101,13 +101,19 @@ async def create_penalty(
         raise InvalidFieldError("durationMs", "invalid", "durationMs must not be 0")
     event = await begin_timing_edit(session, stage)
     await check_competitor_entered(session, stage, values.competitor_id)
-    if values.id and (existing := await session.get(Penalty, values.id)):
-        return existing
+    penalty = await session.get(Penalty, values.id) if values.id else None
+    if penalty and (penalty.stage_id, penalty.competitor_id) != (stage.id, values.competitor_id):
+        raise InvalidFieldError("id", "invalid", f"id={values.id} belongs to another stage time")
+    if penalty and (penalty.duration_ms, penalty.reason) == (values.duration_ms, values.reason):
+        return penalty
     check_stage_editable(stage)
     ledger = await open_ledger(session, stage, [values.competitor_id], origin)
-    penalty = ledger.add_penalty(
-        values.competitor_id, values.duration_ms, values.reason, penalty_id=values.id
-    )
+    if penalty:
+        ledger.correct_penalty(penalty, values.duration_ms, values.reason)
+    else:
+        penalty = ledger.add_penalty(
+            values.competitor_id, values.duration_ms, values.reason, penalty_id=values.id
+        )
     ledger.check_total(values.competitor_id)
     await publish_result(session, event, stage_id=stage.id)
     return penalty

@@ -59,13 +59,13 @@ function CategoryForm({
       colour: category?.colour ?? findUnusedColor(categories),
     },
     version,
-    save: (values) =>
+    save: (values, newId) =>
       category
         ? updateCategory({
             categoryId: category.id,
             categoryUpdate: { ...values, version },
           }).unwrap()
-        : createCategory({ eventId: event.id, categoryCreate: values }).unwrap(),
+        : createCategory({ eventId: event.id, categoryCreate: { ...values, id: newId } }).unwrap(),
   });
   const colour = useWatch({ control, name: 'colour' });
 

@@ -48,13 +48,16 @@ export function CompetitorForm({ title, event, categories, competitor }: Competi
     schema: competitorSchema,
     savedValues: toCompetitorValues(competitor, categories),
     version,
-    save: (values) =>
+    save: (values, newId) =>
       competitor
         ? updateCompetitor({
             competitorId: competitor.id,
             competitorUpdate: { ...values, version },
           }).unwrap()
-        : createCompetitor({ eventId: event.id, competitorCreate: values }).unwrap(),
+        : createCompetitor({
+            eventId: event.id,
+            competitorCreate: { ...values, id: newId },
+          }).unwrap(),
   });
 
   return (

@@ -63,11 +63,11 @@ function NewsForm({ eventId, item }: { eventId: string; item?: NewsItemRead }) {
       isDraft: item?.publishedAt === null,
     },
     version,
-    save: ({ cover, isDraft, ...texts }) => {
+    save: ({ cover, isDraft, ...texts }, newId) => {
       const fields = { ...texts, coverMediaId: cover?.id ?? null, isPublished: !isDraft };
       return item
         ? updateNewsItem({ newsId: item.id, newsItemUpdate: { ...fields, version } }).unwrap()
-        : createNewsItem({ eventId, newsItemCreate: fields }).unwrap();
+        : createNewsItem({ eventId, newsItemCreate: { ...fields, id: newId } }).unwrap();
     },
     navigateAfterSave: ({ publishedAt }) => {
       // The console's list switches to where the saved item now is.

@@ -76,11 +76,11 @@ function StreamForm({ title, eventId, stream }: StreamFormProps) {
       isLive: stream?.isLive ?? false,
     },
     version,
-    save: ({ poster, ...values }) => {
+    save: ({ poster, ...values }, newId) => {
       const fields = { ...values, posterMediaId: poster?.id ?? null };
       return stream
         ? updateStream({ streamId: stream.id, streamUpdate: { ...fields, version } }).unwrap()
-        : createStream({ eventId, streamCreate: fields }).unwrap();
+        : createStream({ eventId, streamCreate: { ...fields, id: newId } }).unwrap();
     },
   });
 

@@ -41,13 +41,13 @@ export function EventForm({ event, seriesList }: EventFormProps) {
     schema: eventSchema,
     savedValues: toEventValues(event),
     version: event?.version,
-    save: (values) =>
+    save: (values, newId) =>
       event
         ? updateEvent({
             eventId: event.id,
             eventUpdate: { ...values, version: event.version },
           }).unwrap()
-        : createEvent({ eventCreate: values }).unwrap(),
+        : createEvent({ eventCreate: { ...values, id: newId } }).unwrap(),
     navigateAfterSave: ({ id }) =>
       event
         ? navigation.goBack()

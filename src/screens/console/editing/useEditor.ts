@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +16,11 @@ interface EditorOptions<Values, Output, Saved> {
   savedValues: Values;
   /** The version of `savedValues`; undefined for a new item. */
   version: number | undefined;
-  /** Rejects with the request's error. */
-  save: (values: Output) => Promise<Saved>;
+  /**
+   * Rejects with the request's error. A create sends `newId`, which is the same in every attempt,
+   * so that saving again after a lost response adds no second item.
+   */
+  save: (values: Output, newId: string) => Promise<Saved>;
   /** Replaces the default of going back. */
   navigateAfterSave?: (saved: Saved) => void;
 }
@@ -44,6 +48,7 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
 }: EditorOptions<Values, Output, Saved>) {
   const { t } = useTranslation('console');
   const leave = useLeaveAfterSave();
+  const [newId] = useState(() => randomUUID());
   const [merge, setMerge] = useState({
     version,
     savedValues,
@@ -77,13 +82,14 @@ export function useEditor<Values extends FieldValues, Output extends FieldValues
       const message = t(`errors.${code}`, { defaultValue: t('validation.invalid') });
       form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
     }
-    if (getErrorCode(error) === 'version_conflict') showErrorToast(t('conflict.notSaved'));
-    else if (fieldErrors.length === 0) showErrorToast(error);
+    if (getErrorCode(error) === 'version_conflict') {
+      showErrorToast(t(version === undefined ? 'conflict.alreadyCreated' : 'conflict.notSaved'));
+    } else if (fieldErrors.length === 0) showErrorToast(error);
   }
 
   const submit = form.handleSubmit(async (values) => {
     try {
-      const saved = await save(values);
+      const saved = await save(values, newId);
       leave(navigateAfterSave && (() => navigateAfterSave(saved)));
     } catch (error) {
       showSaveError(error);

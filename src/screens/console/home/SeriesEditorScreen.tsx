@@ -42,10 +42,10 @@ function SeriesForm({ title, series }: { title: string; series?: SeriesRead }) {
     schema,
     savedValues: { name: series?.name ?? '' },
     version,
-    save: (values) =>
+    save: (values, newId) =>
       series
         ? updateSeries({ seriesId: series.id, seriesUpdate: { ...values, version } }).unwrap()
-        : createSeries({ seriesCreate: values }).unwrap(),
+        : createSeries({ seriesCreate: { ...values, id: newId } }).unwrap(),
   });
 
   return (

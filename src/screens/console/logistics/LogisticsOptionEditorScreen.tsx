@@ -45,13 +45,16 @@ function OptionForm({ title, event, item: option }: EventItemFormProps<Logistics
       price: toMoneyValue(option?.price),
     },
     version,
-    save: (values) =>
+    save: (values, newId) =>
       option
         ? updateOption({
             optionId: option.id,
             logisticsOptionUpdate: { ...values, version },
           }).unwrap()
-        : createOption({ eventId: event.id, logisticsOptionCreate: values }).unwrap(),
+        : createOption({
+            eventId: event.id,
+            logisticsOptionCreate: { ...values, id: newId },
+          }).unwrap(),
   });
 
   return (

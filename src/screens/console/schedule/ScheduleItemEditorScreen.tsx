@@ -53,10 +53,10 @@ function ScheduleItemForm({ title, event, items, item }: EventItemFormProps<Sche
       startTime: item ? dropSeconds(item.startTime) : '',
     },
     version,
-    save: (values) =>
+    save: (values, newId) =>
       item
         ? updateItem({ itemId: item.id, scheduleItemUpdate: { ...values, version } }).unwrap()
-        : createItem({ eventId: event.id, scheduleItemCreate: values }).unwrap(),
+        : createItem({ eventId: event.id, scheduleItemCreate: { ...values, id: newId } }).unwrap(),
   });
 
   return (

@@ -49,10 +49,10 @@ function StageForm({ title, event, items: stages, item: stage }: EventItemFormPr
     schema,
     savedValues: { name: stage?.name ?? '', number, date },
     version,
-    save: (values) =>
+    save: (values, newId) =>
       stage
         ? updateStage({ stageId: stage.id, stageUpdate: { ...values, version } }).unwrap()
-        : createStage({ eventId: event.id, stageCreate: values }).unwrap(),
+        : createStage({ eventId: event.id, stageCreate: { ...values, id: newId } }).unwrap(),
   });
   const chosenDate = useWatch({ control, name: 'date' });
   const { startDate, endDate } = event;

@@ -1,6 +1,4 @@
-import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod/v3';
@@ -53,13 +51,12 @@ export function PenaltyEditorScreen({ route }: RootScreenProps<'PenaltyEditor'>)
   const { stageId, competitorId, penaltyId, reason: initialReason = '' } = route.params;
   const competitor = useGetCompetitorQuery({ competitorId }).currentData;
   const [createPenalty] = useCreatePenaltyMutation();
-  // One id for every attempt, so that saving again after a lost response adds nothing.
-  const [id] = useState(() => penaltyId ?? randomUUID());
   const { editor, form, control } = useEditor({
     schema: createPenaltySchema(t),
     savedValues: { ...emptyValues, reason: initialReason },
     version: undefined,
-    save: (values) => {
+    save: (values, newId) => {
+      const id = penaltyId ?? newId;
       const durationMs = computeDurationMs(values);
       const penaltyCreate = { id, competitorId, durationMs, reason: values.reason };
       return createPenalty({ stageId, penaltyCreate }).unwrap();
