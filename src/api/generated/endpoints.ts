@@ -2208,6 +2208,8 @@ export type CategoryRead = {
   version: number;
 };
 export type CategoryCreate = {
+  /** Chosen by the client to make a retry safe. */
+  id?: string;
   name: string;
   colour: string;
 };
@@ -2282,6 +2284,8 @@ export type CompetitorRead = {
   version: number;
 };
 export type CompetitorCreate = {
+  /** Chosen by the client to make a retry safe. */
+  id?: string;
   photoMediaId?: string | null;
   photoUrl?: string | null;
   userId?: string | null;
@@ -2427,6 +2431,8 @@ export type EventRead = {
   rulebookMediaId: string | null;
 };
 export type EventCreate = {
+  /** Chosen by the client to make a retry safe. */
+  id?: string;
   rulebookMediaId?: string | null;
   rulebookUrl?: string | null;
   name: string;
@@ -2504,6 +2510,8 @@ export type LogisticsOptionRead = {
   version: number;
 };
 export type LogisticsOptionCreate = {
+  /** Chosen by the client to make a retry safe. */
+  id?: string;
   name: string;
   description?: string;
   price?: number;
@@ -2555,6 +2563,8 @@ export type NewsItemRead = {
   version: number;
 };
 export type NewsItemCreate = {
+  /** Chosen by the client to make a retry safe. */
+  id?: string;
   coverMediaId?: string | null;
   coverUrl?: string | null;
   title: string;
@@ -2574,6 +2584,8 @@ export type PackRead = {
   id: string;
   routeId: string;
   routeRevision: number;
+  /** Empty when the server had no basemap. */
+  basemapVersion: string;
   state: PackState;
   progress: number;
   /** The archive's URL, relative to the API. */
@@ -2957,6 +2969,8 @@ export type ScheduleItemRead = {
   version: number;
 };
 export type ScheduleItemCreate = {
+  /** Chosen by the client to make a retry safe. */
+  id?: string;
   day: string;
   startTime: string;
   title: string;
@@ -2976,6 +2990,8 @@ export type SeriesRead = {
   version: number;
 };
 export type SeriesCreate = {
+  /** Chosen by the client to make a retry safe. */
+  id?: string;
   name: string;
 };
 export type SeriesUpdate = {
@@ -3092,6 +3108,8 @@ export type FieldProgress = {
   competitorCount: number;
 };
 export type StageCreate = {
+  /** Chosen by the client to make a retry safe. */
+  id?: string;
   number: number;
   name: string;
   date: string;
@@ -3144,6 +3162,8 @@ export type StreamRead = {
   version: number;
 };
 export type StreamCreate = {
+  /** Chosen by the client to make a retry safe. */
+  id?: string;
   title: string;
   hlsUrl: string;
   stageId?: string | null;

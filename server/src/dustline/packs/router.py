@@ -13,7 +13,7 @@ from dustline.core.errors import ConflictError
 from dustline.packs import service
 from dustline.packs.models import Pack, PackState
 from dustline.packs.schemas import PackRead
-from dustline.routes.access import ReadableRoute, get_readable_route
+from dustline.routes.access import GuidanceRoute, load_guidance_route
 from dustline.routes.models import Route
 
 # A whole bivouac can share one IP address: 300 phones with 14 stages each.
@@ -29,7 +29,7 @@ async def load_readable_pack(
     pack_id: Annotated[UUID, Path(alias="packId")],
 ) -> Pack:
     pack = await get_entity(session, Pack, pack_id)
-    await get_readable_route(session, viewer, pack.route_id, context.get_time())
+    await load_guidance_route(context, session, viewer, pack.route_id)
     return pack
 
 
@@ -51,7 +51,7 @@ BasemapVersion = Annotated[str, Depends(get_basemap_version)]
 async def request_pack(
     # First, because it uses a connection of its own before the request's is taken.
     basemap_version: BasemapVersion,
-    route: ReadableRoute,
+    route: GuidanceRoute,
     context: Context,
     session: Session,
     client_address: ClientAddress,

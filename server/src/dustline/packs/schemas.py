@@ -13,6 +13,7 @@ class PackRead(ApiModel):
     id: UUID
     route_id: UUID
     route_revision: int
+    basemap_version: str = Field(description="Empty when the server had no basemap.")
     state: PackState
     progress: float
     url: str = Field(description="The archive's URL, relative to the API.")

@@ -7,7 +7,8 @@ from typing import Any
 import orjson
 
 from dustline.routes.checks import check_waypoints
-from dustline.routes.importer import GpxImport
+from dustline.routes.geometry import GeoPoint
+from dustline.routes.importer import OUTLINE_POINT_COUNT, OVERVIEW_POINT_COUNT, GpxImport
 from dustline.routes.models import Route
 from dustline.routes.schemas import (
     ImportedRoute,
@@ -21,6 +22,7 @@ from dustline.routes.schemas import (
     WaypointRead,
     WaypointWarningsRead,
 )
+from dustline.routes.simplification import simplify_segments
 from dustline.routes.waypoints import Waypoint, WaypointGuidance
 
 
@@ -39,8 +41,20 @@ def _build_waypoints(waypoints: Sequence[Waypoint]) -> list[WaypointRead]:
     ]
 
 
+def _connect_visible_waypoints(route: Route, max_point_count: int) -> list[list[GeoPoint]]:
+    """The stored line of a route without a track has a vertex at each hidden waypoint."""
+    points = [waypoint.point for waypoint in route.decode_waypoints() if not waypoint.is_hidden]
+    return simplify_segments([points], max_point_count) if len(points) > 1 else []
+
+
+def _build_outline(route: Route) -> list[list[RoutePoint]]:
+    if route.has_line:
+        return _build_segments(route.outline)
+    return _build_segments(_connect_visible_waypoints(route, OUTLINE_POINT_COUNT))
+
+
 def build_summary(route: Route, *, is_released: bool, has_access: bool) -> RouteSummary:
-    outline = _build_segments(route.outline) if has_access else []
+    outline = _build_outline(route) if has_access else []
     return RouteSummary(**_build_metadata(route), is_released=is_released, outline=outline)
 
 
@@ -50,7 +64,10 @@ def build_overview(route: Route, *, include_hidden_waypoints: bool) -> RouteOver
         for waypoint in _build_waypoints(route.decode_waypoints())
         if include_hidden_waypoints or waypoint.guidance == WaypointGuidance.ALWAYS
     ]
-    segments = _build_segments(route.overview)
+    if route.has_line or include_hidden_waypoints:
+        segments = _build_segments(route.overview)
+    else:
+        segments = _build_segments(_connect_visible_waypoints(route, OVERVIEW_POINT_COUNT))
     return RouteOverview(**_build_metadata(route), segments=segments, waypoints=waypoints)
 
 

@@ -10,7 +10,7 @@ from dustline.core.dependencies import Context, Session
 from dustline.core.schemas import Version
 from dustline.events.dependencies import VisibleEvent
 from dustline.routes import presentation, service, uploads
-from dustline.routes.access import ManagedRoute, ReadableRoute, can_read_route
+from dustline.routes.access import GuidanceRoute, ManagedRoute, ReadableRoute, can_read_route
 from dustline.routes.schemas import (
     RouteOverview,
     RoutePreview,
@@ -44,8 +44,11 @@ async def list_routes(
 
 
 @router.get("/routes/{routeId}", response_model=RouteRead, tags=["routes"])
-async def get_route(route: ReadableRoute, session: Session) -> Response:
-    """Every point of the route, which can be several megabytes. Maps use the overview."""
+async def get_route(route: GuidanceRoute, session: Session) -> Response:
+    """Every point of the route, which can be several megabytes. Maps use the overview.
+
+    With hidden waypoints, only crews and organizers get it until the stage is over.
+    """
     return _respond_with_json(await service.get_route_json(session, route))
 
 

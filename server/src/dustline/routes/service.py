@@ -34,7 +34,11 @@ async def load_route_columns(
 
 async def list_event_routes(session: AsyncSession, event_id: UUID) -> Sequence[Route]:
     query = select(Route).join(Stage).where(Stage.event_id == event_id).order_by(Stage.number)
-    return (await session.scalars(query.options(undefer(Route.outline)))).all()
+    routes = (await session.scalars(query.options(undefer(Route.outline)))).all()
+    for route in routes:
+        if not route.has_line:
+            await load_route_columns(session, route, ["waypoint_rows"])
+    return routes
 
 
 async def get_route_json(session: AsyncSession, route: Route) -> bytes:

@@ -72,6 +72,11 @@ class Waypoint:
     def guidance(self) -> WaypointGuidance:
         return RESTRICTED_GUIDANCE.get(self.type, WaypointGuidance.ALWAYS)
 
+    @property
+    def is_hidden(self) -> bool:
+        """Whether crews must search for it, so that spectators must not see it."""
+        return self.guidance != WaypointGuidance.ALWAYS
+
 
 def _match_file_order(passes_by_waypoint: Sequence[Sequence[LinePosition]]) -> list[float] | None:
     """Choose one pass per waypoint so that distances ascend, or return None if none do."""
