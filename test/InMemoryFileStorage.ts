@@ -17,6 +17,10 @@ export class InMemoryFileStorage implements FileStorage {
     return this.findFiles(path).length > 0;
   }
 
+  async getSize(path: string) {
+    return this.files.get(path)?.length ?? 0;
+  }
+
   async readText(path: string) {
     const text = this.files.get(path);
     if (text === undefined) throw new Error(`No file at path=${path}`);
@@ -35,13 +39,20 @@ export class InMemoryFileStorage implements FileStorage {
     this.files.delete(sourcePath);
   }
 
+  async append(sourcePath: string, destinationPath: string) {
+    const text = await this.readText(sourcePath);
+    this.files.set(destinationPath, (this.files.get(destinationPath) ?? '') + text);
+  }
+
   async remove(path: string) {
     this.findFiles(path).forEach((file) => this.files.delete(file));
   }
 
   async download(url: string, path: string, options?: DownloadOptions) {
-    const text = this.remoteFiles.get(url);
-    if (text === undefined) throw new Error(`GET ${url} failed`);
+    const content = this.remoteFiles.get(url);
+    if (content === undefined) throw new Error(`GET ${url} failed`);
+    const range = options?.headers?.Range?.match(/^bytes=(\d+)-(\d+)$/);
+    const text = range ? content.slice(Number(range[1]), Number(range[2]) + 1) : content;
     this.files.set(path, text);
     options?.onProgress?.(text.length, text.length);
   }

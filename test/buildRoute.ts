@@ -63,15 +63,18 @@ export function buildRoute(overrides: Partial<RouteRead> = {}): RouteRead {
 
 /** Returns the server's description of a ready pack, and its archive for `InMemoryFileStorage`. */
 export function buildPack(route: RouteRead, overrides: Partial<PackRead> = {}) {
-  const archive = JSON.stringify({ 'route.json': JSON.stringify(route), 'tiles/0/0/0': 'image' });
+  const sizeBytes = overrides.sizeBytes ?? 12_400_000;
+  const entries = { 'route.json': JSON.stringify(route), 'tiles/0/0/0': 'image' };
+  const archive = JSON.stringify(entries).padEnd(sizeBytes);
   const pack: PackRead = {
     id: 'pack-1',
     routeId: route.id,
     routeRevision: route.revision,
+    basemapVersion: 'basemap-1',
     state: 'ready',
     progress: 1,
     url: '/packs/pack-1/archive',
-    sizeBytes: 12_400_000,
+    sizeBytes,
     sha256: createHash('sha256').update(archive).digest('hex'),
     tileCount: 1,
     tileSize: 256,

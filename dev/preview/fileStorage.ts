@@ -38,6 +38,8 @@ export const previewFileStorage: FileStorage = {
 
   exists: async (path) => (await findFiles(path)).length > 0,
 
+  getSize: async (path) => (await readPreviewFile(path))?.size ?? 0,
+
   readText: async (path) => (await readExistingFile(path)).text(),
 
   async listDirectory(path) {
@@ -48,6 +50,11 @@ export const previewFileStorage: FileStorage = {
   async move(sourcePath, destinationPath) {
     await writeFile(destinationPath, await readExistingFile(sourcePath));
     await remove(sourcePath);
+  },
+
+  async append(sourcePath, destinationPath) {
+    const start = (await readPreviewFile(destinationPath)) ?? '';
+    await writeFile(destinationPath, new Blob([start, await readExistingFile(sourcePath)]));
   },
 
   async download(url, path, { headers, signal, onProgress } = {}) {

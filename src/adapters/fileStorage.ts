@@ -11,11 +11,15 @@ export interface DownloadOptions {
  */
 export interface FileStorage {
   exists(path: string): Promise<boolean>;
+  /** Returns the length in bytes, or 0 when the file does not exist. */
+  getSize(path: string): Promise<number>;
   readText(path: string): Promise<string>;
   /** Returns the names in a directory, or none when it does not exist. */
   listDirectory(path: string): Promise<string[]>;
   /** Moves a file, replacing the destination. */
   move(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Adds a file of a few megabytes to the end of the destination, which it creates if missing. */
+  append(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file or a whole directory. A missing path is not an error. */
   remove(path: string): Promise<void>;
   /** Rejects on an HTTP error, and can then leave a partial file at `path`. */

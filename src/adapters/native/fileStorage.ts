@@ -22,6 +22,11 @@ async function createParentDirectory(file: File): Promise<void> {
 export const nativeFileStorage: FileStorage = {
   exists: async (path) => Paths.info(getUri(path)).exists,
 
+  async getSize(path) {
+    const file = getFile(path);
+    return file.exists ? file.size : 0;
+  },
+
   readText: async (path) => getFile(path).text(),
 
   async listDirectory(path) {
@@ -33,6 +38,12 @@ export const nativeFileStorage: FileStorage = {
     const destination = getFile(destinationPath);
     await createParentDirectory(destination);
     await getFile(sourcePath).move(destination, { overwrite: true });
+  },
+
+  async append(sourcePath, destinationPath) {
+    const destination = getFile(destinationPath);
+    await createParentDirectory(destination);
+    destination.write(await getFile(sourcePath).bytes(), { append: true });
   },
 
   async remove(path) {

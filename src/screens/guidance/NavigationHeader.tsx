@@ -9,7 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useOfflinePacks } from '../../hooks/useOfflinePacks';
 import { MAX_INSTRUMENT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
-import { getPackStatus } from './packStatus';
+import { usePackStatus } from './usePackStatus';
 import { PackStatusLabel } from './PackStatusLabel';
 import type { NavigableStage } from './useNavigableStages';
 import { usePackStageTitle } from './usePackStageTitle';
@@ -29,6 +29,7 @@ function StagePicker({
   const format = useFormatters();
   const getTitle = usePackStageTitle();
   const { packs } = useOfflinePacks();
+  const getPackStatus = usePackStatus();
   const [isOpen, setIsOpen] = useState(false);
   const getStatus = ({ stageId, summary }: NavigableStage) =>
     getPackStatus(packs[stageId], summary);

@@ -9,7 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import type { PackDownload, PackStage, StoredPack } from '../../services/packs/types';
 import { spacing } from '../../theme';
 import { PackDownloadStatus } from './PackDownloadStatus';
-import { getPackStatus } from './packStatus';
+import { usePackStatus } from './usePackStatus';
 import { PackStatusLabel } from './PackStatusLabel';
 import { usePackStageTitle } from './usePackStageTitle';
 
@@ -26,6 +26,7 @@ export function OfflinePackRow({ stage, pack, download, onDelete }: OfflinePackR
   const navigation = useNavigation();
   const { offlinePacks } = useServices();
   const title = usePackStageTitle()(stage);
+  const getPackStatus = usePackStatus();
   const { eventId, stageId } = stage;
   const route = useListRoutesQuery({ eventId }).currentData?.find(
     (each) => each.stageId === stageId,

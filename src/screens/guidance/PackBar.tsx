@@ -7,7 +7,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOfflinePacks } from '../../hooks/useOfflinePacks';
 import { useServices } from '../../hooks/useServices';
 import { CONTROL_HEIGHT, createStyles, radius, spacing } from '../../theme';
-import { getPackStatus } from './packStatus';
+import { usePackStatus } from './usePackStatus';
 import { PackDownloadStatus } from './PackDownloadStatus';
 import type { NavigableStage } from './useNavigableStages';
 import { usePackSize } from './usePackSize';
@@ -47,6 +47,7 @@ export function PackBar({ stage }: { stage: NavigableStage }) {
   const isOnline = useIsOnline();
   const { offlinePacks } = useServices();
   const { packs, downloads } = useOfflinePacks();
+  const getPackStatus = usePackStatus();
   const { summary, ...packStage } = stage;
   const download = downloads[stage.stageId];
   const status = getPackStatus(packs[stage.stageId], summary);

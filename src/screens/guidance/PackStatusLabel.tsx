@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text } from '../../components/ui';
 import { type ColorName, MAX_INSTRUMENT_FONT_SCALE, spacing } from '../../theme';
-import type { PackStatus } from './packStatus';
+import type { PackStatus } from './usePackStatus';
 
 const icons: Record<PackStatus, { name: IconName; color: ColorName }> = {
   missing: { name: 'cloud-offline-outline', color: 'textSecondary' },

@@ -14,6 +14,8 @@ import {
 } from './types';
 
 const PACKS_DIRECTORY = 'packs';
+/** Holds a directory per stage whose archive is incomplete. */
+const PARTIALS_DIRECTORY = 'partial-packs';
 
 /** Both records are keyed by stage id. A stage is in both while its pack is being updated. */
 export interface OfflinePacksState {
@@ -23,12 +25,24 @@ export interface OfflinePacksState {
 }
 
 function buildStoredPack(stage: PackStage, pack: ReadyPack, directory: string): StoredPack {
-  const { routeRevision, restrictedUntil = null, sizeBytes, maxZoom, tileSize, attribution } = pack;
+  const { routeRevision, basemapVersion, restrictedUntil = null, sizeBytes } = pack;
+  const { maxZoom, tileSize, attribution } = pack;
   const hasTiles = maxZoom !== null && tileSize !== null;
   const tiles = hasTiles ? { maxZoom, tileSize, attribution: attribution ?? '' } : null;
   const downloadedAt = Date.now();
-  return { ...stage, routeRevision, restrictedUntil, directory, downloadedAt, sizeBytes, tiles };
+  return {
+    ...stage,
+    routeRevision,
+    basemapVersion,
+    restrictedUntil,
+    directory,
+    downloadedAt,
+    sizeBytes,
+    tiles,
+  };
 }
+
+const getPartialDirectory = (stageId: string) => `${PARTIALS_DIRECTORY}/${stageId}`;
 
 function logStorageError(error: unknown) {
   console.warn('Failed to update offline packs', error);
@@ -75,6 +89,9 @@ export function createOfflinePacks(
       const isOrphan = !presentPacks.some((pack) => pack.directory === directory);
       if (isOrphan) void files.remove(directory).catch(logStorageError);
     }
+    for (const stageId of await files.listDirectory(PARTIALS_DIRECTORY)) {
+      if (!unfinished[stageId]) await files.remove(getPartialDirectory(stageId));
+    }
   }
 
   function restore(): Promise<void> {
@@ -113,7 +130,8 @@ export function createOfflinePacks(
       onProgress(0);
       await manifestStore.update(({ unfinished }) => void (unfinished[stage.stageId] = stage));
       const pack = await requestPack(http, stage.routeId, { signal, onProgress });
-      await installPack({ apiUrl, files, http }, pack, directory, { signal, onStatus });
+      const paths = { directory, partialDirectory: getPartialDirectory(stage.stageId) };
+      await installPack({ apiUrl, files, http }, pack, paths, { signal, onStatus });
       await replacePack(stage.stageId, buildStoredPack(stage, pack, directory));
       if (!signal.aborted) clearDownload(stage.stageId);
     } catch (error) {
@@ -130,6 +148,7 @@ export function createOfflinePacks(
     await manifestStore
       .update(({ unfinished }) => void delete unfinished[stageId])
       .catch(logStorageError);
+    await files.remove(getPartialDirectory(stageId)).catch(logStorageError);
   }
 
   async function remove(stageId: string): Promise<void> {

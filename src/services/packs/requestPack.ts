@@ -19,6 +19,7 @@ async function fetchPack(http: HttpClient, request: HttpRequest): Promise<PackRe
   const { data, error } = await http.request<PackRead>(request);
   if (!error) return data;
   if (getErrorCode(error) === 'route_not_released') throw new PackError('notReleased');
+  if (getErrorCode(error) === 'route_for_crews') throw new PackError('crewsOnly');
   throw new PackError(isNetworkError(error) ? 'network' : 'server');
 }
 

@@ -15,6 +15,8 @@ const packStageSchema = z.object({
 
 const storedPackSchema = packStageSchema.extend({
   routeRevision: z.number(),
+  /** Version 1.0.0 of the app did not record it. */
+  basemapVersion: z.string().optional(),
   directory: z.string(),
   downloadedAt: z.number(),
   sizeBytes: z.number(),
@@ -38,7 +40,14 @@ export type StoredPack = z.infer<typeof storedPackSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;
 
 export type PackFailure =
-  'network' | 'server' | 'notReleased' | 'noSpace' | 'storage' | 'corrupt' | 'interrupted';
+  | 'network'
+  | 'server'
+  | 'notReleased'
+  | 'crewsOnly'
+  | 'noSpace'
+  | 'storage'
+  | 'corrupt'
+  | 'interrupted';
 
 export type DownloadStatus =
   | { phase: 'preparing'; progress: number }
@@ -61,6 +70,13 @@ export function getPackFailure(error: unknown): PackFailure {
 
 export function isPackOutdated(pack: StoredPack, route: { id: string; revision: number }): boolean {
   return pack.routeId !== route.id || pack.routeRevision < route.revision;
+}
+
+/** `currentVersion` is undefined when the server has no basemap, which is no reason to update. */
+export function isBasemapOutdated(pack: StoredPack, currentVersion: string | undefined): boolean {
+  if (currentVersion === undefined) return false;
+  if (pack.basemapVersion === undefined) return pack.tiles === null;
+  return pack.basemapVersion !== currentVersion;
 }
 
 export function sumPackBytes(packs: Record<string, StoredPack>): number {

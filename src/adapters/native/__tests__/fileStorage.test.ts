@@ -15,6 +15,12 @@ jest.mock('expo-file-system', () => {
     constructor(...parts: string[]) {
       this.uri = join(...parts);
     }
+    get exists() {
+      return !this.uri.endsWith('missing');
+    }
+    size = 3;
+    bytes = async () => Uint8Array.of(1, 2, 3);
+    write() {}
   }
   const info = (uri: string) => ({ exists: !uri.endsWith('missing') });
   return {
@@ -65,6 +71,19 @@ it('excludes downloads from the backup on iOS', async () => {
   expect(jest.mocked(ReactNativeBlobUtil.ios.excludeFromBackupKey).mock.calls).toEqual(
     Platform.OS === 'ios' ? [[ROOT]] : [],
   );
+});
+
+it('appends the bytes of the source to the destination', async () => {
+  const write = jest.spyOn(File.prototype, 'write');
+
+  await nativeFileStorage.append('part', 'a.zip');
+
+  expect(write).toHaveBeenCalledWith(Uint8Array.of(1, 2, 3), { append: true });
+  expect(write.mock.contexts).toMatchObject([{ uri: expect.stringMatching(/a\.zip$/) }]);
+});
+
+it('gives a missing file the size 0', async () => {
+  expect(await Promise.all(['a.zip', 'missing'].map(nativeFileStorage.getSize))).toEqual([3, 0]);
 });
 
 it('extracts with decoded paths', async () => {

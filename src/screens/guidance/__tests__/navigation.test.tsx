@@ -178,6 +178,18 @@ describe('offline pack', () => {
     expect(await screen.findByText('Route saved, without a map')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['basemap-1', 'Offline map ready'],
+    ['basemap-2', 'Update available'],
+  ])('with the basemap at version %s reads "%s"', async (version, expectedLabel) => {
+    const source = { version, minZoom: 0, maxZoom: 14, tileSize: 256, pathTemplate: '/tiles' };
+    await renderNavigation({ responses: { 'GET /basemap': { source } } });
+
+    await pressButton(/Download for offline/);
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+
   it('is flagged when the route has changed', async () => {
     await renderNavigation({
       responses: { 'GET /events/e1/routes': [{ ...summaries[0], revision: 2 }] },

@@ -124,9 +124,75 @@ it('offers a download again after the app was closed during it, and removes its 
   expect(adapters.files.files.size).toBe(0);
 });
 
+describe('after a lost connection', () => {
+  /** Fails the third request of a download. Returns the spy, with no call recorded. */
+  async function interruptDownload(service: ReturnType<typeof createOfflinePacks>) {
+    const download = adapters.files.download.bind(adapters.files);
+    const spy = jest
+      .spyOn(adapters.files, 'download')
+      .mockImplementationOnce(download)
+      .mockImplementationOnce(download)
+      .mockRejectedValueOnce(new Error('Connection lost'));
+    await service.download(stage);
+    return spy.mockClear();
+  }
+
+  it('continues from the received bytes, also after a restart', async () => {
+    const download = await interruptDownload(await launchService());
+
+    const service = await launchWithPack();
+
+    expect(download.mock.calls[0]?.[2]?.headers?.Range).toMatch(/^bytes=4000000-/);
+    expect(await readRevision(service)).toBe(1);
+  });
+
+  it('starts again when the pack has changed', async () => {
+    await interruptDownload(await launchService());
+    publishPack(2);
+
+    expect(await readRevision(await launchWithPack())).toBe(2);
+  });
+
+  it('keeps the received bytes when a captive portal answers', async () => {
+    const service = await launchService();
+    const download = await interruptDownload(service);
+    adapters.files.remoteFiles.set(ARCHIVE_URL, '<html>');
+    await service.download(stage);
+    publishPack();
+
+    await service.download(stage);
+
+    expect(download.mock.calls[1]?.[2]?.headers?.Range).toMatch(/^bytes=4000000-/);
+  });
+
+  it('frees the received bytes when the failure is dismissed', async () => {
+    const service = await launchService();
+    await interruptDownload(service);
+
+    await service.cancel('stage-1');
+
+    expect(adapters.files.files.size).toBe(0);
+  });
+});
+
+it('accepts the whole archive from a proxy that ignores Range', async () => {
+  const download = adapters.files.download.bind(adapters.files);
+  jest.spyOn(adapters.files, 'download').mockImplementation((url, path) => download(url, path));
+
+  expect(await readRevision(await launchWithPack())).toBe(1);
+});
+
+it('starts again after a damaged download', async () => {
+  adapters.files.remoteFiles.set(ARCHIVE_URL, '{}'.padEnd(12_400_000));
+  await launchWithPack();
+  publishPack();
+
+  expect(await readRevision(await launchWithPack())).toBe(1);
+});
+
 describe.each([
   ['network', () => adapters.files.remoteFiles.clear()],
-  ['corrupt', () => adapters.files.remoteFiles.set(ARCHIVE_URL, '{}')],
+  ['corrupt', () => adapters.files.remoteFiles.set(ARCHIVE_URL, '{}'.padEnd(12_400_000))],
   ['noSpace', () => (adapters.files.availableBytes = 20_000_000)],
   [
     'storage',
@@ -136,6 +202,10 @@ describe.each([
   [
     'notReleased',
     () => adapters.api.setResponse(PACK_REQUEST, respondWithError(403, 'route_not_released')),
+  ],
+  [
+    'crewsOnly',
+    () => adapters.api.setResponse(PACK_REQUEST, respondWithError(403, 'route_for_crews')),
   ],
 ])('an update that fails with "%s"', (failure, causeFailure) => {
   it('names the cause and keeps the previous pack', async () => {
