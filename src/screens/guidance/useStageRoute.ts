@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { QueryState } from '../../api/combineQueries';
+import { getErrorCode } from '../../api/errors';
 import { type RouteRead, useGetRouteQuery } from '../../api/generated/endpoints';
 import type { MapPack } from '../../components/map/useMapTiles';
 import { useServices } from '../../hooks/useServices';
@@ -55,9 +56,16 @@ export function useStageRoute(
     setRoute(newestRoute);
   }
 
+  // A sign-in that expires during the stage must not end the guidance.
+  const isRefusedAfterLoad = route && getErrorCode(query.error) === 'route_for_crews';
+
   return {
     // With a pack, the route does not depend on the server's answer.
-    query: { ...query, currentData: route, error: pack ? undefined : query.error },
+    query: {
+      ...query,
+      currentData: route,
+      error: pack || isRefusedAfterLoad ? undefined : query.error,
+    },
     mapPack: openPack?.mapPack,
   };
 }

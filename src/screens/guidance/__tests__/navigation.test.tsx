@@ -134,6 +134,26 @@ describe('guidance', () => {
     expect(await screen.findByText('Route not released yet')).toBeOnTheScreen();
   });
 
+  it('explains a route that is for crews only', async () => {
+    await renderNavigation({
+      responses: { 'GET /routes/route-1': respondWithError(403, 'route_for_crews') },
+    });
+
+    expect(await screen.findByText('For crews only')).toBeOnTheScreen();
+  });
+
+  it('keeps guiding without a pack when the route is refused later', async () => {
+    const { api, socket, moveTo } = await renderNavigation();
+    await moveTo(500);
+    api.setResponse('GET /routes/route-1', respondWithError(403, 'route_for_crews'));
+
+    act(() => socket.receive('changed', { topic: 'routes' }));
+    await waitFor(() => expect(api.getRequests('GET /routes/route-1')).toHaveLength(2));
+    await moveTo(600);
+
+    expect(screen.getByText('Next · WP 1 Gate 1')).toBeOnTheScreen();
+  });
+
   it('explains an event without routes', async () => {
     await renderNavigation({ responses: { 'GET /events/e1/routes': [] } });
 
