@@ -1,4 +1,4 @@
-"""A client repeats a create, with the same `id`, when the response to the first was lost."""
+"""What all console collections share: a create can be repeated, and a delete takes a version."""
 
 import asyncio
 from dataclasses import dataclass
@@ -76,6 +76,17 @@ async def test_a_repeat_does_not_overwrite_a_later_edit(organizer_client, create
     response = await organizer_client.post(create.url, json=create.body)
 
     assert response.json().get("code") == "version_conflict"
+
+
+@pytest.mark.parametrize(("version", "expected_status_code"), [(1, 409), (2, 204)])
+async def test_a_delete_checks_the_version(organizer_client, create, version, expected_status_code):
+    await organizer_client.post(create.url, json=create.body)
+    row_url = f"/{create.collection}/{create.body['id']}"
+    await organizer_client.patch(row_url, json={create.text_field: "Edited"})
+
+    response = await organizer_client.delete(row_url, params={"version": version})
+
+    assert response.status_code == expected_status_code
 
 
 async def test_an_id_from_another_event_is_refused(factory, organizer_client):

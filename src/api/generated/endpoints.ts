@@ -215,6 +215,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/categories/${encodeURIComponent(String(queryArg.categoryId))}`,
           method: "DELETE",
+          params: {
+            version: queryArg.version,
+          },
         }),
         invalidatesTags: ["categories"],
       }),
@@ -314,6 +317,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/competitors/${encodeURIComponent(String(queryArg.competitorId))}`,
           method: "DELETE",
+          params: {
+            version: queryArg.version,
+          },
         }),
         invalidatesTags: ["competitors"],
       }),
@@ -404,6 +410,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
           method: "DELETE",
+          params: {
+            version: queryArg.version,
+          },
         }),
         invalidatesTags: ["events"],
       }),
@@ -453,6 +462,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/photos/${encodeURIComponent(String(queryArg.photoId))}`,
           method: "DELETE",
+          params: {
+            version: queryArg.version,
+          },
         }),
         invalidatesTags: ["gallery"],
       }),
@@ -503,6 +515,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/logistics-options/${encodeURIComponent(String(queryArg.optionId))}`,
           method: "DELETE",
+          params: {
+            version: queryArg.version,
+          },
         }),
         invalidatesTags: ["logistics"],
       }),
@@ -581,6 +596,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/news/${encodeURIComponent(String(queryArg.newsId))}`,
           method: "DELETE",
+          params: {
+            version: queryArg.version,
+          },
         }),
         invalidatesTags: ["news"],
       }),
@@ -945,6 +963,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/schedule-items/${encodeURIComponent(String(queryArg.itemId))}`,
           method: "DELETE",
+          params: {
+            version: queryArg.version,
+          },
         }),
         invalidatesTags: ["schedule"],
       }),
@@ -977,6 +998,9 @@ const injectedRtkApi = api
           query: (queryArg) => ({
             url: `/series/${encodeURIComponent(String(queryArg.seriesId))}`,
             method: "DELETE",
+            params: {
+              version: queryArg.version,
+            },
           }),
           invalidatesTags: ["series"],
         },
@@ -1100,6 +1124,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/stages/${encodeURIComponent(String(queryArg.stageId))}`,
           method: "DELETE",
+          params: {
+            version: queryArg.version,
+          },
         }),
         invalidatesTags: ["stages"],
       }),
@@ -1167,6 +1194,9 @@ const injectedRtkApi = api
           query: (queryArg) => ({
             url: `/streams/${encodeURIComponent(String(queryArg.streamId))}`,
             method: "DELETE",
+            params: {
+              version: queryArg.version,
+            },
           }),
           invalidatesTags: ["streams"],
         },
@@ -1443,6 +1473,8 @@ export type UpdateCategoryApiArg = {
 export type DeleteCategoryApiResponse = unknown;
 export type DeleteCategoryApiArg = {
   categoryId: string;
+  /** Refused with 409 when stale. */
+  version?: number | null;
 };
 export type GetPointsTableApiResponse =
   /** status 200 Successful Response */ PointsTableRead;
@@ -1496,6 +1528,8 @@ export type UpdateCompetitorApiArg = {
 export type DeleteCompetitorApiResponse = unknown;
 export type DeleteCompetitorApiArg = {
   competitorId: string;
+  /** Refused with 409 when stale. */
+  version?: number | null;
 };
 export type ImportCompetitorsApiResponse =
   /** status 200 Successful Response */ EntryImportReport;
@@ -1543,6 +1577,8 @@ export type UpdateEventApiArg = {
 export type DeleteEventApiResponse = unknown;
 export type DeleteEventApiArg = {
   eventId: string;
+  /** Refused with 409 when stale. */
+  version?: number | null;
 };
 export type ListPhotoAlbumsApiResponse =
   /** status 200 Successful Response */ PhotoAlbum[];
@@ -1577,6 +1613,8 @@ export type UpdatePhotoApiArg = {
 export type DeletePhotoApiResponse = unknown;
 export type DeletePhotoApiArg = {
   photoId: string;
+  /** Refused with 409 when stale. */
+  version?: number | null;
 };
 export type DownloadPhotoOriginalApiResponse = unknown;
 export type DownloadPhotoOriginalApiArg = {
@@ -1602,6 +1640,8 @@ export type UpdateLogisticsOptionApiArg = {
 export type DeleteLogisticsOptionApiResponse = unknown;
 export type DeleteLogisticsOptionApiArg = {
   optionId: string;
+  /** Refused with 409 when stale. */
+  version?: number | null;
 };
 export type UploadMediaApiResponse =
   /** status 201 Successful Response */ MediaRead;
@@ -1650,6 +1690,8 @@ export type UpdateNewsItemApiArg = {
 export type DeleteNewsItemApiResponse = unknown;
 export type DeleteNewsItemApiArg = {
   newsId: string;
+  /** Refused with 409 when stale. */
+  version?: number | null;
 };
 export type RequestPackApiResponse =
   | /** status 200 Successful Response */ PackRead
@@ -1857,6 +1899,8 @@ export type UpdateScheduleItemApiArg = {
 export type DeleteScheduleItemApiResponse = unknown;
 export type DeleteScheduleItemApiArg = {
   itemId: string;
+  /** Refused with 409 when stale. */
+  version?: number | null;
 };
 export type ListSeriesApiResponse =
   /** status 200 Successful Response */ SeriesRead[];
@@ -1875,6 +1919,8 @@ export type UpdateSeriesApiArg = {
 export type DeleteSeriesApiResponse = unknown;
 export type DeleteSeriesApiArg = {
   seriesId: string;
+  /** Refused with 409 when stale. */
+  version?: number | null;
 };
 export type ReportSosApiResponse =
   /** status 200 Successful Response */ SosReceipt;
@@ -1953,6 +1999,8 @@ export type UpdateStageApiArg = {
 export type DeleteStageApiResponse = unknown;
 export type DeleteStageApiArg = {
   stageId: string;
+  /** Refused with 409 when stale. */
+  version?: number | null;
 };
 export type GetStartListApiResponse =
   /** status 200 Successful Response */ StartListRead;
@@ -1997,6 +2045,8 @@ export type UpdateStreamApiArg = {
 export type DeleteStreamApiResponse = unknown;
 export type DeleteStreamApiArg = {
   streamId: string;
+  /** Refused with 409 when stale. */
+  version?: number | null;
 };
 export type GetTimingSheetApiResponse =
   /** status 200 Successful Response */ TimingSheet;

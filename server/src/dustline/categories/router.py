@@ -6,8 +6,9 @@ from fastapi import APIRouter, Path
 from dustline.auth.dependencies import Organizer
 from dustline.categories import service
 from dustline.categories.schemas import CategoryCreate, CategoryRead, CategoryUpdate
+from dustline.core.database import check_version, get_entity
 from dustline.core.dependencies import Session
-from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.dependencies import ExpectedVersion, ManagedEvent, VisibleEvent
 from dustline.events.models import Category
 from dustline.events.repeats import find_created_row
 
@@ -43,5 +44,11 @@ async def update_category(
 
 
 @router.delete("/categories/{categoryId}", status_code=204)
-async def delete_category(session: Session, _organizer: Organizer, category_id: CategoryId) -> None:
+async def delete_category(
+    session: Session,
+    _organizer: Organizer,
+    category_id: CategoryId,
+    version: ExpectedVersion = None,
+) -> None:
+    check_version(await get_entity(session, Category, category_id), version)
     await service.delete_category(session, category_id=category_id)

@@ -14,8 +14,9 @@ from dustline.competitors.schemas import (
     CompetitorUpdate,
     EntryImportReport,
 )
+from dustline.core.database import check_version
 from dustline.core.dependencies import Context, Session
-from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.dependencies import ExpectedVersion, ManagedEvent, VisibleEvent
 from dustline.events.repeats import find_created_row
 from dustline.media.service import delete_unused_media
 from dustline.spreadsheets.limits import MAX_FILE_BYTES
@@ -62,9 +63,13 @@ async def update_competitor(
 
 @router.delete("/competitors/{competitorId}", status_code=204)
 async def delete_competitor(
-    context: Context, session: Session, competitor: ManagedCompetitor
+    context: Context,
+    session: Session,
+    competitor: ManagedCompetitor,
+    version: ExpectedVersion = None,
 ) -> None:
     """Refused while the competitor has times, fixes or a registration."""
+    check_version(competitor, version)
     await service.delete_competitor(session, competitor=competitor)
     await delete_unused_media(context, session, [competitor.photo_media_id])
 

@@ -4,9 +4,10 @@ from fastapi import APIRouter
 
 from dustline.auth.dependencies import Organizer, Viewer
 from dustline.auth.models import is_organizer
+from dustline.core.database import check_version
 from dustline.core.dependencies import Context, Session
 from dustline.events import queries, service
-from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.dependencies import ExpectedVersion, ManagedEvent, VisibleEvent
 from dustline.events.models import Event
 from dustline.events.repeats import find_created_row
 from dustline.events.schemas import EventCreate, EventRead, EventSummary, EventUpdate
@@ -51,6 +52,9 @@ async def update_event(
 
 
 @router.delete("/events/{eventId}", status_code=204)
-async def delete_event(session: Session, event: ManagedEvent) -> None:
+async def delete_event(
+    session: Session, event: ManagedEvent, version: ExpectedVersion = None
+) -> None:
     """Refused while the event has times, fixes or registrations."""
+    check_version(event, version)
     await service.delete_event(session, event=event)

@@ -5,12 +5,12 @@ from fastapi import APIRouter, Path, Query
 from fastapi.responses import FileResponse
 
 from dustline.auth.dependencies import Organizer, Viewer
-from dustline.core.database import get_entity
+from dustline.core.database import check_version, get_entity
 from dustline.core.dependencies import Context, Session
 from dustline.core.errors import ForbiddenError
 from dustline.core.pagination import RequestedPage
 from dustline.events.access import get_visible_child
-from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.dependencies import ExpectedVersion, ManagedEvent, VisibleEvent
 from dustline.gallery import service
 from dustline.gallery.models import Photo
 from dustline.gallery.schemas import (
@@ -78,9 +78,15 @@ async def update_photo(
 
 @router.delete("/photos/{photoId}", status_code=204)
 async def delete_photo(
-    context: Context, session: Session, _organizer: Organizer, photo_id: PhotoId
+    context: Context,
+    session: Session,
+    _organizer: Organizer,
+    photo_id: PhotoId,
+    version: ExpectedVersion = None,
 ) -> None:
-    await service.delete_photo(context, session, photo=await get_entity(session, Photo, photo_id))
+    photo = await get_entity(session, Photo, photo_id)
+    check_version(photo, version)
+    await service.delete_photo(context, session, photo=photo)
 
 
 @router.get("/photos/{photoId}/original", response_class=FileResponse)

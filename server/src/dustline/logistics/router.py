@@ -4,8 +4,9 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from dustline.auth.dependencies import Organizer
+from dustline.core.database import check_version, get_entity
 from dustline.core.dependencies import Session
-from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.dependencies import ExpectedVersion, ManagedEvent, VisibleEvent
 from dustline.events.models import LogisticsOption
 from dustline.events.repeats import find_created_row
 from dustline.logistics import service
@@ -53,6 +54,10 @@ async def update_logistics_option(
 
 @router.delete("/logistics-options/{optionId}", status_code=204)
 async def delete_logistics_option(
-    session: Session, _organizer: Organizer, option_id: LogisticsOptionId
+    session: Session,
+    _organizer: Organizer,
+    option_id: LogisticsOptionId,
+    version: ExpectedVersion = None,
 ) -> None:
+    check_version(await get_entity(session, LogisticsOption, option_id), version)
     await service.delete_logistics_option(session, option_id=option_id)

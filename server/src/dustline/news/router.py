@@ -4,10 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from dustline.auth.dependencies import Organizer, Viewer
-from dustline.core.database import get_entity
+from dustline.core.database import check_version, get_entity
 from dustline.core.dependencies import Context, Session
 from dustline.core.pagination import RequestedPage
-from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.dependencies import ExpectedVersion, ManagedEvent, VisibleEvent
 from dustline.events.repeats import find_created_row
 from dustline.news import service
 from dustline.news.models import NewsItem
@@ -84,7 +84,12 @@ async def update_news_item(
 
 @router.delete("/news/{newsId}", status_code=204)
 async def delete_news_item(
-    context: Context, session: Session, _organizer: Organizer, news_id: NewsId
+    context: Context,
+    session: Session,
+    _organizer: Organizer,
+    news_id: NewsId,
+    version: ExpectedVersion = None,
 ) -> None:
     item = await get_entity(session, NewsItem, news_id)
+    check_version(item, version)
     await service.delete_news_item(context, session, item=item)

@@ -4,8 +4,9 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from dustline.auth.dependencies import Organizer
+from dustline.core.database import check_version, get_entity
 from dustline.core.dependencies import Session
-from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.dependencies import ExpectedVersion, ManagedEvent, VisibleEvent
 from dustline.events.models import ScheduleItem
 from dustline.events.repeats import find_created_row
 from dustline.schedule import service
@@ -44,6 +45,10 @@ async def update_schedule_item(
 
 @router.delete("/schedule-items/{itemId}", status_code=204)
 async def delete_schedule_item(
-    session: Session, _organizer: Organizer, item_id: ScheduleItemId
+    session: Session,
+    _organizer: Organizer,
+    item_id: ScheduleItemId,
+    version: ExpectedVersion = None,
 ) -> None:
+    check_version(await get_entity(session, ScheduleItem, item_id), version)
     await service.delete_schedule_item(session, item_id=item_id)

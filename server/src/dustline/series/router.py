@@ -5,7 +5,9 @@ from fastapi import APIRouter, Path
 
 from dustline.auth.dependencies import Organizer, Viewer
 from dustline.auth.models import is_organizer
+from dustline.core.database import check_version, get_entity
 from dustline.core.dependencies import Session
+from dustline.events.dependencies import ExpectedVersion
 from dustline.events.models import Series
 from dustline.events.repeats import find_created_row
 from dustline.series import service
@@ -36,5 +38,8 @@ async def update_series(
 
 
 @router.delete("/series/{seriesId}", status_code=204)
-async def delete_series(session: Session, _organizer: Organizer, series_id: SeriesId) -> None:
+async def delete_series(
+    session: Session, _organizer: Organizer, series_id: SeriesId, version: ExpectedVersion = None
+) -> None:
+    check_version(await get_entity(session, Series, series_id), version)
     await service.delete_series(session, series_id=series_id)

@@ -1,7 +1,8 @@
 from fastapi import APIRouter
 
+from dustline.core.database import check_version
 from dustline.core.dependencies import Session
-from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.dependencies import ExpectedVersion, ManagedEvent, VisibleEvent
 from dustline.events.repeats import find_created_row
 from dustline.stages import queries, service
 from dustline.stages.dependencies import ManagedStage, VisibleStage
@@ -36,5 +37,8 @@ async def update_stage(session: Session, stage: ManagedStage, body: StageUpdate)
 
 
 @router.delete("/stages/{stageId}", status_code=204)
-async def delete_stage(session: Session, stage: ManagedStage) -> None:
+async def delete_stage(
+    session: Session, stage: ManagedStage, version: ExpectedVersion = None
+) -> None:
+    check_version(stage, version)
     await service.delete_stage(session, stage=stage)

@@ -4,10 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Path
 
 from dustline.auth.dependencies import Organizer, Viewer
-from dustline.core.database import get_entity
+from dustline.core.database import check_version, get_entity
 from dustline.core.dependencies import Context, Session
 from dustline.events.access import get_visible_child
-from dustline.events.dependencies import ManagedEvent, VisibleEvent
+from dustline.events.dependencies import ExpectedVersion, ManagedEvent, VisibleEvent
 from dustline.events.repeats import find_created_row
 from dustline.streams import service
 from dustline.streams.models import Stream
@@ -63,7 +63,12 @@ async def update_stream(
 
 @router.delete("/streams/{streamId}", status_code=204)
 async def delete_stream(
-    context: Context, session: Session, _organizer: Organizer, stream_id: StreamId
+    context: Context,
+    session: Session,
+    _organizer: Organizer,
+    stream_id: StreamId,
+    version: ExpectedVersion = None,
 ) -> None:
     stream = await get_entity(session, Stream, stream_id)
+    check_version(stream, version)
     await service.delete_stream(context, session, stream=stream)

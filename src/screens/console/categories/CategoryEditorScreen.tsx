@@ -92,7 +92,7 @@ function CategoryForm({
         <DeleteButton
           kind="category"
           name={category.name}
-          onDelete={() => deleteCategory({ categoryId: category.id }).unwrap()}
+          onDelete={() => deleteCategory({ categoryId: category.id, version }).unwrap()}
         />
       )}
     </EditorScreen>

@@ -113,7 +113,7 @@ export function CompetitorForm({ title, event, categories, competitor }: Competi
         <DeleteButton
           kind="competitor"
           name={competitor.name}
-          onDelete={() => deleteCompetitor({ competitorId: competitor.id }).unwrap()}
+          onDelete={() => deleteCompetitor({ competitorId: competitor.id, version }).unwrap()}
         />
       )}
     </EditorScreen>

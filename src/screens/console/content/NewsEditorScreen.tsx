@@ -110,7 +110,7 @@ function NewsForm({ eventId, item }: { eventId: string; item?: NewsItemRead }) {
         <DeleteButton
           kind="newsItem"
           name={item.title}
-          onDelete={() => deleteNewsItem({ newsId: item.id }).unwrap()}
+          onDelete={() => deleteNewsItem({ newsId: item.id, version }).unwrap()}
         />
       )}
     </EditorScreen>

@@ -62,7 +62,7 @@ function PhotoForm({ photo }: { photo: PhotoRead }) {
       <DeleteButton
         kind="photo"
         name={t('photoEditor.deletionName')}
-        onDelete={() => deletePhoto({ photoId }).unwrap()}
+        onDelete={() => deletePhoto({ photoId, version }).unwrap()}
       />
     </EditorScreen>
   );

@@ -128,7 +128,7 @@ function StreamForm({ title, eventId, stream }: StreamFormProps) {
           <DeleteButton
             kind="stream"
             name={stream.title}
-            onDelete={() => deleteStream({ streamId: stream.id }).unwrap()}
+            onDelete={() => deleteStream({ streamId: stream.id, version }).unwrap()}
           />
         </>
       )}

@@ -130,7 +130,7 @@ export function EventForm({ event, seriesList }: EventFormProps) {
           <DeleteButton
             kind="event"
             name={event.name}
-            onDelete={() => deleteEvent({ eventId: event.id }).unwrap()}
+            onDelete={() => deleteEvent({ eventId: event.id, version: event.version }).unwrap()}
             navigateAfterDelete={() =>
               navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Console' }))
             }

@@ -62,7 +62,7 @@ function SeriesForm({ title, series }: { title: string; series?: SeriesRead }) {
         <DeleteButton
           kind="series"
           name={series.name}
-          onDelete={() => deleteSeries({ seriesId: series.id }).unwrap()}
+          onDelete={() => deleteSeries({ seriesId: series.id, version }).unwrap()}
         />
       )}
     </EditorScreen>

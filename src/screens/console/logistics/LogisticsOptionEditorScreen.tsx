@@ -84,7 +84,7 @@ function OptionForm({ title, event, item: option }: EventItemFormProps<Logistics
         <DeleteButton
           kind="option"
           name={option.name}
-          onDelete={() => deleteOption({ optionId: option.id }).unwrap()}
+          onDelete={() => deleteOption({ optionId: option.id, version }).unwrap()}
         />
       )}
     </EditorScreen>

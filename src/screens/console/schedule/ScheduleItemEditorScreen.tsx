@@ -87,7 +87,7 @@ function ScheduleItemForm({ title, event, items, item }: EventItemFormProps<Sche
         <DeleteButton
           kind="scheduleItem"
           name={item.title}
-          onDelete={() => deleteItem({ itemId: item.id }).unwrap()}
+          onDelete={() => deleteItem({ itemId: item.id, version }).unwrap()}
         />
       )}
     </EditorScreen>

@@ -85,7 +85,7 @@ function StageForm({ title, event, items: stages, item: stage }: EventItemFormPr
         <DeleteButton
           kind="stage"
           name={stage.name}
-          onDelete={() => deleteStage({ stageId: stage.id }).unwrap()}
+          onDelete={() => deleteStage({ stageId: stage.id, version }).unwrap()}
         />
       )}
     </EditorScreen>
