@@ -1,6 +1,6 @@
 import type { CompetitorRead, PositionFix } from '../../src/api/generated/endpoints';
 import type { ApiClient } from '../support/ApiClient';
-import { failRequests, setOffline, stallRequests } from '../support/network';
+import { failRequests, setOffline, stallRequests, stubRequests } from '../support/network';
 import { expect, test } from '../support/screenshots';
 
 test.use({ hasSimulator: true });
@@ -8,6 +8,7 @@ test.use({ hasSimulator: true });
 // The camera animation reports no end.
 const CAMERA_DELAY_MS = 1500;
 const MIN_RACING_SPEED_KMH = 60;
+const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen de la Cruz y Montenegro';
 
 async function findMovingCar(organizer: ApiClient, eventId: string): Promise<CompetitorRead> {
   const positions = await organizer.get<PositionFix[]>(`/events/${eventId}/positions`);
@@ -47,6 +48,17 @@ test('before the start', async ({ page, demo, capture }) => {
   await expect(page.getByRole('button', { name: 'Show the whole route' })).toBeVisible();
   await page.waitForTimeout(CAMERA_DELAY_MS);
   await capture('upcoming');
+});
+
+test('a long name without a position', async ({ page, demo, organizer, capture }) => {
+  const [competitor] = await organizer.get<CompetitorRead[]>(
+    `/events/${demo.upcoming.id}/competitors`,
+  );
+  await stubRequests(page, /\/competitors$/, [{ ...competitor, name: LONG_NAME }]);
+  await page.goto(`/events/${demo.upcoming.id}?tab=map&competitorId=${competitor?.id}`);
+  await expect(page.getByRole('button', { name: 'Profile' })).toBeVisible();
+  await page.waitForTimeout(CAMERA_DELAY_MS);
+  await capture('long-name');
 });
 
 test('loading', async ({ page, demo, capture }) => {

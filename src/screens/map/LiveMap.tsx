@@ -104,6 +104,8 @@ export function LiveMap({ event, isActive, competitorId, competitors, categories
     positionCount: positions.size,
     matchCount: vehicles.length,
   });
+  // The notice of an upcoming event appears only after the map has fitted the route.
+  const coveredTop = notice || event.status === 'upcoming' ? 144 : 88;
   const coveredHeight = Math.max(useBottomInset(), focus.sheetHeight);
 
   return (
@@ -111,7 +113,7 @@ export function LiveMap({ event, isActive, competitorId, competitors, categories
       <RallyMap
         ref={mapRef}
         initialPoints={hasRoute ? route.points : firstPositions}
-        padding={{ top: 88, right: 64, bottom: coveredHeight + 44, left: 44 }}
+        padding={{ top: coveredTop, right: 64, bottom: coveredHeight + 44, left: 44 }}
         attributionOffset={coveredHeight}
         onCameraChange={(camera, size) => setViewport({ camera, size })}
         onPress={clearSelection}

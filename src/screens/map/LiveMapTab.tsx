@@ -12,7 +12,7 @@ function MapSkeleton() {
   return (
     <View style={styles.skeleton}>
       <View style={styles.chips}>
-        {[72, 80, 80, 72].map((width, index) => (
+        {[44, 64, 72, 72].map((width, index) => (
           <Skeleton key={index} width={width} height={34} borderRadius={radius.pill} />
         ))}
       </View>
