@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
+import { isNetworkError } from '../../api/errors';
 import { useListStreamsQuery } from '../../api/generated/endpoints';
 import { useStageTitles } from '../../components/event/useStageTitles';
+import { QueryError } from '../../components/feedback/QueryError';
 import { MediaScreen } from '../../components/media/MediaScreen';
 import { MediaSpinner } from '../../components/media/MediaSpinner';
 import { useEventRoom } from '../../hooks/useEventRoom';
@@ -24,11 +26,13 @@ export function StreamPlayerScreen({ route }: RootScreenProps<'StreamPlayer'>) {
   if (!stream) {
     return (
       <MediaScreen>
-        {query.isFetching ? (
-          <MediaSpinner />
-        ) : (
-          <StreamUnavailable isLive={false} onRetry={query.refetch} />
-        )}
+        {query.isFetching && <MediaSpinner />}
+        {!query.isFetching &&
+          (query.isError && !isNetworkError(query.error) ? (
+            <QueryError error={query.error} onRetry={query.refetch} />
+          ) : (
+            <StreamUnavailable isLive={false} onRetry={query.refetch} />
+          ))}
       </MediaScreen>
     );
   }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildStream } from '../../../../test/buildContent';
 import { buildEvent, buildStage } from '../../../../test/buildEvent';
+import { respondWithError } from '../../../../test/FakeApi';
 import { renderRoute, renderWithProviders } from '../../../../test/render';
 import { LiveTab } from '../LiveTab';
 
@@ -53,6 +54,18 @@ describe('StreamPlayerScreen', () => {
     fireEvent.press(screen.getAllByRole('button', { name: 'Play' })[0]!);
 
     expect(await screen.findByTestId('video-surface')).toHaveProp('isPaused', false);
+  });
+
+  it('reports a server error instead of blaming the camera', async () => {
+    const failingResponses = { [STREAMS_ROUTE]: respondWithError(500, 'internal_error') };
+
+    await renderRoute(
+      'StreamPlayer',
+      { eventId: 'e1', streamId: 'v1' },
+      { responses: { ...responses, ...failingResponses } },
+    );
+
+    expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
   });
 
   it('offers a replay when the stream ends', async () => {
