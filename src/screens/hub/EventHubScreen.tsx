@@ -7,6 +7,7 @@ import { Header, QueryScreen, Screen } from '../../components/layout';
 import { useEventRoom } from '../../hooks/useEventRoom';
 import type { RootScreenProps } from '../../navigation/types';
 import { HubHeader } from './HubHeader';
+import { HubSkeleton } from './HubSkeleton';
 import { HubTabPanels } from './HubTabPanels';
 import { hubTabs } from './hubTabs';
 import type { HubTabKey } from './types';
@@ -26,7 +27,11 @@ export function EventHubScreen(props: RootScreenProps<'EventHub'>) {
   useEventRoom(eventId);
 
   return (
-    <QueryScreen query={query} fallbackHeader={<Header title={t('hub.title')} />}>
+    <QueryScreen
+      query={query}
+      fallbackHeader={<Header title={t('hub.title')} />}
+      skeleton={<HubSkeleton />}
+    >
       {(event) => <EventHub key={eventId} {...props} event={event} />}
     </QueryScreen>
   );

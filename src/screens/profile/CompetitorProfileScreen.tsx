@@ -17,12 +17,13 @@ import { StageProgressCard } from '../../components/competitor/StageProgressStat
 import { OfflineScope } from '../../components/feedback/OfflineScope';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Header, Screen, useBottomInset } from '../../components/layout';
-import { Button, Skeleton } from '../../components/ui';
+import { Button } from '../../components/ui';
 import { useEventRoom } from '../../hooks/useEventRoom';
 import type { RootScreenProps } from '../../navigation/types';
-import { radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { CrewDetails } from './CrewDetails';
 import { ProfileHero } from './ProfileHero';
+import { ProfileSkeleton, ResultCardSkeletons } from './ProfileSkeleton';
 import { ProfileStats } from './ProfileStats';
 import { RankChart } from './RankChart';
 import { StageResultList } from './StageResultList';
@@ -60,7 +61,7 @@ export function CompetitorProfileScreen({
         {/* The other queries wait for the competitor, and cannot be retried until then. */}
         <QueryView<unknown>
           query={eventId ? identityQuery : competitorQuery}
-          skeleton={<CardSkeletons />}
+          skeleton={<ProfileSkeleton />}
         >
           {() => null}
         </QueryView>
@@ -86,7 +87,7 @@ export function CompetitorProfileScreen({
         />
         <OfflineScope>
           <View style={styles.content}>
-            <QueryView query={resultsQuery} skeleton={<CardSkeletons />}>
+            <QueryView query={resultsQuery} skeleton={<ResultCardSkeletons />}>
               {({ results, stages }) => (
                 <>
                   <ProfileStats event={event} competitorId={competitorId} results={results} />
@@ -131,12 +132,6 @@ export function CompetitorProfileScreen({
       )}
     </Screen>
   );
-}
-
-function CardSkeletons() {
-  return [80, 160, 220].map((height) => (
-    <Skeleton key={height} height={height} borderRadius={radius.lg} />
-  ));
 }
 
 const styles = StyleSheet.create({

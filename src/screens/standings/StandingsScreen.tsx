@@ -9,9 +9,10 @@ import {
 } from '../../api/generated/endpoints';
 import { QueryView } from '../../components/feedback/QueryView';
 import { Header, Screen, ScrollableTabs } from '../../components/layout';
-import { EmptyState, SkeletonList } from '../../components/ui';
+import { EmptyState } from '../../components/ui';
 import { useEventRoom } from '../../hooks/useEventRoom';
 import { spacing } from '../../theme';
+import { StandingsSkeleton } from './StandingsSkeleton';
 import { StandingsView } from './StandingsView';
 
 const STATUS_PRIORITY = ['live', 'finished', 'upcoming'];
@@ -57,7 +58,7 @@ export function StandingsScreen() {
       }
       contentStyle={styles.content}
     >
-      <QueryView query={query} skeleton={<SkeletonList rowCount={8} />}>
+      <QueryView query={query} skeleton={<StandingsSkeleton />}>
         {() =>
           series ? (
             <SeriesStandings key={series.id} series={series} />

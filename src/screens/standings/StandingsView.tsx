@@ -15,11 +15,12 @@ import { ExportButton } from '../../components/results/ExportButton';
 import { Podium } from '../../components/results/Podium';
 import { TableHead, useTableStyles } from '../../components/results/table';
 import { useChangedRows } from '../../components/results/useChangedRows';
-import { Chip, ChipRow, EmptyState, SkeletonList, Text } from '../../components/ui';
+import { Chip, ChipRow, EmptyState, Text } from '../../components/ui';
 import { useOwnCompetitorId } from '../../hooks/useOwnCompetitorId';
 import { spacing } from '../../theme';
 import { RoundList } from './RoundList';
 import { StandingItem } from './StandingItem';
+import { StandingsSkeleton } from './StandingsSkeleton';
 
 interface StandingsViewProps {
   query: QueryState<Standings>;
@@ -32,7 +33,7 @@ export function StandingsView({ query, eventId }: StandingsViewProps) {
   const [categoryName, setCategoryName] = useState<string>();
 
   return (
-    <QueryView query={query} skeleton={<SkeletonList rowCount={8} />}>
+    <QueryView query={query} skeleton={<StandingsSkeleton />}>
       {(standings) => {
         const { categories } = standings;
         const category = categories.find(({ name }) => name === categoryName) ?? categories[0];
