@@ -1,5 +1,6 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { use, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -35,6 +36,8 @@ export function DockingList<Row extends { competitorId: string }>({
   const { t } = useTranslation('results');
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  // The tab bar's raised centre button reaches into the screen above it.
+  const dockInset = use(BottomTabBarHeightContext) === undefined ? bottomInset : spacing.lg;
   const reportScroll = useScrollReport();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Row>>(null);
@@ -69,7 +72,7 @@ export function DockingList<Row extends { competitorId: string }>({
         contentContainerStyle={{ paddingBottom: bottomInset + 2 * spacing.xxxl }}
       />
       {ownRow && isDocked && (
-        <View style={[styles.dock, { paddingBottom: bottomInset }]}>
+        <View style={[styles.dock, { paddingBottom: dockInset }]}>
           <View aria-hidden>{renderRow(ownRow)}</View>
           <Touchable
             accessibilityLabel={t('scrollToOwnRow')}

@@ -89,7 +89,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingRight: spacing.sm,
     paddingLeft: spacing.lg,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 }));
