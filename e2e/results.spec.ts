@@ -122,3 +122,29 @@ test('a stage exports as a PDF', async ({ page, rally }) => {
 
   expect((await download).suggestedFilename()).toMatch(/-Stage-1\.pdf$/);
 });
+
+test('a sheet closes when its header is dragged down', async ({ page, rally }) => {
+  await rally.saveTime(1, 60);
+  await openStageResults(page, rally);
+  await page.getByRole('button', { name: 'Export' }).click();
+  await page.getByRole('heading', { name: 'Export' }).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(100, 830, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a new leader settles in the first row', async ({ page, rally }) => {
+  await rally.saveTime(1, 60);
+  await rally.saveTime(2, 63);
+  await openStageResults(page, rally);
+  const getRowY = async (name: RegExp) =>
+    (await page.getByRole('button', { name }).boundingBox())?.y;
+  const firstRowY = await getRowY(/^1st, number 1/);
+
+  await rally.saveTime(2, 59);
+
+  await expect.poll(() => getRowY(/^1st, number 2/)).toBe(firstRowY);
+});
