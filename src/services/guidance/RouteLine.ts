@@ -97,10 +97,28 @@ function searchTree(
 
 /** A route's line in a bounding-sphere tree, so that a projection reads few of its edges. */
 export class RouteLine {
+  private readonly edges: Edge[];
   private readonly root: TreeNode;
 
   constructor(segments: GeoPoint[][]) {
-    this.root = buildTree(buildEdges(segments));
+    this.edges = buildEdges(segments);
+    this.root = buildTree(this.edges);
+  }
+
+  /** Returns the point at `alongM` from the start, or the end of the line if it is shorter. */
+  findPointAt(alongM: number): GeoPoint {
+    let lowIndex = 0;
+    let highIndex = this.edges.length - 1;
+    while (lowIndex < highIndex) {
+      const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
+      if ((this.edges[middleIndex]?.alongM ?? Infinity) <= alongM) lowIndex = middleIndex;
+      else highIndex = middleIndex - 1;
+    }
+    const edge = this.edges[lowIndex];
+    if (!edge) throw new Error('segments must contain at least one edge');
+    const lengthM = measureChordM(edge.start, edge.end);
+    const fraction = lengthM > 0 ? Math.min((alongM - edge.alongM) / lengthM, 1) : 1;
+    return toGeoPoint(interpolate(edge.start, edge.end, fraction));
   }
 
   findNearest(position: GeoPoint): LinePosition {

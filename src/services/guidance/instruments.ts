@@ -1,9 +1,12 @@
 import { type GeoPoint, measureBearing, measureDistanceM } from '../../utils/geo';
 import type { Course, Target } from './course';
 import type { Progress } from './progress';
+import type { RouteLine } from './RouteLine';
 
 // The Dakar's usual radius, for a masked waypoint whose file gives none.
 const DEFAULT_OPEN_RADIUS_M = 800;
+// How far ahead on the line the arrow points while no waypoint is left.
+const LOOK_AHEAD_M = 200;
 
 export interface Direction {
   destination: GeoPoint;
@@ -34,6 +37,16 @@ function measureDirection(from: GeoPoint | null, to: GeoPoint | null): Direction
   );
 }
 
+/** A straight line to the finish can lead away from the route, and on a loop it points back. */
+function measureDirectionAlongLine(
+  line: RouteLine,
+  finish: Target,
+  { position, alongM }: Progress,
+): Direction | null {
+  const direction = measureDirection(position, line.findPointAt(alongM + LOOK_AHEAD_M));
+  return direction && { ...direction, distanceM: Math.max(finish.alongM - alongM, 0) };
+}
+
 function isMasked(target: Target, progress: Progress, direction: Direction | null): boolean {
   if (target.guidance === 'always') return false;
   if (target.guidance === 'after_previous' && progress.isPreviousValidated) return false;
@@ -45,7 +58,10 @@ export function readInstruments(course: Course, progress: Progress): Instruments
   if (!target) {
     return { target: null, isTargetMasked: false, toTarget: null, toRoute: null, remainingM: 0 };
   }
-  const direction = measureDirection(progress.position, target);
+  const direction =
+    course.line && !target.label
+      ? measureDirectionAlongLine(course.line, target, progress)
+      : measureDirection(progress.position, target);
   const isTargetMasked = isMasked(target, progress, direction);
   const toTarget = isTargetMasked ? null : direction;
   const remainingM = course.line

@@ -40,6 +40,28 @@ describe('instruments', () => {
     ).toEqual([1500, 90, 9500]);
   });
 
+  it.each([
+    ['at the start', [[0]], 90],
+    ['after a corner', [[0], [4000], [4000, 1000]], 0],
+  ] as [string, Position[], number][])(
+    'points along a loop that has no waypoints %s',
+    async (_description, positions, expectedBearing) => {
+      const route = buildRoute({ points: LOOP_POINTS, lengthKm: 16, waypoints: [] });
+
+      const { toTarget } = drive(await startGuidance(route), ...positions);
+
+      expect(Math.round(toTarget?.bearing ?? NaN) % 360).toBe(expectedBearing);
+    },
+  );
+
+  it('measures the distance to the finish along a loop that has no waypoints', async () => {
+    const route = buildRoute({ points: LOOP_POINTS, lengthKm: 16, waypoints: [] });
+
+    const { toTarget } = drive(await startGuidance(route), [0], [1000]);
+
+    expect(toTarget?.distanceM).toBeCloseTo(15_000, -1);
+  });
+
   it('ignores a reading with an accuracy over 100 m', async () => {
     const guidance = await startGuidance();
 
