@@ -139,6 +139,18 @@ async def test_edit_is_announced_to_the_event_room(factory, organizer_client, co
     assert await socket.receive("changed") == {"eventId": str(event.id), "topic": "events"}
 
 
+async def test_crew_outside_the_room_learns_that_the_event_reopened(
+    factory, organizer_client, connect_socket
+):
+    event, user = await factory.create_event(status="finished"), await factory.create_user()
+    await factory.create_competitor(event, user_id=user.id)
+    socket = await connect_socket(user)
+
+    await organizer_client.patch(f"/events/{event.id}", json={"status": "live"})
+
+    assert await socket.receive("changed") == {"eventId": str(event.id), "topic": "events"}
+
+
 async def test_rulebook_must_be_a_pdf(factory, organizer_client):
     event = await factory.create_event()
     image = await upload_media(organizer_client)

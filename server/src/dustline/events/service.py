@@ -3,13 +3,14 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dustline.competitors.models import Competitor
 from dustline.core.errors import InvalidFieldError
 from dustline.events.editing import announce_change, apply_update, delete_unless_referenced
 from dustline.events.models import Event, EventStatus, Series
 from dustline.events.schemas import EventCreate, EventUpdate
 from dustline.media.models import MediaKind
 from dustline.media.service import get_media_of_kind
-from dustline.realtime.publishing import ORGANIZERS_ROOM, publish_change
+from dustline.realtime.publishing import ORGANIZERS_ROOM, get_user_room, publish_change
 from dustline.registrations.models import Registration
 from dustline.stages.models import Stage
 from dustline.timing.models import StageTime
@@ -42,7 +43,17 @@ async def update_event(
     if EventStatus.FINISHED in (previous_status, event.status):
         await publish_result(session, event)
         await announce_series_standings(session, event)
+    if event.status != previous_status:
+        await _announce_status_to_crews(session, event)
     await publish_change(session, event.id, "events", room=ORGANIZERS_ROOM)
+
+
+async def _announce_status_to_crews(session: AsyncSession, event: Event) -> None:
+    """A crew's phone leaves the event's room at the start, to save its signal."""
+    query = select(Competitor.user_id).where(Competitor.event_id == event.id)
+    for user_id in await session.scalars(query):
+        if user_id:
+            await publish_change(session, event.id, "events", room=get_user_room(user_id))
 
 
 async def delete_event(session: AsyncSession, *, event: Event) -> None:
