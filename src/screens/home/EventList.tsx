@@ -10,6 +10,7 @@ import { radius, spacing } from '../../theme';
 import { EventCard } from './EventCard';
 import { FeaturedEvent } from './FeaturedEvent';
 import type { EventListItem } from './listEventItems';
+import { NextEvent } from './NextEvent';
 
 // Home polls for the leader, since the event's room would refetch it for every time entered.
 const LEADER_POLLING_INTERVAL_MS = 30_000;
@@ -34,6 +35,7 @@ export function EventList({ items, empty, onRefresh }: EventListProps) {
     if (item.type === 'section') {
       return <SectionLabel style={styles.section}>{t(`home.sections.${item.key}`)}</SectionLabel>;
     }
+    if (item.type === 'next') return <NextEvent event={item.event} />;
     const leader = leaders?.find(({ eventId }) => eventId === item.event.id);
     const Component = item.type === 'featured' ? FeaturedEvent : EventCard;
     return <Component event={item.event} leader={leader} />;

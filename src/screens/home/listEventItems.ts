@@ -6,7 +6,7 @@ type EventStatus = EventSummary['status'];
 export type StatusFilter = EventStatus | 'all';
 
 export type EventListItem =
-  | { type: 'featured' | 'card'; key: string; event: EventSummary }
+  | { type: 'featured' | 'next' | 'card'; key: string; event: EventSummary }
   | { type: 'section'; key: EventStatus };
 
 const SECTION_ORDER: EventStatus[] = ['live', 'upcoming', 'draft', 'finished'];
@@ -20,6 +20,7 @@ function sortSection(events: EventSummary[], status: EventStatus): EventSummary[
 
 /**
  * Returns Home's rows: the first live event as the feature, then a section per status.
+ * While nothing is live, the unfiltered list features the next event instead.
  * Events to come are listed soonest first, and finished events latest first.
  */
 export function listEventItems(
@@ -30,6 +31,8 @@ export function listEventItems(
     matchesSearch(query, event.name, event.location, event.series?.name),
   );
   const statuses = statusFilter === 'all' ? SECTION_ORDER : [statusFilter];
+  const isFiltered = statusFilter !== 'all' || query.trim() !== '';
+  const isNextFeatured = !isFiltered && events.every((event) => event.status !== 'live');
 
   return statuses.flatMap((status) => {
     const cards = sortSection(
@@ -37,9 +40,11 @@ export function listEventItems(
       status,
     );
     const featured = status === 'live' ? cards.shift() : undefined;
+    const next = status === 'upcoming' && isNextFeatured ? cards.shift() : undefined;
 
     const items: EventListItem[] = [];
     if (featured) items.push({ type: 'featured', key: featured.id, event: featured });
+    if (next) items.push({ type: 'next', key: next.id, event: next });
     if (cards.length > 0) items.push({ type: 'section', key: status });
     return items.concat(cards.map((event) => ({ type: 'card', key: event.id, event })));
   });

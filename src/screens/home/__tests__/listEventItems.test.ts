@@ -36,3 +36,11 @@ it('finds an event by its location', () => {
 
   expect(items.map(({ key }) => key)).toEqual(['upcoming', 'june']);
 });
+
+it('features the next event while none is live', () => {
+  const eventsBetweenRounds = events.filter(({ status }) => status !== 'live');
+
+  const [firstItem] = listEventItems(eventsBetweenRounds, { status: 'all', query: '' });
+
+  expect(firstItem).toMatchObject({ type: 'next', key: 'april' });
+});
