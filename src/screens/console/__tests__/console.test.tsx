@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEvent } from '../../../../test/buildEvent';
 import { buildUser } from '../../../../test/buildUser';
@@ -54,6 +54,30 @@ describe("a draft's console", () => {
     await pressButton('Publish');
 
     expect(await waitForBody(api, 'PATCH /events/e1')).toEqual({ status: 'upcoming', version: 1 });
+  });
+});
+
+describe('starting an event that takes entries', () => {
+  const event = buildEvent({ status: 'upcoming', registrationOpen: true });
+  const responses = { 'GET /events/e1': event, 'PATCH /events/e1': event };
+
+  it('closes the entries', async () => {
+    const { api } = await renderConsole('ConsoleEvent', { eventId: 'e1' }, { responses });
+
+    await pressButton('Start the event');
+    await pressButton('Go live');
+
+    expect(await waitForBody(api, 'PATCH /events/e1')).toMatchObject({ registrationOpen: false });
+  });
+
+  it('leaves the entries open when the organizer chooses so', async () => {
+    const { api } = await renderConsole('ConsoleEvent', { eventId: 'e1' }, { responses });
+
+    await pressButton('Start the event');
+    fireEvent(screen.getByRole('switch', { name: 'Close entries' }), 'valueChange', false);
+    await pressButton('Go live');
+
+    expect(await waitForBody(api, 'PATCH /events/e1')).toMatchObject({ registrationOpen: true });
   });
 });
 

@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useUpdateEventMutation, type EventStatus } from '../../../api/generated/endpoints';
 import { getErrorCode } from '../../../api/errors';
 import { showErrorToast, showSuccessToast } from '../../../components/feedback/toast';
-import { Button, ConfirmDialog } from '../../../components/ui';
+import { Button, ConfirmDialog, ListGroup, SwitchRow } from '../../../components/ui';
 import type { ConsoleEntryProps } from './types';
 
 const nextStatuses: Record<EventStatus, EventStatus> = {
@@ -20,14 +20,20 @@ export function StatusButton({
   event,
   style,
 }: ConsoleEntryProps & { style?: StyleProp<ViewStyle> }) {
-  const { t } = useTranslation('console');
+  const { t } = useTranslation(['console', 'registration']);
   const [updateEvent, { isLoading }] = useUpdateEventMutation();
   // The dialog closes if another organizer changes the status first, so it confirms no other step.
   const [confirmingStatus, setConfirmingStatus] = useState<EventStatus | null>(null);
+  const [shouldCloseEntries, setShouldCloseEntries] = useState(true);
   const { id: eventId, name, status, version } = event;
+  const isStartingWithOpenEntries = status === 'upcoming' && event.registrationOpen;
 
   async function advanceStatus() {
-    const eventUpdate = { status: nextStatuses[status], version };
+    const eventUpdate = {
+      status: nextStatuses[status],
+      version,
+      ...(isStartingWithOpenEntries && { registrationOpen: !shouldCloseEntries }),
+    };
     const { error } = await updateEvent({ eventId, eventUpdate });
     setConfirmingStatus(null);
     if (!error) showSuccessToast(t(`status.${status}.done`, { name }));
@@ -50,7 +56,17 @@ export function StatusButton({
         isLoading={isLoading}
         onConfirm={advanceStatus}
         onCancel={() => setConfirmingStatus(null)}
-      />
+      >
+        {isStartingWithOpenEntries && (
+          <ListGroup>
+            <SwitchRow
+              title={t('registration:closeEntries')}
+              value={shouldCloseEntries}
+              onValueChange={setShouldCloseEntries}
+            />
+          </ListGroup>
+        )}
+      </ConfirmDialog>
     </>
   );
 }
