@@ -46,7 +46,11 @@ export function AccessGroup({ user }: { user: User }) {
         />
       </ListGroup>
       {isRequesting && (
-        <PressRequestSheet previousRequest={request} onClose={() => setIsRequesting(false)} />
+        <PressRequestSheet
+          isNameMissing={!user.displayName}
+          previousRequest={request}
+          onClose={() => setIsRequesting(false)}
+        />
       )}
     </>
   );

@@ -38,7 +38,10 @@ export function PressRequestCard({ request, onRefuse }: PressRequestCardProps) {
         <View style={styles.fill}>
           <Text variant="subheading">{name}</Text>
           <Text variant="caption" color="textSecondary" selectable>
-            {joinDetails(request.email, format.dateTime(request.requestedAt))}
+            {joinDetails(
+              request.displayName ? request.email : null,
+              format.dateTime(request.requestedAt),
+            )}
           </Text>
         </View>
       </View>
