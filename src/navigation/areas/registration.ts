@@ -11,7 +11,6 @@ export type RegistrationParamList = {
 export const registrationScreens: AreaScreens<RegistrationParamList> = {
   Registration: {
     path: 'events/:eventId/register',
-    access: 'signedIn',
     getComponent: () => require('../../screens/registration/RegistrationScreen').RegistrationScreen,
     options: { animation: 'slide_from_bottom' },
   },

@@ -9,6 +9,7 @@ import {
   useListLogisticsOptionsQuery,
 } from '../../api/generated/endpoints';
 import { QueryView } from '../../components/feedback/QueryView';
+import { SignInPrompt } from '../../components/feedback/SignInPrompt';
 import { Header, Screen, ScrollContent } from '../../components/layout';
 import { EmptyState, Skeleton } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -94,6 +95,7 @@ function Entry({ user, context, latestRegistrationId }: EntryProps) {
 }
 
 export function RegistrationScreen({ route }: RootScreenProps<'Registration'>) {
+  const { t } = useTranslation('registration');
   const { eventId } = route.params;
   const user = useCurrentUser();
   useEventRoom(eventId);
@@ -107,7 +109,14 @@ export function RegistrationScreen({ route }: RootScreenProps<'Registration'>) {
     registrations: useMyRegistrations(),
   });
 
-  if (!user || !query.currentData) return <LoadingScreen query={query} />;
+  if (!user) {
+    return (
+      <PlainScreen>
+        <SignInPrompt purpose={t('entries.empty.message')} />
+      </PlainScreen>
+    );
+  }
+  if (!query.currentData) return <LoadingScreen query={query} />;
   const { registrations, ...eventData } = query.currentData;
   const registration = registrations.find((candidate) => candidate.eventId === eventId);
   return (
