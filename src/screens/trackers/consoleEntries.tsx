@@ -48,7 +48,11 @@ export function TrackersRow({ event }: ConsoleEntryProps) {
     <ListRow
       icon="pulse-outline"
       title={t('trackers.title')}
-      subtitle={t('trackers.summary', { count: event.competitorCount })}
+      subtitle={
+        event.competitorCount > 0
+          ? t('trackers.summary', { count: event.competitorCount })
+          : t('trackers.empty.title')
+      }
       onPress={() => navigation.navigate('Trackers', { eventId: event.id })}
     />
   );
