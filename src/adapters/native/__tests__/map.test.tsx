@@ -1,14 +1,15 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { createRef } from 'react';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 import { unzip } from 'react-native-zip-archive';
 
-import type { MapSurfaceHandle, MapSurfaceProps } from '../../map';
+import type { MapMarkerProps, MapSurfaceHandle, MapSurfaceProps } from '../../map';
 import { createMapAdapter } from '../map/createMapAdapter';
 import { convertToCamera, convertToRegion } from '../map/regions';
 
 const mockAnimateToRegion = jest.fn();
+const mockRedraw = jest.fn();
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
 
@@ -29,7 +30,10 @@ jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');
   const createMock = (testID: string) =>
     function MockView({ ref, ...props }: { ref: unknown }) {
-      useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+      useImperativeHandle(ref, () => ({
+        animateToRegion: mockAnimateToRegion,
+        redraw: mockRedraw,
+      }));
       return createElement('View', { ...props, testID });
     };
   return {
@@ -37,10 +41,12 @@ jest.mock('react-native-maps', () => {
     default: createMock('map'),
     UrlTile: createMock('tiles'),
     Marker: createMock('marker'),
+    Polyline: createMock('line'),
   };
 });
 
-const { Surface, Marker } = createMapAdapter();
+const { Surface, Marker, Polyline } = createMapAdapter();
+const isAndroid = Platform.OS === 'android';
 const size = { width: 390, height: 600 };
 const camera = { center: { lat: 36, lng: -117 }, zoom: 10 };
 const pyramid = { minZoom: 6, maxZoom: 13, tileSize: 512 };
@@ -133,6 +139,22 @@ it('repeats a camera command that was given before the map was ready', async () 
   expect(mockAnimateToRegion).toHaveBeenLastCalledWith(convertToRegion(target, size), 0);
 });
 
+it("keeps the user's camera when Android reports the map ready again", async () => {
+  const ref = createRef<MapSurfaceHandle>();
+  const pannedRegion = convertToRegion({ ...camera, center: { lat: 36, lng: -110 } }, size);
+  await renderSurface({ ref });
+  fireEvent(screen.getByTestId('map'), 'mapReady');
+  ref.current?.setCamera({ ...camera, zoom: 12 }, { isAnimated: false });
+  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', pannedRegion);
+
+  fireEvent(screen.getByTestId('map'), 'mapReady');
+
+  expect(mockAnimateToRegion).toHaveBeenLastCalledWith(
+    expect.objectContaining({ longitude: -110 }),
+    0,
+  );
+});
+
 it('does not report a marker press as a map press', async () => {
   const onPress = jest.fn();
   await renderSurface({ onPress });
@@ -142,10 +164,10 @@ it('does not report a marker press as a map press', async () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-it('converts a camera to a region and back', () => {
-  expect(convertToCamera(convertToRegion(camera, size), size)).toEqual({
+it.each([3, 10])('converts a camera at zoom %d to a region and back', (zoom) => {
+  expect(convertToCamera(convertToRegion({ ...camera, zoom }, size), size)).toEqual({
     center: { lat: expect.closeTo(36), lng: -117 },
-    zoom: expect.closeTo(10),
+    zoom: expect.closeTo(zoom),
   });
 });
 
@@ -160,24 +182,73 @@ it("reads Android's negative span across longitude 180", () => {
   expect(zoom).toBeCloseTo(10);
 });
 
-it('tracks view changes only for a moment after the appearance changes', () => {
-  jest.useFakeTimers();
-  const renderMarker = (appearanceKey: string) => (
+describe('a marker', () => {
+  const createMarker = (props: Partial<MapMarkerProps> = {}) => (
     <Marker
       position={camera.center}
-      {...size}
-      appearanceKey={appearanceKey}
+      width={60}
+      height={44}
+      zIndex={1}
+      appearanceKey="current"
       accessibilityLabel="204"
+      {...props}
     >
       {null}
     </Marker>
   );
-  const isTracking = () => screen.getByTestId('marker').props.tracksViewChanges;
-  render(renderMarker('current'));
 
-  act(() => jest.runAllTimers());
-  const wasTrackingAtRest = isTracking();
-  screen.rerender(renderMarker('stale'));
+  function countRedrawsAfterUpdate(props: Partial<MapMarkerProps>) {
+    jest.useFakeTimers();
+    render(createMarker());
+    jest.runAllTimers();
+    mockRedraw.mockClear();
+    screen.rerender(createMarker(props));
+    jest.runAllTimers();
+    return mockRedraw.mock.calls.length;
+  }
 
-  expect([wasTrackingAtRest, isTracking()]).toEqual([false, true]);
+  it('is redrawn on Android when its appearance changes', () => {
+    expect(countRedrawsAfterUpdate({ appearanceKey: 'stale' })).toBe(isAndroid ? 1 : 0);
+  });
+
+  it('is not redrawn when it only moves', () => {
+    expect(countRedrawsAfterUpdate({ position: { lat: 37, lng: -117 } })).toBe(0);
+  });
+
+  it.each([{ width: 50 }, { height: 30 }, { zIndex: 4 }])('is remounted for %j', (props) => {
+    render(createMarker());
+    const firstView = screen.getByTestId('marker');
+
+    screen.rerender(createMarker(props));
+
+    expect(screen.getByTestId('marker') === firstView).toBe(false);
+  });
+
+  it('labels its content for screen readers', () => {
+    render(createMarker({ onPress: jest.fn() }));
+
+    expect(within(screen.getByTestId('marker')).getByRole('button', { name: '204' })).toBeVisible();
+  });
+});
+
+describe('a line', () => {
+  const createLine = (isDashed: boolean) => (
+    <Polyline points={[camera.center]} colour="blue" width={4} zIndex={1} isDashed={isDashed} />
+  );
+
+  it('has its dashes in pixels on Android and in points on iOS', () => {
+    render(createLine(true));
+
+    const dashLength = isAndroid ? 8 * PixelRatio.get() : 8;
+    expect(screen.getByTestId('line').props.lineDashPattern).toEqual([dashLength, dashLength]);
+  });
+
+  it('is remounted when it becomes solid', () => {
+    render(createLine(true));
+    const dashedView = screen.getByTestId('line');
+
+    screen.rerender(createLine(false));
+
+    expect(screen.getByTestId('line') === dashedView).toBe(false);
+  });
 });

@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, { UrlTile } from 'react-native-maps';
+import MapView, { type Region, UrlTile } from 'react-native-maps';
 
 import type { MapSurfaceProps, OnlineTiles, PackTiles } from '../../map';
 import { toPlainPath } from '../toPlainPath';
@@ -39,8 +39,10 @@ export function NativeMapSurface(props: MapSurfaceProps) {
   const [worldTiles, setWorldTiles] = useState<PackTiles>();
   const [initialRegion] = useState(() => convertToRegion(initialCamera, size));
 
-  // Android ignores camera commands until the map is ready, so the last one is sent again then.
+  // Android ignores camera commands until the map is ready, and reports it ready again whenever
+  // its screen is reattached. Each time, the map is sent to the region that it last had or was given.
   const lastRegionRef = useRef(initialRegion);
+  const isReadyRef = useRef(false);
 
   useImperativeHandle(ref, () => ({
     setCamera(camera, { isAnimated }) {
@@ -52,6 +54,18 @@ export function NativeMapSurface(props: MapSurfaceProps) {
   useEffect(() => {
     if (needsWorldTiles) void installWorldTiles().then(setWorldTiles);
   }, [needsWorldTiles]);
+
+  function restoreRegion() {
+    isReadyRef.current = true;
+    if (lastRegionRef.current === initialRegion) return;
+    mapRef.current?.animateToRegion(lastRegionRef.current, 0);
+  }
+
+  function handleRegionChange(region: Region) {
+    const camera = convertToCamera(region, size);
+    if (isReadyRef.current) lastRegionRef.current = convertToRegion(camera, size);
+    onCameraChange(camera);
+  }
 
   // The world layer must be the first overlay that the map receives.
   if (needsWorldTiles && !worldTiles) return null;
@@ -66,11 +80,8 @@ export function NativeMapSurface(props: MapSurfaceProps) {
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => {
-        if (lastRegionRef.current === initialRegion) return;
-        mapRef.current?.animateToRegion(lastRegionRef.current, 0);
-      }}
-      onRegionChangeComplete={(region) => onCameraChange(convertToCamera(region, size))}
+      onMapReady={restoreRegion}
+      onRegionChangeComplete={handleRegionChange}
       onPanDrag={onPan && (() => onPan())}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') onPress?.();

@@ -31,8 +31,11 @@ export function convertToRegion({ center, zoom }: MapCamera, size: ViewportSize)
 export function convertToCamera(region: Region, size: ViewportSize): MapCamera {
   // Android subtracts the edges, which gives a negative span across longitude 180.
   const spanLng = region.longitudeDelta > 0 ? region.longitudeDelta : region.longitudeDelta + 360;
+  const northY = projectLatitude(region.latitude + region.latitudeDelta / 2);
+  const southY = projectLatitude(region.latitude - region.latitudeDelta / 2);
   return {
-    center: { lat: region.latitude, lng: wrapLongitude(region.longitude) },
+    // The inverse of `convertToRegion`: on a Mercator map the mean latitude is not the centre.
+    center: { lat: unprojectLatitude((northY + southY) / 2), lng: wrapLongitude(region.longitude) },
     zoom: Math.log2((360 * size.width) / spanLng / getWorldSize(0)),
   };
 }
