@@ -61,7 +61,14 @@ export const nativeLocation: LocationAdapter = {
 
   async watchPosition(listener) {
     const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.BestForNavigation, timeInterval: 1000, distanceInterval: 0 },
+      {
+        accuracy: Location.Accuracy.BestForNavigation,
+        timeInterval: 1000,
+        distanceInterval: 0,
+        // By default Android asks to enable network location, and a refusal rejects the watcher
+        // although GPS works.
+        mayShowUserSettingsDialog: false,
+      },
       (location) => listener(toReading(location)),
     );
     return () => subscription.remove();

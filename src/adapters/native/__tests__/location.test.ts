@@ -91,6 +91,14 @@ it('watches the position every second without a distance filter', async () => {
   });
 });
 
+it("watches the position without Android's network location", async () => {
+  await nativeLocation.watchPosition(jest.fn());
+
+  expect(jest.mocked(Location.watchPositionAsync).mock.calls[0]?.[0]).toMatchObject({
+    mayShowUserSettingsDialog: false,
+  });
+});
+
 it.each([
   [{ android: { accuracy: 'fine' } }, true],
   [{ android: { accuracy: 'coarse' } }, false],
