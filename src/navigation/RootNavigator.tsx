@@ -7,9 +7,16 @@ import type { RootParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  orientation: 'portrait',
+  // From iOS 26 a swipe anywhere goes back by default, which competes with maps and the replay slider.
+  fullScreenGestureEnabled: false,
+} as const;
+
 export function RootNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait' }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen
         name="Tabs"
         component={TabNavigator}
