@@ -1,13 +1,8 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
-
-import { toIntlTimeZone } from '../../utils/format/timeZoneAliases';
+import { toInstant, toZonedTime, type ZonedTime } from '../../utils/format/zonedTime';
 
 /** A release time as the organizer sees it: on the event's clock. */
-export interface ReleaseValues {
+export interface ReleaseValues extends ZonedTime {
   isScheduled: boolean;
-  date: string;
-  time: string;
 }
 
 const DEFAULT_TIME = '06:00';
@@ -18,22 +13,9 @@ export function toReleaseValues(
   timeZone: string,
 ): ReleaseValues {
   if (!releaseAt) return { isScheduled: false, date: stageDate, time: DEFAULT_TIME };
-  const localTime = new TZDate(releaseAt, toIntlTimeZone(timeZone));
-  return {
-    isScheduled: true,
-    date: format(localTime, 'yyyy-MM-dd'),
-    time: format(localTime, 'HH:mm'),
-  };
+  return { isScheduled: true, ...toZonedTime(releaseAt, timeZone) };
 }
 
-export function toReleaseAt(
-  { isScheduled, date, time }: ReleaseValues,
-  timeZone: string,
-): string | null {
-  if (!isScheduled) return null;
-  const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
-  const [hours = 0, minutes = 0] = time.split(':').map(Number);
-  return new Date(
-    new TZDate(year, month - 1, day, hours, minutes, toIntlTimeZone(timeZone)).getTime(),
-  ).toISOString();
+export function toReleaseAt(release: ReleaseValues, timeZone: string): string | null {
+  return release.isScheduled ? toInstant(release, timeZone) : null;
 }
