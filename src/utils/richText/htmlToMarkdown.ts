@@ -1,7 +1,4 @@
-import { DomUtils, parseDocument } from 'htmlparser2';
-
-type HtmlNode = ReturnType<typeof parseDocument>['children'][number];
-type HtmlElement = Extract<HtmlNode, { attribs: unknown }>;
+import { type HtmlElement, type HtmlNode, isElement, isText, parseHtml } from './htmlNodes';
 
 /** Escapes only what would otherwise be read as formatting, since the user sees the result. */
 function escapeText(text: string): string {
@@ -25,7 +22,7 @@ function indentLines(text: string, firstPrefix: string, nextPrefix: string): str
 
 function convertList(list: HtmlElement): string {
   const firstNumber = Number(list.attribs.start ?? 1);
-  const items = list.children.filter(DomUtils.isTag).map((item, index) => {
+  const items = list.children.filter(isElement).map((item, index) => {
     const marker = list.name === 'ol' ? `${firstNumber + index}. ` : '- ';
     const content = convertBlocks(item.children).replace(/\n\n(?=- |1\. )/g, '\n');
     return indentLines(content, marker, ' '.repeat(marker.length));
@@ -36,8 +33,8 @@ function convertList(list: HtmlElement): string {
 function convertInline(nodes: HtmlNode[]): string {
   return nodes
     .map((node) => {
-      if (DomUtils.isText(node)) return escapeText(node.data);
-      if (!DomUtils.isTag(node)) return '';
+      if (isText(node)) return escapeText(node.data);
+      if (!isElement(node)) return '';
       if (node.name === 'br') return '\n';
       const content = convertInline(node.children);
       if (node.name === 'strong' || node.name === 'b') return wrapInMarker(content, '**');
@@ -55,7 +52,7 @@ function convertParagraph(nodes: HtmlNode[]): string {
 
 /** Returns null for a node that is not a block element. */
 function convertBlock(node: HtmlNode): string | null {
-  if (!DomUtils.isTag(node)) return null;
+  if (!isElement(node)) return null;
   const headingLevel = /^h([1-6])$/.exec(node.name)?.[1];
   if (headingLevel) {
     return `${'#'.repeat(Number(headingLevel))} ${convertInline(node.children).trim()}`;
@@ -88,5 +85,5 @@ function convertBlocks(nodes: HtmlNode[]): string {
 
 /** Converts the tags that the server's sanitizer keeps; any other tag is reduced to its text. */
 export function convertHtmlToMarkdown(html: string): string {
-  return convertBlocks(parseDocument(html).children);
+  return convertBlocks(parseHtml(html));
 }

@@ -1,7 +1,4 @@
-import { DomUtils, parseDocument } from 'htmlparser2';
-
-type HtmlNode = ReturnType<typeof parseDocument>['children'][number];
-type HtmlElement = Extract<HtmlNode, { attribs: unknown }>;
+import { type HtmlElement, type HtmlNode, isElement, isText, parseHtml } from './htmlNodes';
 
 interface SpanFormat {
   isBold?: boolean;
@@ -23,8 +20,8 @@ export type RichTextBlock =
 function collectSpans(nodes: HtmlNode[], format: SpanFormat): TextSpan[] {
   return nodes.flatMap((node) => {
     // Not \s, which also matches a no-break space.
-    if (DomUtils.isText(node)) return [{ ...format, text: node.data.replace(/[ \t\r\n]+/g, ' ') }];
-    if (!DomUtils.isTag(node)) return [];
+    if (isText(node)) return [{ ...format, text: node.data.replace(/[ \t\r\n]+/g, ' ') }];
+    if (!isElement(node)) return [];
     if (node.name === 'br') return [{ text: '\n' }];
     return collectSpans(node.children, {
       ...format,
@@ -48,7 +45,7 @@ function parseSpans(nodes: HtmlNode[], format: SpanFormat): TextSpan[] {
 
 function parseList(list: HtmlElement, format: SpanFormat): RichTextBlock {
   const firstNumber = Number(list.attribs.start ?? 1);
-  const items = list.children.filter(DomUtils.isTag).map((item, index) => ({
+  const items = list.children.filter(isElement).map((item, index) => ({
     marker: list.name === 'ol' ? `${firstNumber + index}.` : '•',
     blocks: parseBlocks(item.children, format),
   }));
@@ -57,7 +54,7 @@ function parseList(list: HtmlElement, format: SpanFormat): RichTextBlock {
 
 /** Returns null for a node that is not a block element. */
 function parseBlockElement(node: HtmlNode, format: SpanFormat): RichTextBlock[] | null {
-  if (!DomUtils.isTag(node)) return null;
+  if (!isElement(node)) return null;
   const level = Number(/^h([1-6])$/.exec(node.name)?.[1]);
   if (level) return [{ kind: 'heading', level, spans: parseSpans(node.children, {}) }];
   switch (node.name) {
@@ -94,5 +91,5 @@ function parseBlocks(nodes: HtmlNode[], format: SpanFormat): RichTextBlock[] {
 
 /** Parses the tags that the server's sanitizer keeps; any other tag is reduced to its text. */
 export function parseRichText(html: string): RichTextBlock[] {
-  return parseBlocks(parseDocument(html).children, {});
+  return parseBlocks(parseHtml(html), {});
 }
