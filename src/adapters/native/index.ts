@@ -13,6 +13,7 @@ import { secureStorage } from './secureStorage';
 import { nativeFilePicker } from './filePicker';
 import { nativeFileTransfer } from './fileTransfer';
 import { nativeLocation } from './location';
+import { nativeFetch } from './nativeFetch';
 import { NativePdfView } from './NativePdfView';
 import { NativeVideoSurface } from './NativeVideoSurface';
 
@@ -20,7 +21,7 @@ const apiUrl = getApiUrl();
 
 export const nativeAdapters: Adapters = {
   apiUrl,
-  fetch: (request) => fetch(request),
+  fetch: nativeFetch,
   createSocket: io,
   datePicker,
   files: nativeFileStorage,

@@ -1,0 +1,21 @@
+function readText(response: Response, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    // On Android `text()` never settles after a failure, so the request's timeout must end the wait.
+    const rejectAborted = () => reject(new Error(`Aborted while reading url=${response.url}`));
+    if (signal.aborted) rejectAborted();
+    signal.addEventListener('abort', rejectAborted);
+    response.text().then(resolve, reject);
+  });
+}
+
+/**
+ * RTK Query clones each response, and expo/fetch then decodes both copies in JavaScript, which takes
+ * several times as long as parsing them. So an API response is decoded natively and buffered first.
+ */
+export async function nativeFetch(request: Request): Promise<Response> {
+  const response = await fetch(request);
+  if (request.headers.get('Accept') !== 'application/json') return response;
+
+  const text = await readText(response, request.signal);
+  return new Response(text || null, { status: response.status, headers: response.headers });
+}
