@@ -116,6 +116,8 @@ const config: ExpoConfig = {
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        // Android draws only an icon's alpha channel, so the default app icon would be a solid shape.
+        androidForegroundServiceIcon: './assets/notification-icon.png',
       },
     ],
     '@config-plugins/react-native-blob-util',

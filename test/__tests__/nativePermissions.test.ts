@@ -29,6 +29,14 @@ it('requests exactly the Android permissions that the app uses', () => {
   ]);
 });
 
+it("gives the location service's notification an icon of its own", () => {
+  const entries: ManifestEntry[] = android.manifest.manifest.application[0]['meta-data'];
+
+  expect(entries.map(({ $ }) => $['android:name'])).toContain(
+    'expo.modules.location.foreground_service_icon',
+  );
+});
+
 it('declares exactly the iOS usage descriptions that the app needs', () => {
   const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
