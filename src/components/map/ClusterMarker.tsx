@@ -1,12 +1,11 @@
-import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../hooks/useAdapters';
-import { useFormatters } from '../../hooks/useFormatters';
 import { applyOpacity, lightColors, radius, shadows } from '../../theme';
 import { NumberPlate, Text } from '../ui';
 import { LABELLED_MARKER_SIZE, LastSeenLabel } from './LastSeenLabel';
+import { useMarkerTexts } from './MarkerTexts';
 
 const MARKER_SIZE = { width: 72, height: 52 };
 
@@ -36,35 +35,26 @@ export const ClusterMarker = memo(function ClusterMarker(props: ClusterMarkerPro
     staleMinutes,
     onPress,
   } = props;
-  const { t } = useTranslation('map');
   const { map } = useAdapters();
-  const format = useFormatters();
-  const age = staleMinutes === null ? null : format.age(staleMinutes * 60_000);
-  // Most renders only move the marker, and translating is the larger part of one.
-  const label = useMemo(
-    () =>
-      age === null
-        ? t('marker.cluster', { count: vehicleCount })
-        : t('marker.staleCluster', { vehicleCount, age }),
-    [t, vehicleCount, age],
-  );
+  const label = useMarkerTexts().getClusterLabel(vehicleCount, staleMinutes);
+  const isStale = staleMinutes !== null;
 
   return (
     <map.Marker
       position={{ lat, lng }}
-      {...(age === null ? MARKER_SIZE : LABELLED_MARKER_SIZE)}
+      {...(isStale ? LABELLED_MARKER_SIZE : MARKER_SIZE)}
       appearanceKey={`${label} ${anchorRaceNumber} ${anchorColour}`}
       accessibilityLabel={label}
-      zIndex={age === null ? 2 : 1}
+      zIndex={isStale ? 1 : 2}
       onPress={() => onPress(anchorId)}
     >
       <ClusterSymbol
         raceNumber={anchorRaceNumber}
         colour={anchorColour}
         vehicleCount={vehicleCount}
-        isStale={age !== null}
+        isStale={isStale}
       />
-      {age !== null && <LastSeenLabel age={age} />}
+      {isStale && <LastSeenLabel staleMinutes={staleMinutes} />}
     </map.Marker>
   );
 });

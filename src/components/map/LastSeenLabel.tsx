@@ -1,18 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { lightColors, radius, spacing } from '../../theme';
 import { Text } from '../ui';
+import { useMarkerTexts } from './MarkerTexts';
 
 /** The marker box that holds a plate or cluster in its centre and this label below it. */
 export const LABELLED_MARKER_SIZE = { width: 160, height: 80 };
 
-export function LastSeenLabel({ age }: { age: string }) {
-  const { t } = useTranslation('map');
+export function LastSeenLabel({ staleMinutes }: { staleMinutes: number }) {
+  const texts = useMarkerTexts();
   return (
     <View style={styles.label}>
       <Text variant="micro" color="onMedia" numberOfLines={1} maxFontSizeMultiplier={1.1}>
-        {t('marker.lastSeen', { age })}
+        {texts.getLastSeenText(staleMinutes)}
       </Text>
     </View>
   );

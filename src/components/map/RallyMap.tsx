@@ -24,6 +24,7 @@ import {
 } from '../../utils/mapCamera';
 import { EmptyState } from '../ui';
 import { MapAttribution } from './MapAttribution';
+import { MarkerTextsProvider } from './MarkerTexts';
 import { type MapPack, useMapTiles } from './useMapTiles';
 
 const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: 2 };
@@ -138,7 +139,7 @@ export function RallyMap({
           props.onPan?.();
         }}
       >
-        {props.children}
+        <MarkerTextsProvider>{props.children}</MarkerTextsProvider>
       </map.Surface>
       {tiles.kind !== 'system' && (
         <MapAttribution source={attribution} bottomOffset={props.attributionOffset} />

@@ -1,12 +1,11 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../hooks/useAdapters';
-import { useFormatters } from '../../hooks/useFormatters';
 import { applyOpacity, lightColors, radius, shadows, spacing } from '../../theme';
 import { NumberPlate } from '../ui';
 import { LABELLED_MARKER_SIZE, LastSeenLabel } from './LastSeenLabel';
+import { useMarkerTexts } from './MarkerTexts';
 
 const MARKER_SIZE = { width: 60, height: 44 };
 const SELECTED_MARKER_SIZE = { width: 92, height: 60 };
@@ -27,16 +26,14 @@ interface VehicleMarkerProps {
 
 export const VehicleMarker = memo(function VehicleMarker(props: VehicleMarkerProps) {
   const { competitorId, raceNumber, name, lat, lng, staleMinutes, isSelected, onPress } = props;
-  const { t } = useTranslation('map');
   const { map } = useAdapters();
-  const format = useFormatters();
+  const texts = useMarkerTexts();
   const isStale = staleMinutes !== null;
-  const age = isStale ? format.age(staleMinutes * 60_000) : '';
   const colour = isStale ? undefined : props.colour;
   // Most renders only move the marker, and translating is the larger part of one.
   const label = useMemo(
-    () => t(age ? 'marker.staleLabel' : 'marker.label', { raceNumber, name, age }),
-    [t, raceNumber, name, age],
+    () => texts.getVehicleLabel(raceNumber, name, staleMinutes),
+    [texts, raceNumber, name, staleMinutes],
   );
   const unlabelledSize = isSelected ? SELECTED_MARKER_SIZE : MARKER_SIZE;
   const unselectedZIndex = isStale ? 1 : 3;
@@ -51,7 +48,7 @@ export const VehicleMarker = memo(function VehicleMarker(props: VehicleMarkerPro
       onPress={() => onPress(competitorId)}
     >
       <Plate raceNumber={raceNumber} colour={colour} isSelected={isSelected} />
-      {isStale && <LastSeenLabel age={age} />}
+      {isStale && <LastSeenLabel staleMinutes={staleMinutes} />}
     </map.Marker>
   );
 });

@@ -3,9 +3,10 @@ import { useCallback, useLayoutEffect, useRef } from 'react';
 import { ClusterMarker } from '../../components/map/ClusterMarker';
 import { VehicleMarker } from '../../components/map/VehicleMarker';
 import { useServerTime } from '../../hooks/useServerTime';
-import { type Cluster, clusterItems } from '../../utils/clustering';
+import type { Cluster } from '../../utils/clustering';
 import type { MapViewport } from '../../utils/mapCamera';
 import { getStaleMinutes } from '../../utils/positions';
+import { useVehicleClusterer } from './useVehicleClusterer';
 import type { Vehicle } from './vehicles';
 
 const STALENESS_CHECK_INTERVAL_MS = 5000;
@@ -32,9 +33,10 @@ function getClusterStaleMinutes(members: Cluster<Vehicle>, serverTime: number): 
 export function VehicleMarkers(props: VehicleMarkersProps) {
   const { vehicles, selectedVehicle, viewport, onVehiclePress, onClusterPress } = props;
   const serverTime = useServerTime(STALENESS_CHECK_INTERVAL_MS);
+  const clusterVehicles = useVehicleClusterer<Vehicle>();
   const selectedId = selectedVehicle?.competitor.id;
   const unselectedVehicles = vehicles.filter(({ competitor }) => competitor.id !== selectedId);
-  const clusters = clusterItems(unselectedVehicles, viewport);
+  const clusters = clusterVehicles(unselectedVehicles, viewport);
   if (selectedVehicle) clusters.push([selectedVehicle]);
 
   // The handler reads the latest clusters through a ref, so that it stays the same for memo().

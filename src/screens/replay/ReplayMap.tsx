@@ -6,10 +6,11 @@ import { RallyMap, type RallyMapHandle } from '../../components/map/RallyMap';
 import { RouteEndMarkers } from '../../components/map/RouteEndMarkers';
 import { RouteLine } from '../../components/map/RouteLine';
 import { VehicleMarker } from '../../components/map/VehicleMarker';
-import { clusterItems, type Cluster } from '../../utils/clustering';
+import type { Cluster } from '../../utils/clustering';
 import type { GeoPoint } from '../../utils/geo';
 import type { MapViewport } from '../../utils/mapCamera';
 import { useRouteOverview } from '../map/useRouteOverview';
+import { useVehicleClusterer } from '../map/useVehicleClusterer';
 import type { Entrant } from '../map/vehicles';
 import { ComparedVehicles } from './ComparedVehicles';
 import { interpolateTrack } from './interpolateTrack';
@@ -39,10 +40,11 @@ export function ReplayMap({ stage, entrants, tracks, timeS, isClustered }: Repla
     const track = tracksById.get(entrant.competitor.id);
     return track ? { ...entrant, position: interpolateTrack(track, timeS) } : [];
   });
+  const clusterVehicles = useVehicleClusterer<(typeof vehicles)[number]>();
   const isSeparate = ({ competitor }: Entrant) => competitor.id === selectedId;
   const groupedVehicles = vehicles.filter((vehicle) => !isSeparate(vehicle));
   const clusters = [
-    ...(viewport ? clusterItems(groupedVehicles, viewport) : []),
+    ...(viewport ? clusterVehicles(groupedVehicles, viewport) : []),
     ...vehicles.filter(isSeparate).map((vehicle): Cluster<typeof vehicle> => [vehicle]),
   ];
 

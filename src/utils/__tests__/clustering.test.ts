@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { CLUSTER_CELL, clusterItems } from '../clustering';
-import { getWorldSize, projectLatitude } from '../mapCamera';
+import { CLUSTER_CELL, createClusterer } from '../clustering';
+import type { GeoPoint } from '../geo';
+import { getWorldSize, type MapViewport, projectLatitude } from '../mapCamera';
 
 const ZOOM = 9;
 const size = { width: 390, height: 600 };
@@ -12,6 +13,29 @@ const itemLists = fc.array(fc.record({ position: fc.record({ lat: degrees, lng: 
   size: 'max',
 });
 const parameters = { seed: 1, numRuns: 30 };
+
+/** Clusters `items` without an earlier call. */
+function clusterItems<Item extends { position: GeoPoint }>(items: Item[], view: MapViewport) {
+  return createClusterer<Item>((item) => String(items.indexOf(item)))(items, view);
+}
+
+const createPairClusterer = () =>
+  createClusterer<{ id: string; position: GeoPoint }>(({ id }) => id);
+
+/** Returns two items that are `distance` cells apart at `ZOOM`. */
+function buildPair(distance: number) {
+  const lng = (distance * 360 * CLUSTER_CELL.width) / getWorldSize(ZOOM);
+  return [
+    { id: 'first', position: { lat: 0, lng: 0 } },
+    { id: 'second', position: { lat: 0, lng } },
+  ];
+}
+
+/** Returns the final number of clusters after a pair has been each of `distances` apart. */
+function countClustersAfter(distances: number[]) {
+  const clusterPair = createPairClusterer();
+  return distances.map((distance) => clusterPair(buildPair(distance), viewport).length).at(-1);
+}
 
 it('puts every item in view into exactly one cluster', () => {
   const property = fc.property(itemLists, (items) => {
@@ -46,4 +70,23 @@ it('groups neighbours on both sides of longitude 180', () => {
 
 it('leaves out an item far outside the view', () => {
   expect(clusterItems([{ position: { lat: 10, lng: 0 } }], viewport)).toEqual([]);
+});
+
+it('keeps a member that drifts just beyond one cell', () => {
+  expect(countClustersAfter([0.9, 1.1, 1.2])).toBe(1);
+});
+
+it('releases a member that drifts further', () => {
+  expect(countClustersAfter([0.9, 1.4])).toBe(2);
+});
+
+it('does not regroup a released member until it overlaps again', () => {
+  expect(countClustersAfter([0.9, 1.4, 1.1])).toBe(2);
+});
+
+it('forgets its clusters when the zoom changes', () => {
+  const clusterPair = createPairClusterer();
+  clusterPair(buildPair(1.1), { size, camera: { ...viewport.camera, zoom: ZOOM - 1 } });
+
+  expect(clusterPair(buildPair(1.1), viewport)).toHaveLength(2);
 });

@@ -1,4 +1,4 @@
-import { clusterItems } from '../../../utils/clustering';
+import { createClusterer } from '../../../utils/clustering';
 import { spreadPlates } from '../spreadPlates';
 
 const ZOOM = 11;
@@ -25,8 +25,9 @@ it.each([
 
   const plates = spreadPlates(items, ZOOM);
 
-  const clusters = clusterItems(
-    plates.map(({ platePosition }) => ({ position: platePosition })),
+  const clusterPlates = createClusterer<{ id: string; position: typeof position }>(({ id }) => id);
+  const clusters = clusterPlates(
+    plates.map(({ platePosition }, index) => ({ id: String(index), position: platePosition })),
     { camera: { center: position, zoom: ZOOM }, size: { width: 390, height: 844 } },
   );
   expect(clusters).toHaveLength(20);
