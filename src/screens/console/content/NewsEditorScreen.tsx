@@ -91,6 +91,7 @@ function NewsForm({ eventId, item }: { eventId: string; item?: NewsItemRead }) {
         control={control}
         name="title"
         label={t('console:fields.title')}
+        isWrapping
         maxLength={MAX_NAME_LENGTH}
       />
       <RichTextField control={control} name="bodyHtml" label={t('console:fields.bodyHtml')} />

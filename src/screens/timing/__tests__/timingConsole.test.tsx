@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildEvent } from '../../../../test/buildEvent';
+import { buildCompetitor, buildEvent } from '../../../../test/buildEvent';
 import {
   buildCompetitorSummary,
   buildPenalty,
@@ -97,9 +97,20 @@ it('withdraws a penalty after a confirmation', async () => {
   await expectRequest(api, route, { route });
 });
 
+it('shows no penalty form until the competitor has loaded', async () => {
+  await renderScreen('PenaltyEditor', { 'GET /competitors/c1': neverRespond });
+
+  await screen.findByText('Add penalty or credit');
+
+  expect(screen.queryByText('Save')).toBeNull();
+});
+
 it('saves a credit as a negative duration', async () => {
   const route = 'POST /stages/s1/penalties';
-  const { api } = await renderScreen('PenaltyEditor', { [route]: neverRespond });
+  const { api } = await renderScreen('PenaltyEditor', {
+    'GET /competitors/c1': buildCompetitor({ id: 'c1' }),
+    [route]: neverRespond,
+  });
   await pressText('Credit: gives time back');
   fireEvent.changeText(screen.getByLabelText('Minutes'), '3');
   fireEvent.changeText(screen.getByLabelText('Seconds'), '8');

@@ -1,14 +1,20 @@
 import type { TFunction } from 'i18next';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod/v3';
 
-import { useCreatePenaltyMutation, useGetCompetitorQuery } from '../../../api/generated/endpoints';
-import { ChoiceField, NumberField, TextField } from '../../../components/form';
+import {
+  useCreatePenaltyMutation,
+  useGetCompetitorQuery,
+  type CompetitorRead,
+} from '../../../api/generated/endpoints';
+import { ChoiceField, FieldError, NumberField, TextField } from '../../../components/form';
 import { Chip } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/format';
+import { EditorLoader } from '../../console/editing/EditorLoader';
 import { EditorScreen } from '../../console/editing/EditorScreen';
 import { useEditor } from '../../console/editing/useEditor';
 
@@ -48,8 +54,29 @@ function computeDurationMs({ kind, hours, minutes, seconds }: PenaltyValues): nu
 
 export function PenaltyEditorScreen({ route }: RootScreenProps<'PenaltyEditor'>) {
   const { t } = useTranslation('timing');
-  const { stageId, competitorId, penaltyId, reason: initialReason = '' } = route.params;
-  const competitor = useGetCompetitorQuery({ competitorId }).currentData;
+  const { competitorId, ...params } = route.params;
+  const query = useGetCompetitorQuery({ competitorId });
+  return (
+    <EditorLoader title={t('penalty.add')} query={query}>
+      {(competitor) => <PenaltyForm competitor={competitor} {...params} />}
+    </EditorLoader>
+  );
+}
+
+interface PenaltyFormProps {
+  competitor: CompetitorRead;
+  stageId: string;
+  penaltyId?: string;
+  reason?: string;
+}
+
+function PenaltyForm({
+  competitor,
+  stageId,
+  penaltyId,
+  reason: initialReason = '',
+}: PenaltyFormProps) {
+  const { t } = useTranslation('timing');
   const [createPenalty] = useCreatePenaltyMutation();
   const { editor, form, control } = useEditor({
     schema: createPenaltySchema(t),
@@ -58,17 +85,19 @@ export function PenaltyEditorScreen({ route }: RootScreenProps<'PenaltyEditor'>)
     save: (values, newId) => {
       const id = penaltyId ?? newId;
       const durationMs = computeDurationMs(values);
-      const penaltyCreate = { id, competitorId, durationMs, reason: values.reason };
+      const penaltyCreate = { id, competitorId: competitor.id, durationMs, reason: values.reason };
       return createPenalty({ stageId, penaltyCreate }).unwrap();
     },
   });
-  const partProps = { control, placeholder: '0', style: styles.part };
+  const { hours, minutes, seconds } = useFormState({ control }).errors;
+  const durationError = (hours ?? minutes ?? seconds)?.message;
+  const partProps = { control, placeholder: '0', isErrorTextHidden: true, style: styles.part };
 
   return (
     <EditorScreen
       editor={editor}
       title={t('penalty.add')}
-      subtitle={competitor && joinDetails(`#${competitor.raceNumber}`, competitor.name)}
+      subtitle={joinDetails(`#${competitor.raceNumber}`, competitor.name)}
     >
       <ChoiceField
         control={control}
@@ -80,9 +109,12 @@ export function PenaltyEditorScreen({ route }: RootScreenProps<'PenaltyEditor'>)
         }))}
       />
       <View style={styles.duration}>
-        <NumberField {...partProps} name="hours" label={t('penalty.hours')} maxLength={2} />
-        <NumberField {...partProps} name="minutes" label={t('penalty.minutes')} maxLength={3} />
-        <NumberField {...partProps} name="seconds" label={t('seconds')} maxLength={5} isDecimal />
+        <View style={styles.parts}>
+          <NumberField {...partProps} name="hours" label={t('penalty.hours')} maxLength={2} />
+          <NumberField {...partProps} name="minutes" label={t('penalty.minutes')} maxLength={3} />
+          <NumberField {...partProps} name="seconds" label={t('seconds')} maxLength={5} isDecimal />
+        </View>
+        {durationError && <FieldError message={durationError} />}
       </View>
       <TextField
         control={control}
@@ -109,7 +141,8 @@ export function PenaltyEditorScreen({ route }: RootScreenProps<'PenaltyEditor'>)
 }
 
 const styles = StyleSheet.create({
-  duration: { flexDirection: 'row', gap: spacing.sm },
+  duration: { gap: 6 },
+  parts: { flexDirection: 'row', gap: spacing.sm },
   part: { flex: 1 },
   reasons: {
     flexDirection: 'row',
