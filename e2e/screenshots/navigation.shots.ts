@@ -145,3 +145,10 @@ test('route editor', async ({ page, organizer, signIn, demo, capture }) => {
   await page.getByText(/overlaps the next one/).scrollIntoViewIfNeeded();
   await capture('editor-warnings');
 });
+
+test('route for crews only', async ({ page, demo, capture }) => {
+  await failRequests(page, /^\/routes\/[^/]+$/, { status: 403, code: 'route_for_crews' });
+  await page.goto(`/events/${demo.live.id}/navigation`);
+  await expect(page.getByText('For crews only')).toBeVisible();
+  await capture('crews-only');
+});

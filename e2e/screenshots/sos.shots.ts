@@ -1,6 +1,6 @@
 import type { SosAlertRead } from '../../src/api/generated/endpoints';
 import type { ApiClient } from '../support/ApiClient';
-import { failRequests, setOffline } from '../support/network';
+import { failRequests, setOffline, stubRequests } from '../support/network';
 import { holdButton, setPosition } from '../support/race';
 import { expect, test } from '../support/screenshots';
 
@@ -56,6 +56,19 @@ test('expired sign-in', async ({ page, signIn, capture }) => {
   await holdButton(page, 'Hold for SOS');
   await page.getByRole('button', { name: 'Medical' }).click();
   await capture('expired-not-sent');
+});
+
+test('alarm with a render error', async ({ page, signIn, capture }) => {
+  await signIn(page, 'organizer');
+  await stubRequests(page, /^\/sos$/, [{ id: 'alert', kind: 'medical', status: 'open' }]);
+  await page.goto('/');
+  await expect(page.getByText('A crew needs help')).toBeVisible();
+  await capture('alarm-without-summary');
+
+  await stubRequests(page, /^\/sos$/, {});
+  await page.reload();
+  await expect(page.getByText('SOS alarm failed')).toBeVisible();
+  await capture('alarm-failed');
 });
 
 test('race control', async ({ page, signIn, getClient, demo, capture }) => {
