@@ -8,7 +8,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.json_schema import models_json_schema
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
-from dustline.auth.audience import PublicAudience
+from dustline.auth.batching import BatchAuthenticator
 from dustline.auth.dependencies import check_access_token
 from dustline.core.body_limit import BodyLimitMiddleware
 from dustline.core.error_handling import add_error_handlers
@@ -44,7 +44,7 @@ def create_api(*, payment_gateway: PaymentGateway | None = None) -> FastAPI:
     api.add_middleware(
         SharedResponseMiddleware,
         paths=SHARED_RESPONSE_PATHS,
-        is_public_caller=PublicAudience().includes_caller,
+        is_public_caller=BatchAuthenticator().is_public_caller,
     )
     # Outside the shared response, since each client holds a version of its own.
     api.add_middleware(NotModifiedMiddleware)

@@ -11,6 +11,8 @@ from dustline.core.context import AppContext
 from dustline.core.database import get_entity
 from dustline.core.errors import UnauthorizedError
 
+REVOKED_TOKEN = ("token_invalid", "the access token was revoked")
+
 
 async def get_or_create_user(session: AsyncSession, *, email: str) -> User:
     await session.execute(insert(User).values(email=email).on_conflict_do_nothing())
@@ -69,5 +71,5 @@ async def authenticate_user(context: AppContext, session: AsyncSession, access_t
         select(User).join(DeviceSession).where(DeviceSession.id == claims.sid)
     )
     if user is None:
-        raise UnauthorizedError("token_invalid", "the access token was revoked")
+        raise UnauthorizedError(*REVOKED_TOKEN)
     return user

@@ -10,11 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from dustline.core.clock import Clock, get_system_time
 from dustline.core.database import create_engine, get_commit_callbacks, run_after_commit
-from dustline.core.errors import UnavailableError
 from dustline.core.job_queue import CeleryJobQueue, JobQueue
 from dustline.core.mail import Mailer, SmtpMailer
 from dustline.core.rate_limits import RateLimiter
 from dustline.core.settings import Settings
+from dustline.core.slots import acquire_slot
 
 # Well below the pool's size, so that fixes and other writes never queue behind a crowd's reads.
 MAX_READ_TRANSACTION_COUNT = 5
@@ -55,17 +55,11 @@ class AppContext:
     @asynccontextmanager
     async def open_read_transaction(self) -> AsyncIterator[AsyncSession]:
         """Queue behind earlier reads, then open a transaction. Nesting two can deadlock."""
-        try:
-            async with asyncio.timeout(READ_QUEUE_TIMEOUT_S):
-                await self._read_semaphore.acquire()
-        except TimeoutError:
-            message = f"the read was queued for more than {READ_QUEUE_TIMEOUT_S} s"
-            raise UnavailableError("service_unavailable", message) from None
-        try:
-            async with self.open_transaction() as session:
-                yield session
-        finally:
-            self._read_semaphore.release()
+        async with (
+            acquire_slot(self._read_semaphore, READ_QUEUE_TIMEOUT_S),
+            self.open_transaction() as session,
+        ):
+            yield session
 
     def enqueue_job(self, session: AsyncSession, name: str, *ids: object) -> None:
         """Send the job after the commit.

@@ -7,10 +7,7 @@ from typing import Any
 import socketio
 import structlog
 from pydantic import BaseModel, ValidationError
-from sqlalchemy.ext.asyncio import AsyncSession
 
-from dustline.auth.models import User
-from dustline.auth.service import authenticate_user
 from dustline.core.context import AppContext
 from dustline.core.error_handling import (
     convert_exception,
@@ -33,12 +30,6 @@ class SocketClient:
     @property
     def is_connected(self) -> bool:
         return bool(self.server.manager.is_connected(self.sid, "/"))
-
-    async def get_viewer(self, session: AsyncSession) -> User | None:
-        """Check the handshake's token again, since a socket outlives it."""
-        if self.state.access_token is None:
-            return None
-        return await authenticate_user(self.context, session, self.state.access_token)
 
 
 SocketHandler = Callable[[SocketClient, Any], Awaitable[BaseModel | None]]

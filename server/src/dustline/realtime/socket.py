@@ -1,6 +1,5 @@
 """The Socket.IO server: its handshake and rooms."""
 
-import asyncio
 from functools import partial
 from typing import Any
 from uuid import UUID
@@ -8,7 +7,8 @@ from uuid import UUID
 import socketio
 from pydantic import TypeAdapter
 
-from dustline.auth.service import authenticate_user
+from dustline.auth.batching import BatchAuthenticator
+from dustline.auth.models import User, is_organizer
 from dustline.core.body_limit import MAX_BODY_BYTES
 from dustline.core.coalescing import Coalescer
 from dustline.core.context import AppContext
@@ -35,9 +35,8 @@ MAX_ROOM_COUNT = 32
 
 _event_id_adapter = TypeAdapter(UUID)
 _flag_adapter = TypeAdapter(bool)
-# When a crowd reconnects, its handshakes and joins wait here and not for a database connection,
-# which leaves the pool to fixes.
-_admission_semaphore = asyncio.Semaphore(4)
+# When a crowd reconnects, its handshakes and joins share a few queries.
+_authenticator = BatchAuthenticator()
 _visibility_checks: Coalescer[None] = Coalescer()
 
 
@@ -53,15 +52,19 @@ def _parse_access_token(auth: Any) -> str | None:
     return str(token).removeprefix("Bearer ") if token else None
 
 
-async def _check_visibility(client: SocketClient, event_id: UUID) -> None:
-    async with _admission_semaphore, client.context.open_transaction() as session:
-        await get_visible_event(session, await client.get_viewer(session), event_id)
+async def _check_visibility(context: AppContext, viewer: User | None, event_id: UUID) -> None:
+    async with context.open_read_transaction() as session:
+        await get_visible_event(session, viewer, event_id)
 
 
 async def join_event(client: SocketClient, payload: Any) -> JoinAcknowledgement:
     event_id = _parse_event_id(payload)
+    # The token is checked again, since a socket outlives it.
+    token = client.state.access_token
+    viewer = await _authenticator.authenticate_user(client.context, token) if token else None
     await _visibility_checks.get_value(
-        (event_id, client.state.access_token), partial(_check_visibility, client, event_id)
+        (event_id, is_organizer(viewer)),
+        partial(_check_visibility, client.context, viewer, event_id),
     )
     if len(client.state.joined_event_ids | {event_id}) > MAX_ROOM_COUNT:
         raise InvalidInputError("too_many_rooms", f"room_count exceeds {MAX_ROOM_COUNT}")
@@ -91,8 +94,7 @@ async def set_position_delivery(client: SocketClient, payload: Any) -> None:
 
 async def _enter_private_rooms(client: SocketClient, access_token: str) -> None:
     try:
-        async with _admission_semaphore, client.context.open_transaction() as session:
-            user = await authenticate_user(client.context, session, access_token)
+        user = await _authenticator.authenticate_user(client.context, access_token)
     except Exception as error:
         domain_error = convert_exception(error)
         raise socketio.exceptions.ConnectionRefusedError(

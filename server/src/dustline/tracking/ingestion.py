@@ -1,8 +1,7 @@
 """Checks, stores and publishes fixes."""
 
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, nullcontext
+from contextlib import AbstractAsyncContextManager, nullcontext
 from datetime import datetime
 from uuid import UUID
 
@@ -10,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.competitors.models import Competitor
 from dustline.core.context import AppContext
-from dustline.core.errors import UnavailableError
+from dustline.core.slots import acquire_slot
 from dustline.events.models import Event, EventStatus
 from dustline.tracking.checks import find_refusal_reason
 from dustline.tracking.entries import authenticate_competitor
@@ -33,17 +32,11 @@ BACKLOG_WAIT_TIMEOUT_S = 7
 _backlog_semaphore = asyncio.Semaphore(4)
 
 
-@asynccontextmanager
-async def _acquire_backlog_slot() -> AsyncIterator[None]:
-    try:
-        await asyncio.wait_for(_backlog_semaphore.acquire(), BACKLOG_WAIT_TIMEOUT_S)
-    except TimeoutError as error:
-        message = f"other backlogs kept the batch waiting for {BACKLOG_WAIT_TIMEOUT_S} s"
-        raise UnavailableError("service_unavailable", message) from error
-    try:
-        yield
-    finally:
-        _backlog_semaphore.release()
+def queue_batch(fix_count: int) -> AbstractAsyncContextManager[None]:
+    """Make a backlog wait behind other backlogs. Live fixes pass at once."""
+    if fix_count < MIN_BACKLOG_FIX_COUNT:
+        return nullcontext()
+    return acquire_slot(_backlog_semaphore, BACKLOG_WAIT_TIMEOUT_S)
 
 
 async def ingest_fixes(
@@ -87,11 +80,7 @@ async def ingest_own_fixes(
     context: AppContext, *, access_token: str | None, event_id: UUID | None, batch: FixBatch
 ) -> FixAcknowledgement:
     """Commit a batch from the app. The competitor comes from the token, never from the batch."""
-    is_backlog = len(batch.fixes) >= MIN_BACKLOG_FIX_COUNT
-    async with (
-        _acquire_backlog_slot() if is_backlog else nullcontext(),
-        context.open_autocommit_session() as session,
-    ):
+    async with context.open_autocommit_session() as session:
         event, competitor = await authenticate_competitor(context, session, access_token, event_id)
         await context.rate_limiter.count_critical_request(
             BATCH_RATE_LIMIT, "fixes", str(competitor.user_id)

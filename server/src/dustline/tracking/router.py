@@ -7,7 +7,7 @@ from dustline.competitors.dependencies import VisibleCompetitor
 from dustline.core.dependencies import Context, Session
 from dustline.events.dependencies import EventId, VisibleEvent
 from dustline.tracking import service
-from dustline.tracking.ingestion import ingest_own_fixes
+from dustline.tracking.ingestion import ingest_own_fixes, queue_batch
 from dustline.tracking.schemas import (
     FixAcknowledgement,
     FixBatch,
@@ -29,9 +29,10 @@ async def upload_fixes(
 ) -> FixAcknowledgement:
     """The same batch, checks and acknowledgement as the socket event `fix`."""
     access_token = credentials.credentials if credentials else None
-    return await ingest_own_fixes(
-        context, access_token=access_token, event_id=event_id, batch=batch
-    )
+    async with queue_batch(len(batch.fixes)):
+        return await ingest_own_fixes(
+            context, access_token=access_token, event_id=event_id, batch=batch
+        )
 
 
 @router.get("/events/{eventId}/positions", tags=["positions"])
