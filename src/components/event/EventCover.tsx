@@ -23,7 +23,7 @@ export function EventCover({ uri }: { uri: string | null }) {
           applyOpacity(colors.mediaBackground, 0.5),
           applyOpacity(colors.mediaBackground, 0.82),
         ]}
-        locations={[0.4, 0.7, 1]}
+        locations={[0.3, 0.62, 1]}
         style={StyleSheet.absoluteFill}
       />
     </View>

@@ -2,7 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { applyOpacity, createStyles, radius, spacing, useTheme } from '../../theme';
+import {
+  applyOpacity,
+  createStyles,
+  MAX_INSTRUMENT_FONT_SCALE,
+  radius,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { NumberPlate, Text, Touchable } from '../ui';
 import { getMedalColor } from './table';
 
@@ -47,7 +54,13 @@ export function Podium({ entries, onPress }: PodiumProps) {
               color={entry.colour}
               size={entry.rank === 1 ? 'large' : 'medium'}
             />
-            <Text variant="bodyStrong" align="center" numberOfLines={2} style={styles.name}>
+            <Text
+              variant="bodyStrong"
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_INSTRUMENT_FONT_SCALE}
+              style={styles.name}
+            >
               {entry.name}
             </Text>
             <Text variant="caption" color="textSecondary">

@@ -45,7 +45,7 @@ export function ProfileCard({ user }: { user: User }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  details: { flex: 1 },
+  details: { flex: 1, minWidth: 0 },
   nameRow: { flexDirection: 'row', alignItems: 'flex-start' },
   // Overhangs the row, which leaves the address below the full width.
   edit: { marginVertical: -10, marginRight: -10 },

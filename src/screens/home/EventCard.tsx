@@ -9,6 +9,9 @@ import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStyles, MAX_INSTRUMENT_FONT_SCALE, radius, spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
 
+/** A longer name needs the width of the badge, which moves under it. */
+const MAX_INLINE_NAME_LENGTH = 36;
+
 interface EventCardProps {
   event: EventSummary;
   leader: EventLeader | undefined;
@@ -19,7 +22,7 @@ export function EventCard({ event, leader }: EventCardProps) {
   const styles = useStyles();
   const format = useFormatters();
   const navigation = useNavigation();
-  const isBadgeInline = !useIsNarrow();
+  const isBadgeInline = !useIsNarrow() && event.name.length <= MAX_INLINE_NAME_LENGTH;
   const isAhead = event.status === 'upcoming' || event.status === 'live';
   const hasYear = Number(event.startDate.slice(0, 4)) !== new Date().getFullYear();
   const tileTextProps = {

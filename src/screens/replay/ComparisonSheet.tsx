@@ -55,12 +55,7 @@ export function ComparisonSheet({ entrants, initialIds, onApply, onClose }: Comp
       onClose={onClose}
       isScrollable={false}
       footer={
-        <Button
-          label={t('replay.apply')}
-          disabled={ids.length < 2}
-          onPress={() => onApply(ids)}
-          style={styles.apply}
-        />
+        <Button label={t('replay.apply')} disabled={ids.length < 2} onPress={() => onApply(ids)} />
       }
     >
       <Text color="textSecondary" style={styles.inset}>
@@ -96,5 +91,4 @@ export function ComparisonSheet({ entrants, initialIds, onApply, onClose }: Comp
 const styles = StyleSheet.create({
   inset: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   row: { paddingLeft: spacing.md },
-  apply: { flex: 1 },
 });

@@ -76,7 +76,7 @@ export function SplitsView({ stage, filter }: StageViewProps) {
   return (
     <>
       {points.length > 0 && (
-        <ChipRow>
+        <ChipRow style={styles.points}>
           <Chip
             label={t('splits.latest')}
             selected={isLatest}
@@ -98,7 +98,7 @@ export function SplitsView({ stage, filter }: StageViewProps) {
         isEmpty={({ rows }) => rows.length === 0}
         empty={
           <EmptyState
-            icon="git-commit-outline"
+            icon="stopwatch-outline"
             title={t('splits.empty.title')}
             message={t(stage.routeId ? 'splits.empty.message' : 'splits.empty.noRoute')}
           />
@@ -140,4 +140,7 @@ export function SplitsView({ stage, filter }: StageViewProps) {
   );
 }
 
-const styles = StyleSheet.create({ footer: { padding: spacing.lg } });
+const styles = StyleSheet.create({
+  points: { marginTop: spacing.xs },
+  footer: { padding: spacing.lg },
+});
