@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildCategory,
@@ -59,4 +59,20 @@ it('says that a removed competitor is not available', async () => {
   await renderProfile('removed');
 
   expect(await screen.findByText('Not available')).toBeOnTheScreen();
+});
+
+it('leads from a removed competitor to the list of events', async () => {
+  await renderProfile('removed');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'See all events' }));
+
+  expect(await screen.findByRole('header', { name: 'Events' })).toBeOnTheScreen();
+});
+
+it("opens the hub of the competitor's event", async () => {
+  await renderProfile('c1', buildEvent({ status: 'upcoming' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Event/ }));
+
+  expect(await screen.findByRole('tab', { name: 'Gallery' })).toBeOnTheScreen();
 });
