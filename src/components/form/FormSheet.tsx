@@ -35,6 +35,7 @@ export function FormSheet<Values extends FieldValues, Output extends FieldValues
       visible
       title={title}
       onClose={onClose}
+      hasUnsavedInput={form.formState.isDirty}
       footer={
         <Button
           label={submitLabel}

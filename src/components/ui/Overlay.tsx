@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -15,12 +15,14 @@ export const OverlayNoticesContext = createContext<(dismissOverlay: () => void) 
 
 interface OverlayProps {
   onDismiss: () => void;
+  /** When true, the backdrop closes only the keyboard. */
+  hasUnsavedInput?: boolean;
   alignment: 'center' | 'flex-end';
   children: ReactNode;
 }
 
 /** The modal layer of sheets and dialogs. Its backdrop and Android's back button dismiss it. */
-export function Overlay({ onDismiss, alignment, children }: OverlayProps) {
+export function Overlay({ onDismiss, hasUnsavedInput, alignment, children }: OverlayProps) {
   const styles = useStyles();
   const renderNotices = use(OverlayNoticesContext);
   const opacity = useSharedValue(0);
@@ -50,7 +52,7 @@ export function Overlay({ onDismiss, alignment, children }: OverlayProps) {
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={onDismiss}
+            onPress={hasUnsavedInput ? () => Keyboard.dismiss() : onDismiss}
             style={StyleSheet.absoluteFill}
           />
           {children}

@@ -21,6 +21,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** When false, the sheet is tall and `children` bring their own list. */
   isScrollable?: boolean;
+  /** When true, a drag or a tap on the backdrop leaves the sheet open: both can be accidents. */
+  hasUnsavedInput?: boolean;
 }
 
 export function Sheet({ visible, ...props }: SheetProps) {
@@ -33,14 +35,15 @@ function OpenSheet({
   children,
   footer,
   isScrollable = true,
+  hasUnsavedInput = false,
 }: Omit<SheetProps, 'visible'>) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { dragGesture, slideStyle } = useSheetDrag(onClose);
+  const { dragGesture, slideStyle } = useSheetDrag(onClose, { canClose: !hasUnsavedInput });
 
   return (
-    <Overlay alignment="flex-end" onDismiss={onClose}>
+    <Overlay alignment="flex-end" onDismiss={onClose} hasUnsavedInput={hasUnsavedInput}>
       <Animated.View
         style={[
           styles.sheet,

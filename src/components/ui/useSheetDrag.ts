@@ -13,7 +13,7 @@ const CLOSING_DISTANCE = 80;
 const CLOSING_VELOCITY = 800;
 
 /** Slides a sheet in, and out after a drag downwards. `onClose` must unmount the sheet. */
-export function useSheetDrag(onClose: () => void) {
+export function useSheetDrag(onClose: () => void, { canClose = true } = {}) {
   const { height } = useWindowDimensions();
   const offset = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -28,13 +28,13 @@ export function useSheetDrag(onClose: () => void) {
         .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
         .onEnd(({ translationY, velocityY }, isCompleted) => {
           const isClosing = translationY > CLOSING_DISTANCE || velocityY > CLOSING_VELOCITY;
-          if (isCompleted && isClosing) {
+          if (canClose && isCompleted && isClosing) {
             offset.set(withTiming(height, SLIDE_TIMING, () => scheduleOnRN(onClose)));
           } else {
             offset.set(withTiming(0, SLIDE_TIMING));
           }
         }),
-    [offset, height, onClose],
+    [offset, height, canClose, onClose],
   );
 
   return { dragGesture, slideStyle };

@@ -5,6 +5,26 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { renderWithProviders } from '../../../../test/render';
 import { Sheet } from '..';
 
+async function renderSheet({ hasUnsavedInput = false } = {}) {
+  const onClose = jest.fn();
+  await renderWithProviders(
+    <Sheet visible title="Penalties" onClose={onClose} hasUnsavedInput={hasUnsavedInput}>
+      {null}
+    </Sheet>,
+  );
+  return onClose;
+}
+
+async function dragSheet(lastEvent: { translationY: number; velocityY?: number; state?: State }) {
+  jest.useFakeTimers();
+  fireGestureHandler(getByGestureTestId('sheet-drag'), [
+    { state: State.BEGAN },
+    { state: State.ACTIVE },
+    { state: State.END, ...lastEvent },
+  ]);
+  await act(() => jest.advanceTimersByTimeAsync(500));
+}
+
 afterEach(() => jest.useRealTimers());
 
 it.each([
@@ -13,20 +33,17 @@ it.each([
   ['stays open after a short, slow drag', { translationY: 40 }, 0],
   ['stays open after a cancelled drag', { translationY: 120, state: State.CANCELLED }, 0],
 ])('%s', async (_name, lastEvent, closeCount) => {
-  const onClose = jest.fn();
-  await renderWithProviders(
-    <Sheet visible title="Penalties" onClose={onClose}>
-      {null}
-    </Sheet>,
-  );
-  jest.useFakeTimers();
+  const onClose = await renderSheet();
 
-  fireGestureHandler(getByGestureTestId('sheet-drag'), [
-    { state: State.BEGAN },
-    { state: State.ACTIVE },
-    { state: State.END, ...lastEvent },
-  ]);
-  await act(() => jest.advanceTimersByTimeAsync(500));
+  await dragSheet(lastEvent);
 
   expect(onClose).toHaveBeenCalledTimes(closeCount);
+});
+
+it('stays open after a long drag while it has unsaved input', async () => {
+  const onClose = await renderSheet({ hasUnsavedInput: true });
+
+  await dragSheet({ translationY: 120 });
+
+  expect(onClose).not.toHaveBeenCalled();
 });
