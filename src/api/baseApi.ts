@@ -1,13 +1,16 @@
 import { createAction } from '@reduxjs/toolkit';
 import {
   type BaseQueryFn,
-  createApi,
+  buildCreateApi,
+  coreModule,
   type FetchBaseQueryError,
+  reactHooksModule,
 } from '@reduxjs/toolkit/query/react';
 
 import type { CachedResponse } from '../services/createResponseCache';
 import type { Services } from '../services/getServices';
 import type { HttpRequest } from '../services/http/createTransport';
+import { refetchWhenVisibleModule } from './refetchWhenVisible';
 
 const FRESHNESS_SECONDS = 5;
 
@@ -33,14 +36,14 @@ const baseQuery: BaseQueryFn<HttpRequest, unknown, FetchBaseQueryError> = async 
   return result;
 };
 
+const createApi = buildCreateApi(coreModule(), reactHooksModule(), refetchWhenVisibleModule);
+
 /** The API without endpoints; `generated/endpoints.ts` injects them. */
 export const baseApi = createApi({
   baseQuery,
   refetchOnMountOrArgChange: FRESHNESS_SECONDS,
   // The default waits until no request is pending, so one slow request delays live results.
   invalidationBehavior: 'immediately',
-  refetchOnFocus: true,
-  refetchOnReconnect: true,
   endpoints: () => ({}),
 });
 

@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
 import type { KeyValueStorage } from '../adapters/storage';
+import { staleRequestsSlice } from '../api/staleRequestsSlice';
 import { apiReducer } from './apiCache';
 import { connectivitySlice } from './connectivitySlice';
 import { favouritesSchema, favouritesSlice } from './favouritesSlice';
@@ -20,6 +21,7 @@ export function createReducer(storage: KeyValueStorage) {
     registrationDrafts: persistSlice(registrationDraftsSlice, registrationDraftsSchema, storage),
     session: sessionSlice.reducer,
     settings: persistSlice(settingsSlice, settingsSchema, storage),
+    staleRequests: staleRequestsSlice.reducer,
     timeOutbox: persistSlice(timeOutboxSlice, timeOutboxSchema, storage),
   });
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IsPanelVisibleContext } from '../../api/refetchWhenVisible';
 import { createStyles } from '../../theme';
 import { hubTabs } from './hubTabs';
 import type { HubTabKey, HubTabProps } from './types';
@@ -26,7 +27,9 @@ export function HubTabPanels({ activeKey, ...tabProps }: HubTabPanelsProps) {
             aria-hidden={key !== activeKey}
             style={[StyleSheet.absoluteFill, key === activeKey ? styles.active : styles.hidden]}
           >
-            <Component {...tabProps} isActive={key === activeKey} />
+            <IsPanelVisibleContext value={key === activeKey}>
+              <Component {...tabProps} isActive={key === activeKey} />
+            </IsPanelVisibleContext>
           </View>
         ))}
     </View>

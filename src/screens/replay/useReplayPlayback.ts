@@ -15,7 +15,7 @@ const WINDOW_PLAYING_TIME_S = 10;
 const MIN_SPAN_S = 300;
 /** A drag crosses hours in a second, so it uses a few coarse windows. */
 const SCRUBBING_SPAN_S = 4 * 3600;
-const WINDOW_OPTIONS = { refetchOnMountOrArgChange: false, refetchOnFocus: false };
+const WINDOW_OPTIONS = { refetchOnMountOrArgChange: false };
 
 interface PlaybackOptions {
   stageId: string;

@@ -46,6 +46,41 @@ it('refetches when the server has missed messages', async () => {
   expect(await screen.findByText('After')).toBeOnTheScreen();
 });
 
+it('ignores a message about another topic', async () => {
+  const { api, socket, store } = await renderStaleList();
+  const dispatched = new Promise<void>((resolve) => store.subscribe(resolve));
+
+  socket.receive('changed', { topic: 'news' });
+
+  await act(() => dispatched);
+  expect(api.getRequests('GET /events')).toHaveLength(1);
+});
+
+it('repeats a request that was in flight during a change', async () => {
+  let respond = (_events: object) => {};
+  const responses = { 'GET /events': () => new Promise((resolve) => (respond = resolve)) };
+  const { api, socket, store } = await renderWithProviders(<EventNames />, { responses });
+  socket.receive('changed', { topic: 'events' });
+  await waitFor(() => expect(store.getState().staleRequests).not.toEqual([]));
+
+  api.setResponse('GET /events', [{ name: 'After' }]);
+  respond([{ name: 'Before' }]);
+
+  expect(await screen.findByText('After')).toBeOnTheScreen();
+});
+
+it('leaves the refetch to the socket when that finds the network first', async () => {
+  const { adapters, api, socket } = await renderStaleList();
+  act(() => adapters.network.setOnline(false));
+  act(() => socket.disconnect());
+
+  adapters.network.isOnline = true;
+  await act(async () => socket.connect());
+  expect(api.getRequests('GET /events')).toHaveLength(1);
+
+  expect(await screen.findByText('After')).toBeOnTheScreen();
+});
+
 it('refetches when the network returns', async () => {
   const { adapters } = await renderStaleList();
 

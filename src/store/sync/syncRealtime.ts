@@ -1,6 +1,7 @@
-import { addTagTypes, api } from '../../api/generated/endpoints';
+import { addTagTypes } from '../../api/generated/endpoints';
 import type { Realtime } from '../../services/realtime/createRealtime';
-import type { AppDispatch } from '../createStore';
+import type { AppStore } from '../createStore';
+import { markTopicsStale } from './markQueriesStale';
 
 /** Messages within this window cause one refetch per query. */
 const COALESCING_WINDOW_MS = 300;
@@ -8,16 +9,16 @@ const COALESCING_WINDOW_MS = 300;
 const RESULT_TOPICS = ['results', 'timing', 'championship'];
 const STREAM_TOPICS = ['streams'];
 
-/** Refetches the queries that a socket message, or a gap in the connection, has made stale. */
-export function syncRealtime(dispatch: AppDispatch, realtime: Realtime) {
+/** Marks the queries that a socket message, or a gap in the connection, has made stale. */
+export function syncRealtime(store: AppStore, realtime: Realtime) {
   const staleTopics = new Set<string>();
   let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
   function flushTopics() {
-    const tags = addTagTypes.filter((tag) => staleTopics.has(tag));
+    const topics = [...staleTopics];
     staleTopics.clear();
     flushTimer = undefined;
-    dispatch(api.util.invalidateTags(tags));
+    markTopicsStale(store, topics);
   }
 
   function invalidateTopics(topics: readonly string[]) {

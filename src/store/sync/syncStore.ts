@@ -14,8 +14,8 @@ export function syncStore(store: AppStore, adapters: Adapters): () => void {
   const services = getServices(adapters);
   const subscriptions = [
     syncSession(dispatch, services),
-    syncRealtime(dispatch, services.realtime),
-    syncConnectivity(dispatch, adapters.network, services.realtime),
+    syncRealtime(store, services.realtime),
+    syncConnectivity(store, adapters.network, services.realtime),
     syncPackAccess(services),
     syncRace(services, adapters.network),
     syncTimeOutbox(store),
