@@ -2,6 +2,7 @@ import pytest
 from aiohttp import web
 from aiohttp.test_utils import TestServer as HttpServer
 
+from dustline.basemap import router
 from dustline.basemap.importer import import_basemap
 from dustline.basemap.tiles import MAX_TILE_BYTES
 from tests.basemap.files import build_tile, write_mbtiles
@@ -33,6 +34,13 @@ async def test_tile_comes_from_the_tile_server(client, upstream_responses):
 
 async def test_tile_that_the_tile_server_lacks_is_404(client, upstream_responses):
     assert (await client.get("/basemap/tiles/3/1/2")).status_code == 404
+
+
+async def test_tile_requests_are_rate_limited(monkeypatch, client, upstream_responses):
+    monkeypatch.setattr(router, "TILE_RATE_LIMIT", "1/minute")
+    await client.get("/basemap/tiles/3/1/2")
+
+    assert (await client.get("/basemap/tiles/3/1/2")).status_code == 429
 
 
 async def test_descriptor_does_not_reveal_the_tile_server(client, upstream_responses):

@@ -6,11 +6,13 @@ from dustline.basemap.reader import open_tile_reader
 from dustline.basemap.schemas import BasemapRead
 from dustline.basemap.source import get_basemap_source
 from dustline.basemap.tiles import open_tile_image
-from dustline.core.dependencies import Context
+from dustline.core.dependencies import ClientAddress, Context
 
 # The tile URL carries the basemap's version, so a new import is never hidden by a cache.
 TILE_CACHE_CONTROL = "public, max-age=604800"
 MISSING_TILE_CACHE_CONTROL = "public, max-age=3600"
+# A map view loads about 30 tiles, and a whole bivouac can share one address.
+TILE_RATE_LIMIT = "6000/minute"
 
 router = APIRouter(prefix="/basemap", tags=["basemap"])
 
@@ -28,7 +30,10 @@ async def get_basemap(context: Context) -> BasemapRead:
         HTTPStatus.NOT_FOUND: {"description": "The basemap has no such tile; the body is empty."},
     },
 )
-async def get_basemap_tile(z: int, x: int, y: int, context: Context) -> Response:
+async def get_basemap_tile(
+    z: int, x: int, y: int, context: Context, address: ClientAddress
+) -> Response:
+    await context.rate_limiter.count_critical_request(TILE_RATE_LIMIT, "tile", address)
     async with open_tile_reader(context) as reader:
         content = await reader.read_tile(z, x, y) if reader else None
     if content is None:
