@@ -104,6 +104,7 @@ SHARED_RESPONSE_PATHS = [
     "/events/{eventId}/stages",
     "/events/{eventId}/standings",
     "/events/{eventId}/streams",
+    "/health",
     "/leaders",
     "/routes/{routeId}/overview",
     "/stages/{stageId}/replay",

@@ -2,9 +2,10 @@
 
 from collections.abc import Awaitable, Callable
 from functools import partial
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
+from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 from dustline.core.columns import Entity, VersionedEntity
@@ -53,6 +54,15 @@ async def get_entity(
     if entity is None:
         raise NotFoundError("not_found", f"{model.__name__} id={entity_id} does not exist")
     return entity
+
+
+async def fetch_dicts(
+    session: AsyncSession, query: Select[*tuple[Any, ...]]
+) -> list[dict[str, Any]]:
+    """Pydantic validates plain dictionaries several times as fast as SQLAlchemy's rows."""
+    result = await (await session.connection()).execute(query)
+    names = tuple(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 def check_version(entity: VersionedEntity, expected_version: int | None) -> None:

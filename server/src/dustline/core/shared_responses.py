@@ -56,7 +56,8 @@ class SharedResponseMiddleware:
             await (self._send_shared_response if is_shared else self.app)(scope, receive, send)
 
     async def _send_shared_response(self, scope: Scope, receive: Receive, send: Send) -> None:
-        key = (scope["path"], scope["query_string"], Headers(scope=scope).get("accept-encoding"))
+        encodings = Headers(scope=scope).get("accept-encoding")
+        key = (scope["method"], scope["path"], scope["query_string"], encodings)
         response = await self._responses.get_value(key, partial(self._call_app, scope, receive))
         # Outer middleware edits the headers in place.
         headers = list(response.headers)
@@ -66,7 +67,7 @@ class SharedResponseMiddleware:
     async def _is_shared(self, scope: Scope) -> bool:
         return (
             scope["type"] == "http"
-            and scope["method"] == "GET"
+            and scope["method"] in ("GET", "HEAD")
             and self._path_pattern.fullmatch(scope["path"]) is not None
             and (
                 "authorization" not in Headers(scope=scope)

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint, func
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dustline.events.models import EventChild
@@ -67,6 +68,6 @@ class Registration(EventChild):
     def amount_due(self) -> Decimal:
         return max(self.total - self.amount_paid, Decimal("0.00"))
 
-    @property
+    @hybrid_property
     def vehicle(self) -> str:
-        return f"{self.vehicle_make} {self.vehicle_model}"
+        return self.vehicle_make + " " + self.vehicle_model

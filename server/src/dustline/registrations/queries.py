@@ -3,12 +3,12 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, inspect, select
+from sqlalchemy import ColumnElement, Select, func, inspect, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.auth.models import User
 from dustline.competitors.models import Competitor
-from dustline.core.database import get_entity
+from dustline.core.database import fetch_dicts, get_entity
 from dustline.core.settings import Settings
 from dustline.events.models import Category, Event, EventStatus
 from dustline.media.storage import PublicFile, get_media_url
@@ -24,16 +24,29 @@ from dustline.registrations.schemas import (
 _ATTRIBUTE_NAMES = (*inspect(Registration).columns.keys(), "total", "amount_due", "vehicle")
 
 
-async def _load_values(
-    session: AsyncSession, *conditions: ColumnElement[bool]
-) -> list[dict[str, Any]]:
-    """Return every value of each registration, oldest first. A schema picks those it exposes."""
-    result = await session.execute(
+def _select_registrations(*columns: Any) -> Select[*tuple[Any, ...]]:
+    """Select `columns`, the category and the race number of each registration, oldest first."""
+    return (
         select(
-            Registration,
+            *columns,
             Category.name.label("category_name"),
             Category.colour.label("category_colour"),
             Competitor.race_number,
+        )
+        .select_from(Registration)
+        .join(Category, Category.id == Registration.category_id)
+        .outerjoin(Competitor, Competitor.id == Registration.competitor_id)
+        .order_by(Registration.submitted_at, Registration.id)
+    )
+
+
+async def _load_values(
+    session: AsyncSession, *conditions: ColumnElement[bool]
+) -> list[dict[str, Any]]:
+    """Return every value of each registration. A schema picks those it exposes."""
+    result = await session.execute(
+        _select_registrations(
+            Registration,
             Event.name.label("event_name"),
             Event.start_date.label("event_start_date"),
             Event.end_date.label("event_end_date"),
@@ -41,10 +54,7 @@ async def _load_values(
             Event.payment_instructions,
         )
         .join(Event, Event.id == Registration.event_id)
-        .join(Category, Category.id == Registration.category_id)
-        .outerjoin(Competitor, Competitor.id == Registration.competitor_id)
         .where(*conditions)
-        .order_by(Registration.submitted_at, Registration.id)
     )
     return [
         row._asdict() | {name: getattr(row.Registration, name) for name in _ATTRIBUTE_NAMES}
@@ -55,7 +65,17 @@ async def _load_values(
 async def list_event_registrations(
     session: AsyncSession, *, event_id: UUID
 ) -> list[RegistrationSummary]:
-    rows = await _load_values(session, Registration.event_id == event_id)
+    query = _select_registrations(
+        Registration.id,
+        Registration.event_id,
+        Registration.status,
+        Registration.name,
+        Registration.vehicle.label("vehicle"),
+        Registration.category_id,
+        Registration.requested_number,
+        Registration.submitted_at,
+    )
+    rows = await fetch_dicts(session, query.where(Registration.event_id == event_id))
     return [RegistrationSummary(**values) for values in rows]
 
 

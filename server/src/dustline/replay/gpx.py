@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from xml.sax.saxutils import escape
 
+import orjson
 from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,25 +19,26 @@ MAX_SEGMENT_GAP = timedelta(minutes=30)
 
 
 def _write_gpx(name: str, fixes: Sequence[Row[datetime, float, float]]) -> bytes:
-    """Formats the text directly, since gpxpy takes ten times as long."""
+    """Formats the text directly, since gpxpy is several times slower."""
     lines = [
-        '<?xml version="1.0" encoding="UTF-8"?>',
-        '<gpx xmlns="http://www.topografix.com/GPX/1/1" version="1.1" creator="Dustline">',
-        f"<trk><name>{escape(name)}</name><trkseg>",
+        b'<?xml version="1.0" encoding="UTF-8"?>',
+        b'<gpx xmlns="http://www.topografix.com/GPX/1/1" version="1.1" creator="Dustline">',
+        b"<trk><name>%b</name><trkseg>" % escape(name).encode(),
     ]
     previous_at = fixes[0][0]
     for recorded_at, lat, lng in fixes:
         if recorded_at - previous_at > MAX_SEGMENT_GAP:
-            lines.append("</trkseg><trkseg>")
-        time = recorded_at.isoformat().replace("+00:00", "Z")
-        lines.append(f'<trkpt lat="{lat:.7f}" lon="{lng:.7f}"><time>{time}</time></trkpt>')
+            lines.append(b"</trkseg><trkseg>")
+        # Several times as fast as `isoformat`.
+        time = orjson.dumps(recorded_at, option=orjson.OPT_UTC_Z).strip(b'"')
+        lines.append(b'<trkpt lat="%.7f" lon="%.7f"><time>%b</time></trkpt>' % (lat, lng, time))
         previous_at = recorded_at
-    lines.append("</trkseg></trk></gpx>\n")
-    return "\n".join(lines).encode()
+    lines.append(b"</trkseg></trk></gpx>\n")
+    return b"\n".join(lines)
 
 
 async def export_trail(session: AsyncSession, competitor: Competitor) -> bytes:
-    rows = await session.execute(
+    rows = await (await session.connection()).execute(
         select(Fix.recorded_at, Fix.lat, Fix.lng)
         .where(Fix.competitor_id == competitor.id)
         .order_by(Fix.recorded_at)

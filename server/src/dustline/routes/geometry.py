@@ -41,7 +41,7 @@ class LinePosition(NamedTuple):
     offset_m: float
 
 
-def _to_vectors(points: Sequence[GeoPoint]) -> Vectors:
+def _to_vectors(points: Sequence[GeoPoint] | Vectors) -> Vectors:
     lat, lng = np.radians(np.asarray(points, dtype=np.float64)).T
     return np.column_stack((np.cos(lat) * np.cos(lng), np.cos(lat) * np.sin(lng), np.sin(lat)))
 
@@ -72,7 +72,7 @@ def measure_distance_m(start: GeoPoint, end: GeoPoint) -> float:
     return measure_length_m([start, end])
 
 
-def measure_distances_m(start: GeoPoint, ends: Sequence[GeoPoint]) -> Vectors:
+def measure_distances_m(start: GeoPoint, ends: Sequence[GeoPoint] | Vectors) -> Vectors:
     return _measure_arcs_m(_to_vectors([start]), _to_vectors(ends))
 
 

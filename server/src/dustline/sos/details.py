@@ -1,18 +1,20 @@
 """Describes alerts for race control: who, where, who is near, and whom to call."""
 
 from collections import defaultdict
-from collections.abc import Sequence
 from datetime import datetime, timedelta
-from typing import Any
+from itertools import islice
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, select
+import numpy as np
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.competitors.models import Competitor
+from dustline.core.database import fetch_dicts
 from dustline.events.models import Category, Event
 from dustline.registrations.models import Registration
-from dustline.routes.geometry import GeoPoint, measure_distances_m
+from dustline.routes.geometry import GeoPoint, Vectors, measure_distances_m
 from dustline.sos.models import SosAlert
 from dustline.sos.schemas import MedicalDetails, NearbyVehicle, SosAlertRead, SosPosition
 from dustline.tracking.models import LatestPosition
@@ -35,10 +37,17 @@ def _select_position(alert: SosAlert, latest: LatestPosition | None) -> SosPosit
     )
 
 
+class Vehicles(NamedTuple):
+    rows: list[dict[str, Any]]
+    # A latitude and a longitude per row, converted once for all the alerts of the event.
+    points: Vectors
+
+
 async def _load_vehicles(
     session: AsyncSession, event_ids: set[UUID], now: datetime
-) -> dict[UUID, list[Row[Any]]]:
-    rows = await session.execute(
+) -> dict[UUID, Vehicles]:
+    rows = await fetch_dicts(
+        session,
         select(
             LatestPosition.__table__,
             Competitor.race_number,
@@ -50,27 +59,29 @@ async def _load_vehicles(
         .where(
             LatestPosition.event_id.in_(event_ids),
             LatestPosition.recorded_at >= now - MAX_NEARBY_FIX_AGE,
-        )
+        ),
     )
-    vehicles_by_event: defaultdict[UUID, list[Row[Any]]] = defaultdict(list)
+    rows_by_event: defaultdict[UUID, list[dict[str, Any]]] = defaultdict(list)
     for row in rows:
-        vehicles_by_event[row.event_id].append(row)
-    return vehicles_by_event
+        rows_by_event[row["event_id"]].append(row)
+    return {
+        event_id: Vehicles(event_rows, np.array([(row["lat"], row["lng"]) for row in event_rows]))
+        for event_id, event_rows in rows_by_event.items()
+    }
 
 
 def _find_nearest_vehicles(
-    alert: SosAlert, position: SosPosition | None, vehicles: Sequence[Row[Any]]
+    alert: SosAlert, position: SosPosition | None, vehicles: Vehicles | None
 ) -> list[NearbyVehicle]:
-    others = [vehicle for vehicle in vehicles if vehicle.competitor_id != alert.competitor_id]
-    if not (alert.is_active and position and others):
+    if not (alert.is_active and position and vehicles):
         return []
-    distances_m = measure_distances_m(
-        GeoPoint(position.lat, position.lng), [GeoPoint(other.lat, other.lng) for other in others]
+    distances_m = measure_distances_m(GeoPoint(position.lat, position.lng), vehicles.points)
+    others = (
+        NearbyVehicle(distance_m=round(distances_m[index]), **vehicles.rows[index])
+        for index in distances_m.argsort()
+        if vehicles.rows[index]["competitor_id"] != alert.competitor_id
     )
-    return [
-        NearbyVehicle(distance_m=round(distances_m[index]), **others[index]._asdict())
-        for index in distances_m.argsort()[:NEAREST_VEHICLE_COUNT]
-    ]
+    return list(islice(others, NEAREST_VEHICLE_COUNT))
 
 
 async def describe_alerts(
@@ -96,7 +107,7 @@ async def describe_alerts(
     descriptions = []
     for alert, event, competitor, category_colour, latest, registration in rows:
         position = _select_position(alert, latest)
-        vehicles = vehicles_by_event.get(event.id, [])
+        vehicles = vehicles_by_event.get(event.id)
         descriptions.append(
             SosAlertRead(
                 id=alert.id,

@@ -3,9 +3,10 @@
 import asyncio
 from collections.abc import Iterator, Mapping, Sequence
 from datetime import UTC, datetime
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID, uuid5
 
+import orjson
 from sqlalchemy import RowMapping, Text, and_, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -30,6 +31,7 @@ from dustline.timing.models import Penalty, StageTime
 from dustline.timing.status import TimeStatus
 
 MAX_REPORT_ROW_COUNT = 1000
+NO_PASSAGE = Passage()
 
 
 async def _list_runs(session: AsyncSession, route: Route) -> Sequence[RowMapping]:
@@ -65,7 +67,7 @@ def _compute_elapsed(course: Course, run: RowMapping) -> Elapsed:
     """In whole seconds, from the start list's time or else from the observed start."""
     state = RunState.model_validate_json(run["state"])
     start_s = run["start_at"].timestamp() if run["start_at"] else state.started_s
-    times_s = [state.passages.get(index, Passage()).time_s for index in course.split_indexes]
+    times_s = [state.passages.get(index, NO_PASSAGE).time_s for index in course.split_indexes]
     return {
         split_index: round(time_s - start_s) * 1000
         for split_index, time_s in enumerate(times_s)
@@ -104,55 +106,67 @@ async def load_split_table(
     return await asyncio.to_thread(_build_table, course, runs, split_index)
 
 
-def _find_unvalidated_waypoints(
-    course: Course, run: RowMapping, stage_id: UUID, penalties_ms: Mapping[UUID, int]
-) -> Iterator[UnvalidatedWaypoint]:
-    state = RunState.model_validate_json(run["state"])
+class Finding(NamedTuple):
+    run: RowMapping
+    waypoint_index: int
+    # The fields of a `Passage` that differ from their defaults.
+    passage_fields: Mapping[str, Any]
+
+    @property
+    def is_missed(self) -> bool:
+        return "nearest_s" in self.passage_fields and "is_reachable" not in self.passage_fields
+
+
+def _find_unvalidated_waypoints(course: Course, run: RowMapping) -> Iterator[Finding]:
+    """Reads the state without `RunState`, whose validation costs more than the whole search."""
+    state = orjson.loads(run["state"])
+    passages, along_m = state.get("passages", {}), state.get("along_m", 0)
     for index, waypoint in enumerate(course.checkpoints[: course.waypoint_count]):
-        passage = state.passages.get(index, Passage())
+        passage_fields = passages.get(str(index), {})
         clear_of_waypoint_m = waypoint.along_m + waypoint.radius_m + START_ZONE_M
-        is_due = course.start.along_m < waypoint.along_m and clear_of_waypoint_m < (
-            state.along_m or 0
-        )
-        if not is_due or passage.entered_s is not None or waypoint.type == WaypointType.NOTE:
-            continue
-        is_missed = passage.nearest_s is not None and not passage.is_reachable
-        row_id = uuid5(stage_id, f"{run['competitor_id']}/{index}/{waypoint.lat}/{waypoint.lng}")
-        yield UnvalidatedWaypoint(
-            id=row_id,
-            outcome=WaypointOutcome.MISSED if is_missed else WaypointOutcome.NO_DATA,
-            competitor_id=run["competitor_id"],
-            race_number=run["race_number"],
-            competitor_name=run["name"],
-            colour=run["colour"],
-            waypoint_number=index + 1,
-            waypoint_name=waypoint.name,
-            lat=waypoint.lat,
-            lng=waypoint.lng,
-            radius_m=waypoint.radius_m,
-            distance_km=round(waypoint.along_m / 1000, 1),
-            nearest_m=passage.nearest_m if is_missed else None,
-            nearest_at=datetime.fromtimestamp(passage.nearest_s, UTC)
-            if passage.nearest_s
-            else None,
-            penalty_ms=penalties_ms.get(row_id),
-        )
+        is_due = course.start.along_m < waypoint.along_m and clear_of_waypoint_m < along_m
+        if is_due and "entered_s" not in passage_fields and waypoint.type != WaypointType.NOTE:
+            yield Finding(run, index, passage_fields)
+
+
+def _describe_finding(
+    course: Course, finding: Finding, stage_id: UUID, penalties_ms: Mapping[UUID, int]
+) -> UnvalidatedWaypoint:
+    run, index, passage_fields = finding
+    waypoint, passage = course.checkpoints[index], Passage(**passage_fields)
+    row_id = uuid5(stage_id, f"{run['competitor_id']}/{index}/{waypoint.lat}/{waypoint.lng}")
+    return UnvalidatedWaypoint(
+        id=row_id,
+        outcome=WaypointOutcome.MISSED if finding.is_missed else WaypointOutcome.NO_DATA,
+        competitor_id=run["competitor_id"],
+        race_number=run["race_number"],
+        competitor_name=run["name"],
+        colour=run["colour"],
+        waypoint_number=index + 1,
+        waypoint_name=waypoint.name,
+        lat=waypoint.lat,
+        lng=waypoint.lng,
+        radius_m=waypoint.radius_m,
+        distance_km=round(waypoint.along_m / 1000, 1),
+        nearest_m=passage.nearest_m if finding.is_missed else None,
+        nearest_at=datetime.fromtimestamp(passage.nearest_s, UTC) if passage.nearest_s else None,
+        penalty_ms=penalties_ms.get(row_id),
+    )
 
 
 def _build_report(
     course: Course, runs: Sequence[RowMapping], stage_id: UUID, penalties_ms: Mapping[UUID, int]
 ) -> WaypointReport:
-    rows = [
-        row
-        for run in runs
-        for row in _find_unvalidated_waypoints(course, run, stage_id, penalties_ms)
-    ]
-    missed = [row for row in rows if row.outcome == WaypointOutcome.MISSED]
-    no_data = [row for row in rows if row.outcome == WaypointOutcome.NO_DATA]
+    findings = [finding for run in runs for finding in _find_unvalidated_waypoints(course, run)]
+    missed = [finding for finding in findings if finding.is_missed]
+    no_data = [finding for finding in findings if not finding.is_missed]
     return WaypointReport(
         missed_count=len(missed),
         no_data_count=len(no_data),
-        rows=missed[:MAX_REPORT_ROW_COUNT] + no_data[:MAX_REPORT_ROW_COUNT],
+        rows=[
+            _describe_finding(course, finding, stage_id, penalties_ms)
+            for finding in missed[:MAX_REPORT_ROW_COUNT] + no_data[:MAX_REPORT_ROW_COUNT]
+        ],
     )
 
 

@@ -1,13 +1,13 @@
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dustline.auth.models import User
 from dustline.competitors.models import Competitor
+from dustline.core.database import fetch_dicts
 from dustline.events.models import Category, Event, EventStatus
 from dustline.tracking.models import Fix, LatestPosition
 from dustline.tracking.schemas import PositionFix, Race, TrailFix
@@ -16,15 +16,6 @@ MAX_RACE_COUNT = 100
 
 _positions_adapter = TypeAdapter(list[PositionFix])
 _trail_adapter = TypeAdapter(list[TrailFix])
-
-
-async def _fetch_dicts(
-    session: AsyncSession, query: Select[*tuple[Any, ...]]
-) -> list[dict[str, Any]]:
-    """Pydantic validates plain dictionaries several times as fast as SQLAlchemy's rows."""
-    result = await (await session.connection()).execute(query)
-    names = tuple(result.keys())
-    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 async def list_own_races(session: AsyncSession, *, user: User) -> list[Race]:
@@ -54,7 +45,7 @@ async def list_own_races(session: AsyncSession, *, user: User) -> list[Race]:
 
 
 async def list_positions(session: AsyncSession, *, event_id: UUID) -> list[PositionFix]:
-    rows = await _fetch_dicts(
+    rows = await fetch_dicts(
         session,
         select(LatestPosition.__table__)
         .where(LatestPosition.event_id == event_id)
@@ -79,6 +70,6 @@ async def list_trail(
         query = query.where(Fix.recorded_at >= start)
     if end:
         query = query.where(Fix.recorded_at <= end)
-    rows = await _fetch_dicts(session, query.order_by(Fix.recorded_at.desc()).limit(limit))
+    rows = await fetch_dicts(session, query.order_by(Fix.recorded_at.desc()).limit(limit))
     ids = {"competitor_id": competitor.id, "event_id": competitor.event_id}
     return _trail_adapter.validate_python([row | ids for row in reversed(rows)])
