@@ -28,11 +28,22 @@ async function openViewer(page: Page, organizer: ApiClient) {
   return event;
 }
 
+/** Sets each event's timestamp: on a busy machine `page.mouse` is too slow to count as a swipe. */
 async function dragLeft(page: Page) {
-  await page.mouse.move(340, 420);
-  await page.mouse.down();
-  await page.mouse.move(40, 420, { steps: 10 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  const startS = Date.now() / 1000;
+  const sendEvent = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', step: number) =>
+    session.send('Input.dispatchMouseEvent', {
+      type,
+      x: 340 - 30 * step,
+      y: 420,
+      button: 'left',
+      clickCount: 1,
+      timestamp: startS + 0.016 * step,
+    });
+  await sendEvent('mousePressed', 0);
+  for (let step = 1; step <= 10; step += 1) await sendEvent('mouseMoved', step);
+  await sendEvent('mouseReleased', 10);
 }
 
 test('a swipe shows the next photo', async ({ page, organizer }) => {
