@@ -30,6 +30,13 @@ test('home with long names and no cover', async ({ page, demo, capture }) => {
   await capture('home-long-names');
 });
 
+test('home between rounds', async ({ page, demo, capture }) => {
+  await stubRequests(page, EVENTS_PATH, [demo.upcoming, demo.finished]);
+  await page.goto('/');
+  await expect(page.getByText('Entries open')).toBeVisible();
+  await capture('home-next-event');
+});
+
 test('home without events', async ({ page, capture }) => {
   await stubRequests(page, EVENTS_PATH, []);
   await page.goto('/');

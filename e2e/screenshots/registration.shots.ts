@@ -43,6 +43,12 @@ test('flow', async ({ page, organizer, signIn, capture }) => {
   await page.getByRole('button', { name: /^Pay/ }).click();
   await expect(page.getByText('Awaiting approval')).toBeVisible();
   await capture('status-paid');
+
+  await page.getByRole('button', { name: 'Withdraw entry' }).click();
+  await capture('withdrawal-dialog');
+  await page.getByRole('button', { name: 'Withdraw', exact: true }).click();
+  await page.getByText('You have withdrawn').scrollIntoViewIfNeeded();
+  await capture('status-withdrawn');
 });
 
 test('entries', async ({ page, signIn, capture }) => {
@@ -114,4 +120,12 @@ test('account', async ({ page, signIn, capture }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Delete my data' }).click();
   await page.getByText('Deletion requested').scrollIntoViewIfNeeded();
   await capture('deletion-requested');
+});
+
+test('starting with open entries', async ({ page, signIn, demo, capture }) => {
+  await signIn(page, 'organizer');
+  await page.goto(`/console/events/${demo.upcoming.id}`);
+  await page.getByRole('button', { name: 'Start the event' }).click();
+  await expect(page.getByText('Close entries')).toBeVisible();
+  await capture('start-dialog');
 });
