@@ -101,7 +101,7 @@ test('draft', async ({ page, organizer, capture }) => {
 for (const [path, firstRow] of [
   ['categories', /^Cars/],
   ['stages', /Stage 1/],
-  ['competitors', /Bikes/],
+  ['competitors', /Bikes ·/],
 ] as const) {
   test(path, async ({ page, demo, capture }) => {
     await page.goto(`/console/events/${demo.live.id}/${path}`);

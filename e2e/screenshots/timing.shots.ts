@@ -103,8 +103,8 @@ test('import', async ({ page, demo, capture }) => {
 test('empty stage', async ({ page, organizer, capture }) => {
   const { event, stage } = await createRally(organizer, { status: 'draft' });
   for (const [path, expectedText] of [
-    ['times', 'Nobody to show'],
-    ['time-entry', 'Enter times'],
+    ['times', 'No competitors yet'],
+    ['time-entry', 'No competitors yet'],
     ['start-list', 'No start list yet'],
     ['changes', 'No changes yet'],
   ] as const) {

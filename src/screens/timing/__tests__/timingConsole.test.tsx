@@ -76,6 +76,15 @@ it('offers no time entry on a final stage', async () => {
   expect(screen.queryByText('Enter times')).toBeNull();
 });
 
+it.each(['TimeEntry', 'TimingSheet'] as const)(
+  'offers to add the first competitor on %s',
+  async (name) => {
+    await renderScreen(name, { 'GET /stages/s1/times': buildTimingSheet({ rows: [] }) });
+
+    expect(await screen.findByRole('button', { name: 'Add competitor' })).toBeOnTheScreen();
+  },
+);
+
 it('filters the timing sheet to missing competitors', async () => {
   await renderScreen('TimingSheet');
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { NumberPlate, SectionLabel, Touchable } from '../../../components/ui';
+import { Notice, NumberPlate, SectionLabel, Touchable } from '../../../components/ui';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import type { TimingRow } from '../useTimingRows';
 
@@ -15,11 +15,13 @@ export function MissingCompetitors({ rows, onSelect }: MissingCompetitorsProps) 
   const { t } = useTranslation(['timing', 'results']);
   const getStartMs = ({ startAt }: TimingRow) =>
     startAt ? Date.parse(startAt) : Number.MAX_SAFE_INTEGER;
+
+  if (rows.length === 0) {
+    return <Notice tone="accent" icon="checkmark-circle" message={t('entry.complete')} />;
+  }
   return (
     <View>
-      <SectionLabel>
-        {rows.length > 0 ? t('entry.missing', { count: rows.length }) : t('entry.complete')}
-      </SectionLabel>
+      <SectionLabel>{t('entry.missing', { count: rows.length })}</SectionLabel>
       <FlatList
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -8,6 +8,7 @@ import { UnsavedChangesGuard } from '../../../components/layout/UnsavedChangesGu
 import { Button, EmptyState, ListGroup, SegmentedControl } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
 import { createStyles, spacing } from '../../../theme';
+import { NoCompetitors } from '../NoCompetitors';
 import { OutboxStatus } from '../OutboxStatus';
 import { TimingRowItem } from '../TimingRowItem';
 import { TimingSheetLoader } from '../TimingSheetLoader';
@@ -62,6 +63,7 @@ function TimeEntryForm({ sheet, initialRaceNumber }: TimeEntryFormProps) {
   const entry = useTimeEntry(sheet, rows, initialRaceNumber);
   const { draft, unconfirmed, recentRows } = entry;
 
+  if (rows.length === 0) return <NoCompetitors eventId={sheet.eventId} />;
   return (
     <>
       <OutboxStatus sheet={sheet} isOfflineShown />

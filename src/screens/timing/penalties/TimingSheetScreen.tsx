@@ -11,6 +11,7 @@ import { useTableStyles } from '../../../components/results/table';
 import { Chip, Divider, EmptyState } from '../../../components/ui';
 import type { RootScreenProps } from '../../../navigation/types';
 import { matchesSearch } from '../../../utils/search';
+import { NoCompetitors } from '../NoCompetitors';
 import { OutboxStatus } from '../OutboxStatus';
 import { TimingRowItem } from '../TimingRowItem';
 import { TimingSheetLoader } from '../TimingSheetLoader';
@@ -44,6 +45,7 @@ function CompetitorTimes({ sheet }: { sheet: TimingSheet }) {
   const [groupName, setGroupName] = useState<keyof typeof groups>('all');
   const [searchText, setSearchText] = useState('');
 
+  if (rows.length === 0) return <NoCompetitors eventId={sheet.eventId} />;
   return (
     <>
       <FilterBar
@@ -84,7 +86,7 @@ function CompetitorTimes({ sheet }: { sheet: TimingSheet }) {
             <EmptyState
               icon="search"
               title={t('sheet.empty.title')}
-              message={t(rows.length > 0 ? 'sheet.empty.noMatches' : 'sheet.empty.noCompetitors')}
+              message={t('sheet.empty.noMatches')}
             />
           }
           maintainVisibleContentPosition={{ disabled: true }}
