@@ -115,5 +115,5 @@ const useStyles = createStyles(({ colors }) => ({
   time: { flex: 2 },
   activeField: { borderColor: colors.action },
   invalidField: { borderColor: colors.error },
-  hint: { flex: 1, minHeight: MIN_TOUCH_SIZE + spacing.xs, justifyContent: 'center' },
+  hint: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 }));

@@ -125,7 +125,7 @@ function TimeEntryForm({ sheet, initialRaceNumber }: TimeEntryFormProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   controls: {
     gap: 6,
     paddingHorizontal: spacing.lg,
