@@ -2,7 +2,6 @@ import type { DatabaseAdapter } from '../../adapters/database';
 import type { AccurateReading } from './fixCadence';
 
 export const MAX_QUEUED_FIX_COUNT = 2000;
-const BATCH_SIZE = 200;
 
 export interface FixOwner {
   userId: string;
@@ -45,7 +44,7 @@ export function createFixQueue(database: DatabaseAdapter) {
     },
 
     /** The account's oldest fixes in time order, all of one event. */
-    readBatch(userId: string): Promise<QueuedFix[]> {
+    readBatch(userId: string, batchSize: number): Promise<QueuedFix[]> {
       return database.selectRows<QueuedFix>(
         `SELECT id, event_id AS eventId, recorded_at_ms AS timestampMs, lat, lng,
                 accuracy_m AS accuracyM, speed_kmh AS speedKmh, heading
@@ -53,7 +52,7 @@ export function createFixQueue(database: DatabaseAdapter) {
          WHERE user_id = ? AND event_id = (
            SELECT event_id FROM queued_fixes WHERE user_id = ? ORDER BY recorded_at_ms LIMIT 1)
          ORDER BY recorded_at_ms LIMIT ?`,
-        [userId, userId, BATCH_SIZE],
+        [userId, userId, batchSize],
       );
     },
 

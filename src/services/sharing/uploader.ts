@@ -6,6 +6,9 @@ import type { StopReason } from './sharingState';
 import type { SharingStore } from './sharingStore';
 
 export const RETRY_INTERVAL_MS = 10_000;
+const BATCH_SIZE = 200;
+/** Gets through a link on which a full batch times out, and is cheap for a busy server to refuse. */
+const RETRY_BATCH_SIZE = 20;
 /** With no usable position there is no fix to send; an empty batch still learns of the event's end. */
 const EMPTY_BATCH_INTERVAL_MS = 60_000;
 
@@ -54,7 +57,8 @@ export function createUploader(dependencies: UploaderDependencies) {
       return false;
     }
 
-    const fixes = await queue.readBatch(userId);
+    const batchSize = store.getState().isUploadFailing ? RETRY_BATCH_SIZE : BATCH_SIZE;
+    const fixes = await queue.readBatch(userId, batchSize);
     if (fixes[0]) return uploadBatch(userId, fixes[0].eventId, fixes);
 
     const { active, lastUploadAtMs } = store.getState();

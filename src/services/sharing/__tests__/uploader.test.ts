@@ -5,13 +5,16 @@ import { buildReading } from '../../../../test/FakeLocation';
 import { FIXES_ROUTE } from '../../../../test/FakeRaceServer';
 import type { FixBatch } from '../../../api/generated/endpoints';
 
-it('uploads a backlog in batches of 200 with the battery level', async () => {
-  const { api, sharing } = await createSharingPhone();
-  const readings = Array.from({ length: 450 }, (_, index) =>
+function buildBacklog(length: number) {
+  return Array.from({ length }, (_, index) =>
     buildReading({ timestampMs: START_TIME_MS + index * 10_000 }),
   );
+}
 
-  await sharing.handleReadings(readings);
+it('uploads a backlog in batches of 200 with the battery level', async () => {
+  const { api, sharing } = await createSharingPhone();
+
+  await sharing.handleReadings(buildBacklog(450));
 
   const batches = api.getRequests(FIXES_ROUTE).map(({ body }) => body as FixBatch);
   expect(batches.map(({ fixes, batteryPercent }) => [fixes.length, batteryPercent])).toEqual([
@@ -19,6 +22,19 @@ it('uploads a backlog in batches of 200 with the battery level', async () => {
     [200, 87],
     [50, 87],
   ]);
+});
+
+it('sends one batch of 20 after a failure', async () => {
+  const { api, network, sharing } = await createSharingPhone();
+  network.setOnline(false);
+  await sharing.handleReadings(buildBacklog(300));
+  network.setOnline(true);
+  const failedRequestCount = api.getRequests(FIXES_ROUTE).length;
+
+  await sharing.upload();
+
+  const requests = api.getRequests(FIXES_ROUTE).slice(failedRequestCount);
+  expect(requests.map(({ body }) => (body as FixBatch).fixes.length)).toEqual([20, 200, 80]);
 });
 
 it('uses the socket while it is connected', async () => {
