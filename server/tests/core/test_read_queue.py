@@ -4,6 +4,7 @@ from contextlib import AsyncExitStack
 import pytest
 
 from dustline.core import context as context_module
+from dustline.core import dependencies
 from dustline.core.context import MAX_READ_TRANSACTION_COUNT
 
 
@@ -49,3 +50,14 @@ async def test_tracker_get_does_not_queue_behind_reads(client, open_reads, no_qu
     response = await client.get("/trackers/osmand", params={"id": "unknown"})
 
     assert response.status_code == 400
+
+
+async def test_queued_exports_leave_the_read_transactions_free(monkeypatch, client, rally):
+    monkeypatch.setattr(dependencies, "_export_semaphore", asyncio.Semaphore(0))
+    url = f"/events/{rally.event.id}/results/export?format=pdf"
+    exports = [asyncio.create_task(client.get(url)) for _ in range(MAX_READ_TRANSACTION_COUNT)]
+
+    response = await client.get("/events")
+
+    assert response.status_code == 200
+    assert all(export.cancel() for export in exports)

@@ -7,7 +7,7 @@ from dustline.championship import service
 from dustline.championship.export import build_standings_sheet
 from dustline.championship.schemas import PointsTableRead, PointsTableWrite, Standings
 from dustline.core.database import get_entity
-from dustline.core.dependencies import Session
+from dustline.core.dependencies import EXPORT_QUEUE, Session
 from dustline.events.dependencies import ManagedEvent, VisibleEvent
 from dustline.events.models import Series
 from dustline.results.cache import create_response
@@ -56,7 +56,10 @@ async def get_event_standings(request: Request, session: Session, event: Visible
 
 
 @router.get(
-    "/events/{eventId}/standings/export", response_class=Response, responses=EXPORT_RESPONSES
+    "/events/{eventId}/standings/export",
+    dependencies=[EXPORT_QUEUE],
+    response_class=Response,
+    responses=EXPORT_RESPONSES,
 )
 async def export_standings(
     request: Request, session: Session, event: VisibleEvent, export_format: ExportFormatQuery

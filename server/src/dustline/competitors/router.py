@@ -15,7 +15,7 @@ from dustline.competitors.schemas import (
     EntryImportReport,
 )
 from dustline.core.database import check_version
-from dustline.core.dependencies import Context, Session
+from dustline.core.dependencies import EXPORT_QUEUE, Context, Session
 from dustline.events.dependencies import ExpectedVersion, ManagedEvent, VisibleEvent
 from dustline.events.repeats import find_created_row
 from dustline.media.service import delete_unused_media
@@ -90,6 +90,7 @@ async def import_competitors(
 
 @router.get(
     "/events/{eventId}/competitors/export",
+    dependencies=[EXPORT_QUEUE],
     response_class=Response,
     responses={200: {"content": {"text/csv": {}}}},
 )

@@ -1,10 +1,14 @@
+import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Request, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dustline.core.context import AppContext
+from dustline.core.context import READ_QUEUE_TIMEOUT_S, AppContext
+from dustline.core.slots import acquire_slot
+
+_export_semaphore = asyncio.Semaphore(2)
 
 
 async def get_context(request: Request) -> AppContext:
@@ -48,3 +52,12 @@ async def forbid_caching(response: Response) -> None:
 
 # For a route with medical or contact data. The app's offline cache honours the header too.
 NO_STORE = Depends(forbid_caching)
+
+
+async def queue_export() -> AsyncIterator[None]:
+    async with acquire_slot(_export_semaphore, READ_QUEUE_TIMEOUT_S):
+        yield
+
+
+# An export holds its read transaction for up to a second, so a few at once would stall every GET.
+EXPORT_QUEUE = Depends(queue_export, scope="function")

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends, Query, Response
 
 from dustline.auth.dependencies import SignedInUser
 from dustline.competitors.dependencies import VisibleCompetitor
-from dustline.core.dependencies import ClientAddress, Context, Session
+from dustline.core.dependencies import EXPORT_QUEUE, ClientAddress, Context, Session
 from dustline.core.errors import ForbiddenError
 from dustline.replay import gpx, service
 from dustline.replay.schemas import Replay, ReplayWindow
@@ -53,7 +53,9 @@ async def get_replay_window(
     return Response(content, media_type="application/json", headers={"Cache-Control": "no-store"})
 
 
-@router.get("/competitors/{competitorId}/trail/export", response_class=Response)
+@router.get(
+    "/competitors/{competitorId}/trail/export", dependencies=[EXPORT_QUEUE], response_class=Response
+)
 async def export_trail(
     context: Context, session: Session, user: SignedInUser, competitor: VisibleCompetitor
 ) -> Response:

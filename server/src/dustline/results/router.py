@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Request, Response
 
 from dustline.competitors.dependencies import VisibleCompetitor
 from dustline.core.database import get_entity
-from dustline.core.dependencies import Session
+from dustline.core.dependencies import EXPORT_QUEUE, Session
 from dustline.core.schemas import OptionalId
 from dustline.events.dependencies import VisibleEvent
 from dustline.events.models import Event
@@ -79,7 +79,12 @@ async def list_event_leaders(session: Session) -> list[EventLeader]:
     return await service.list_event_leaders(session)
 
 
-@router.get("/stages/{stageId}/results/export", response_class=Response, responses=EXPORT_RESPONSES)
+@router.get(
+    "/stages/{stageId}/results/export",
+    dependencies=[EXPORT_QUEUE],
+    response_class=Response,
+    responses=EXPORT_RESPONSES,
+)
 async def export_stage_results(
     request: Request,
     session: Session,
@@ -101,7 +106,12 @@ async def export_stage_results(
     return create_export_response(request, body, export_format, file_stem=f"stage-{stage.number}")
 
 
-@router.get("/events/{eventId}/results/export", response_class=Response, responses=EXPORT_RESPONSES)
+@router.get(
+    "/events/{eventId}/results/export",
+    dependencies=[EXPORT_QUEUE],
+    response_class=Response,
+    responses=EXPORT_RESPONSES,
+)
 async def export_overall_results(
     request: Request,
     session: Session,
