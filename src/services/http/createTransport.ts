@@ -39,7 +39,7 @@ export function createTransport(adapters: Pick<Adapters, 'apiUrl' | 'fetch'>): T
     // fetchBaseQuery only forwards its second argument to prepareHeaders, so it needs no store.
     const { data, error, meta } = await baseQuery(request, {} as BaseQueryApi, {});
     // fetch resolves at the headers, so a connection that drops after them fails the body's parsing.
-    if (error?.status === 'PARSING_ERROR' && error.data === '') {
+    if (error?.status === 'PARSING_ERROR' && (error.data === '' || meta?.response?.ok)) {
       return { error: { status: 'FETCH_ERROR', error: error.error } };
     }
     if (error) return { error };

@@ -33,6 +33,17 @@ it('keeps the headers of an empty response', async () => {
   expect(await transport({ url: '/me' })).toEqual({ data: null, meta: { isNoStore: true } });
 });
 
+it.each([
+  ['before', ''],
+  ['during', '{"name":"In'],
+])('reports a connection that drops %s the body as a network error', async (_, receivedText) => {
+  stubFetch(new Response(receivedText));
+
+  const { error } = await transport({ url: '/me' });
+
+  expect(error?.status).toBe('FETCH_ERROR');
+});
+
 it('fails on abort when the body never settles', async () => {
   const controller = new AbortController();
   jest.spyOn(stubFetch(new Response('')), 'text').mockImplementation(() => {
