@@ -30,7 +30,7 @@ const config: ExpoConfig = {
   name: 'Dustline',
   slug: 'dustline',
   scheme: 'dustline',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   // Each screen sets its own orientation, because the stream player also runs in landscape.
   orientation: 'default',

@@ -23,7 +23,7 @@ from dustline.payments.gateway import PaymentGateway
 def create_api(*, payment_gateway: PaymentGateway | None = None) -> FastAPI:
     api = FastAPI(
         title="Dustline",
-        version="1.0.0",
+        version="1.1.0",
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         # The interactive page would load its scripts from a third party.
