@@ -42,7 +42,7 @@ const createApi = buildCreateApi(coreModule(), reactHooksModule(), refetchWhenVi
 export const baseApi = createApi({
   baseQuery,
   refetchOnMountOrArgChange: FRESHNESS_SECONDS,
-  // The default waits until no request is pending, so one slow request delays live results.
+  // The default waits until no request is pending, so a slow one delays the refetch after a save.
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

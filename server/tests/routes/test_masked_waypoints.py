@@ -70,7 +70,7 @@ async def test_a_crew_of_another_event_is_refused(factory, create_crew_client, r
     assert (await client.get(f"/routes/{route.id}")).status_code == 403
 
 
-async def test_a_crew_of_the_event_gets_them(create_crew_client, event, route):
+async def test_a_crew_of_the_event_gets_the_masked_waypoints(create_crew_client, event, route):
     client = await create_crew_client(event)
 
     assert "Masked" in list_waypoint_names(await client.get(f"/routes/{route.id}"))
@@ -82,7 +82,7 @@ async def test_a_crew_of_the_event_gets_the_pack(create_crew_client, event, rout
     assert (await client.post(f"/routes/{route.id}/pack")).status_code == 202
 
 
-async def test_an_organizer_gets_them(organizer_client, route):
+async def test_an_organizer_gets_the_masked_waypoints(organizer_client, route):
     assert "Masked" in list_waypoint_names(await organizer_client.get(f"/routes/{route.id}"))
 
 
@@ -90,7 +90,7 @@ async def test_an_organizer_gets_them(organizer_client, route):
     ("event_status", "stage_status"),
     [(EventStatus.LIVE, StageStatus.FINAL), (EventStatus.FINISHED, StageStatus.PROVISIONAL)],
 )
-async def test_anyone_gets_them_after_the_stage(
+async def test_anyone_gets_the_masked_waypoints_after_the_stage(
     context, factory, client, event_status, stage_status
 ):
     event = await factory.create_event(status=event_status)
@@ -100,13 +100,13 @@ async def test_anyone_gets_them_after_the_stage(
     assert "Masked" in list_waypoint_names(await client.get(f"/routes/{route.id}"))
 
 
-async def test_the_overview_of_a_route_without_a_line_skips_them(client, route_without_line):
+async def test_the_overview_without_a_line_skips_masked_waypoints(client, route_without_line):
     response = await client.get(f"/routes/{route_without_line.id}/overview")
 
     assert [point["lat"] for point in response.json()["segments"][0]] == [0, 0]
 
 
-async def test_the_outline_of_a_route_without_a_line_skips_them(client, event, route_without_line):
+async def test_the_outline_without_a_line_skips_masked_waypoints(client, event, route_without_line):
     [summary] = (await client.get(f"/events/{event.id}/routes")).json()
 
     assert [point["lat"] for point in summary["outline"][0]] == [0, 0]

@@ -41,11 +41,11 @@ export function ReplayMap({ stage, entrants, tracks, timeS, isClustered }: Repla
     return track ? { ...entrant, position: interpolateTrack(track, timeS) } : [];
   });
   const clusterVehicles = useVehicleClusterer<(typeof vehicles)[number]>();
-  const isSeparate = ({ competitor }: Entrant) => competitor.id === selectedId;
-  const groupedVehicles = vehicles.filter((vehicle) => !isSeparate(vehicle));
+  const isSelected = ({ competitor }: Entrant) => competitor.id === selectedId;
+  const groupedVehicles = vehicles.filter((vehicle) => !isSelected(vehicle));
   const clusters = [
     ...(viewport ? clusterVehicles(groupedVehicles, viewport) : []),
-    ...vehicles.filter(isSeparate).map((vehicle): Cluster<typeof vehicle> => [vehicle]),
+    ...vehicles.filter(isSelected).map((vehicle): Cluster<typeof vehicle> => [vehicle]),
   ];
 
   // Without a route the map opens on the first positions, and stays there as they move.

@@ -21,17 +21,17 @@ export function syncRealtime(store: AppStore, realtime: Realtime) {
     markTopicsStale(store, topics);
   }
 
-  function invalidateTopics(topics: readonly string[]) {
+  function queueStaleTopics(topics: readonly string[]) {
     topics.forEach((topic) => staleTopics.add(topic));
     flushTimer ??= setTimeout(flushTopics, COALESCING_WINDOW_MS);
   }
 
   const subscriptions = [
-    realtime.subscribe<{ topic: string }>('changed', ({ topic }) => invalidateTopics([topic])),
-    realtime.subscribe('result', () => invalidateTopics(RESULT_TOPICS)),
-    realtime.subscribe('stream', () => invalidateTopics(STREAM_TOPICS)),
-    realtime.subscribe('resync', () => invalidateTopics(addTagTypes)),
-    realtime.subscribeToReconnect(() => invalidateTopics(addTagTypes)),
+    realtime.subscribe<{ topic: string }>('changed', ({ topic }) => queueStaleTopics([topic])),
+    realtime.subscribe('result', () => queueStaleTopics(RESULT_TOPICS)),
+    realtime.subscribe('stream', () => queueStaleTopics(STREAM_TOPICS)),
+    realtime.subscribe('resync', () => queueStaleTopics(addTagTypes)),
+    realtime.subscribeToReconnect(() => queueStaleTopics(addTagTypes)),
   ];
 
   return () => {

@@ -70,4 +70,5 @@ class Registration(EventChild):
 
     @hybrid_property
     def vehicle(self) -> str:
+        """Uses `+`, which is also valid as a SQL expression."""
         return self.vehicle_make + " " + self.vehicle_model

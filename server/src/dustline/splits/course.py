@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dustline.routes.geometry import RouteLine, Segment
 from dustline.routes.models import Route
 from dustline.routes.service import load_route_columns
-from dustline.routes.waypoints import Waypoint, WaypointGuidance, WaypointType
+from dustline.routes.waypoints import Waypoint, WaypointType
 
 OFF_ROUTE_THRESHOLD_M = 200
 # Crews choose their own way between the waypoints of a route that has no line.
@@ -41,7 +41,7 @@ class Course:
         public_indexes = [
             index
             for index, each in enumerate(waypoints)
-            if each.guidance == WaypointGuidance.ALWAYS
+            if not each.is_hidden
             and each.type != WaypointType.NOTE
             and self.start.along_m + START_ZONE_M
             < each.along_m
