@@ -56,10 +56,16 @@ async function downloadRange(
       { timeoutMs: DOWNLOAD_STALL_TIMEOUT_MS, signal },
     );
 
+  const downloadWithToken = () => http.authorize(download, () => false);
+
   reportBytes(0);
   try {
-    // The downloader reports no status. A retry's request for the pack refreshes an expired token.
-    await http.authorize(download, () => false);
+    await downloadWithToken().catch(async (downloadError: unknown) => {
+      // The downloader reports no status. If the token has expired, this request refreshes it.
+      const { error } = await http.request({ url: `/packs/${pack.id}`, signal });
+      if (error) throw downloadError;
+      await downloadWithToken();
+    });
   } catch {
     const isDiskFull = (await files.getAvailableBytes()) < end - start;
     throw new PackError(isDiskFull ? 'noSpace' : 'network');

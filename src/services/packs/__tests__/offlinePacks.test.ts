@@ -69,6 +69,13 @@ it('opens a downloaded pack after a restart with no network', async () => {
   expect(await readRevision(await launchService())).toBe(1);
 });
 
+it('repeats a failed range while the server answers', async () => {
+  adapters.api.setResponse('GET /packs/pack-1', publishPack());
+  jest.spyOn(adapters.files, 'download').mockRejectedValueOnce(new Error('status=401'));
+
+  expect(await readRevision(await launchWithPack())).toBe(1);
+});
+
 it('waits for the server to build the pack', async () => {
   const pack = publishPack();
   adapters.api.setResponse(PACK_REQUEST, { ...pack, state: 'building', sha256: null });
