@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { act, configure, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
@@ -16,6 +16,9 @@ import { type AppStore, createStore } from '../src/store/createStore';
 import { buildCredentials } from './buildUser';
 import { createFakeAdapters, type FakeAdapters } from './createFakeAdapters';
 import type { FakeResponses } from './FakeApi';
+
+// The default of 1 s is too short for a debounced refetch on a busy machine.
+configure({ asyncUtilTimeout: 5000 });
 
 export interface RenderOptions {
   /** Signed out by default. */

@@ -67,7 +67,7 @@ it('stays on its tab when the event goes live', async () => {
 
   act(() => socket.receive('changed', { eventId: 'e1', topic: 'events' }));
 
-  await screen.findAllByText('Renamed', {}, { timeout: 5000 });
+  await screen.findAllByText('Renamed');
   expect(screen.getByRole('tab', { name: 'Info' })).toBeSelected();
 });
 

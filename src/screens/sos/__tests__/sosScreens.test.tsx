@@ -23,7 +23,7 @@ describe('alarm', () => {
 
     act(() => socket.receive('changed', { topic: 'sos' }));
 
-    expect(await screen.findByRole('button', ALARM, { timeout: 5000 })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', ALARM)).toBeOnTheScreen();
     expect(Vibration.vibrate).toHaveBeenCalledWith(expect.any(Array), true);
   });
 
