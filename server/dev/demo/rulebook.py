@@ -7,13 +7,15 @@ from reportlab.lib.pagesizes import A5
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, Image, PageBreak, Paragraph, SimpleDocTemplate
 
+from dustline.results.pdf import BOLD_FONT, REGULAR_FONT
+
 MARGIN = 36
 TITLE_STYLE = ParagraphStyle(
-    "title", fontName="Helvetica-Bold", fontSize=30, leading=34, spaceBefore=28, spaceAfter=10
+    "title", fontName=BOLD_FONT, fontSize=30, leading=34, spaceBefore=28, spaceAfter=10
 )
 HEADING_STYLE = ParagraphStyle(
     "heading",
-    fontName="Helvetica-Bold",
+    fontName=BOLD_FONT,
     fontSize=15,
     leading=18,
     spaceBefore=14,
@@ -21,7 +23,7 @@ HEADING_STYLE = ParagraphStyle(
     textColor=HexColor("#047857"),
     keepWithNext=True,
 )
-BODY_STYLE = ParagraphStyle("body", fontSize=11.5, leading=16, spaceAfter=7)
+BODY_STYLE = ParagraphStyle("body", fontName=REGULAR_FONT, fontSize=11.5, leading=16, spaceAfter=7)
 
 ARTICLES = {
     "Entries": (
@@ -68,9 +70,8 @@ def render_rulebook(title: str, cover_jpeg: bytes) -> bytes:
     ]
     for article_number, (heading, clauses) in enumerate(ARTICLES.items(), 1):
         flowables.append(Paragraph(f"{article_number}. {heading}", HEADING_STYLE))
-        flowables.extend(
-            Paragraph(f"<b>{article_number}.{clause_number}</b> {clause}", BODY_STYLE)
-            for clause_number, clause in enumerate(clauses, 1)
-        )
+        for clause_number, clause in enumerate(clauses, 1):
+            label = f'<font name="{BOLD_FONT}">{article_number}.{clause_number}</font>'
+            flowables.append(Paragraph(f"{label} {clause}", BODY_STYLE))
     document.build(flowables)
     return output.getvalue()
