@@ -57,7 +57,7 @@ export function StepProgress({ stepCount, currentStep }: StepProgressProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.border },
+  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.borderStrong },
   fill: { height: 6, borderRadius: radius.pill },
   steps: {
     flexDirection: 'row',
