@@ -51,6 +51,7 @@ export const ResultItem = memo(function ResultItem({
   const leaderCaption = rank === 1 ? t(isFinal ? 'winner' : 'leader') : undefined;
   const gap = gapMs ? formatGap(gapMs, fractionDigits) : leaderCaption;
   const penalty = formatPenalty(penaltyMs);
+  const penaltyLabel = t(penaltyMs < 0 ? 'columns.credit' : 'columns.penalty');
   const label = [
     rank && format.ordinal(rank),
     t('competitorLabel', { raceNumber, name }),
@@ -95,7 +96,7 @@ export const ResultItem = memo(function ResultItem({
             color={penaltyMs < 0 ? 'accent' : 'error'}
             maxFontSizeMultiplier={MAX_INSTRUMENT_FONT_SCALE}
           >
-            {isNarrow ? `${t('columns.penalty')} ${penalty}` : penalty}
+            {isNarrow ? `${penaltyLabel} ${penalty}` : penalty}
           </Text>
         </Touchable>
       )}
