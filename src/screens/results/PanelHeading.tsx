@@ -82,7 +82,7 @@ export function PanelHeading<Value extends string | null>(props: PanelHeadingPro
         <View style={styles.summary}>{summary}</View>
       )}
       <IconButton
-        icon="search"
+        icon="search-outline"
         color="textSecondary"
         label={t('search.open')}
         onPress={() => filter.setSearchText('')}
