@@ -120,7 +120,7 @@ test('splits and replay without data', async ({ page, demo, capture }) => {
 test('profile', async ({ page, demo, organizer, capture }) => {
   const competitors = await organizer.get<CompetitorRead[]>(`/events/${demo.live.id}/competitors`);
   await page.goto(`/competitors/${competitors.find(({ raceNumber }) => raceNumber === 201)?.id}`);
-  await expect(page.getByText('Overall position by stage')).toBeVisible();
+  await expect(page.getByText('Category position by stage')).toBeVisible();
   await capture('profile');
 
   await page.getByText('Nationality').scrollIntoViewIfNeeded();

@@ -37,7 +37,6 @@ export function SharingPanel({ race }: { race?: Race }) {
           <Button label={t('sharing.start')} icon="radio" size="large" onPress={start.begin} />
         ) : (
           <>
-            <SharingReadouts />
             <HoldButton
               label={t('sharing.holdToStop')}
               confirmLabel={t('sharing.stop')}
@@ -46,6 +45,7 @@ export function SharingPanel({ race }: { race?: Race }) {
               icon="stop"
               onConfirm={() => sharing.stop()}
             />
+            <SharingReadouts />
           </>
         )}
       </CrewPanel>

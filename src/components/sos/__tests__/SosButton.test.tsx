@@ -79,7 +79,7 @@ it('cancels after a confirmation', async () => {
 it('says that an unsent SOS is retried on a locked phone', async () => {
   await raiseSos({ isOnline: false });
 
-  expect(await screen.findByText(/also with the screen locked/)).toBeOnTheScreen();
+  expect(await screen.findByText(/even with the screen locked/)).toBeOnTheScreen();
 });
 
 it('asks to stay on screen when location is not allowed', async () => {
