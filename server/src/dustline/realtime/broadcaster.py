@@ -1,19 +1,16 @@
 """Sends published messages to the sockets of this process."""
 
 import asyncio
-import time
 from collections import defaultdict
+from functools import partial
 from typing import Any
 
 import socketio
 
 from dustline.realtime.publishing import RoomMessage
-from dustline.realtime.rooms import SHARD_COUNT, emit_to_shard
+from dustline.realtime.rooms import SHARD_COUNT, emit_to_shard, visit_shards
 
 POSITION_INTERVAL_S = 1.0
-SHARD_TURN_S = POSITION_INTERVAL_S / SHARD_COUNT
-# The most shards served in one iteration of the event loop, so that acknowledgements get a turn.
-SHARD_BATCH_SIZE = 5
 MAX_PENDING_MESSAGE_COUNT = 100
 
 # Each room's newest position per competitor id.
@@ -48,27 +45,24 @@ class Broadcaster:
         """Serve the shards in turn, which spreads the work evenly over each second.
 
         A shard gets what arrived up to its own turn, so a large crowd adds no latency until the
-        process is saturated. Turns follow the clock, so a busy event loop does not slow the round.
+        process is saturated.
         """
         while True:
-            started_at, served_count = time.monotonic(), 0
-            while served_count < SHARD_COUNT:
-                await asyncio.sleep(SHARD_TURN_S)
-                due_count = int((time.monotonic() - started_at) / SHARD_TURN_S)
-                end_index = min(due_count, served_count + SHARD_BATCH_SIZE, SHARD_COUNT)
-                for index in range(served_count, end_index):
-                    await self._emit_shard_positions(index)
-                served_count = end_index
+            await visit_shards(self._emit_shard_positions, duration_s=POSITION_INTERVAL_S)
 
     async def request_resynchronization(self) -> None:
         """Tell every client to refetch, because messages were missed."""
         await self._server.emit("resync")
 
-    async def _emit_shard_positions(self, shard_index: int) -> None:
+    async def _emit_shard_positions(self, shard_index: int) -> int:
         positions_by_room = self._positions_by_shard[shard_index]
+        socket_count = 0
         for room in list(positions_by_room):
             positions = list(positions_by_room.pop(room).values())
-            await emit_to_shard(self._server, room, shard_index, "position", positions)
+            socket_count += await emit_to_shard(
+                self._server, room, "position", positions, shard_index
+            )
+        return socket_count
 
     def _enqueue_message(self, message: RoomMessage) -> None:
         if message.room not in self._messages_by_room:
@@ -86,8 +80,6 @@ class Broadcaster:
         messages = self._messages_by_room[room]
         while messages:
             message = messages.pop(0)
-            for index in range(SHARD_COUNT):
-                await emit_to_shard(self._server, room, index, message.name, message.payload)
-                if index % SHARD_BATCH_SIZE == 0:
-                    await asyncio.sleep(0)
+            emit = partial(emit_to_shard, self._server, room, message.name, message.payload)
+            await visit_shards(emit)
         del self._messages_by_room[room]
