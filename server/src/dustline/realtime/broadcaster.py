@@ -82,4 +82,5 @@ class Broadcaster:
             message = messages.pop(0)
             emit = partial(emit_to_shard, self._server, room, message.name, message.payload)
             await visit_shards(emit)
+            await asyncio.sleep(0)
         del self._messages_by_room[room]
